@@ -1,0 +1,8 @@
+export const DELETED_PLAYER = 'Deleted player';
+
+export const VISIBILITIES = ['private', 'opponents', 'public'];
+
+export const DEFAULT_VISIBILITY = 'opponents';
+
+/** A short label that tells namesakes apart. */
+export const playerTag = id => `#${id.slice(-4).toUpperCase()}`;
