@@ -1,0 +1,3 @@
+export const LINKING = { enabled: false, prefixes: [] };
+
+export const openedAt = () => '';

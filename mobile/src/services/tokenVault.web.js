@@ -1,0 +1,7 @@
+const KEY = 'squash-match-record.token';
+
+export const readToken = async () => localStorage.getItem(KEY);
+
+export const saveToken = async token => localStorage.setItem(KEY, token);
+
+export const clearToken = async () => localStorage.removeItem(KEY);
