@@ -1,0 +1,38 @@
+// Packages that ship Flow, JSX or ES modules, by the start of their names.
+const UNCOMPILED = [
+  '@notifee',
+  '@react-native',
+  '@react-navigation',
+  '@reduxjs',
+  '@sentry',
+  'gifted-charts-core',
+  'immer',
+  'react-native',
+  'react-redux',
+  'standard-navigation',
+  'uuid',
+];
+
+const project = (platform, testMatch) => ({
+  displayName: platform,
+  preset: '@react-native/jest-preset',
+  haste: { defaultPlatform: platform, platforms: ['android', 'ios', 'native'] },
+  roots: ['<rootDir>/src', '<rootDir>/test'],
+  testMatch: testMatch.map(pattern => `<rootDir>/test/${pattern}`),
+  setupFilesAfterEnv: ['<rootDir>/test/device/setup.js'],
+  transformIgnorePatterns: [`node_modules/(?!${UNCOMPILED.join('|')})`],
+  moduleNameMapper: {
+    // As in metro.config.js.
+    '^(@react-native-vector-icons/material-design-icons)$': '$1/static',
+  },
+});
+
+module.exports = {
+  // A first run compiles React Native while the first test's clock is running.
+  testTimeout: 60_000,
+  projects: [
+    project('ios', ['**/*.test.js']),
+    // Only what can differ between the phones runs twice.
+    project('android', ['app/*.test.js', 'services/{calendar,location,notifications}.test.js']),
+  ],
+};
