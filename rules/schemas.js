@@ -36,15 +36,18 @@ export const profileSchema = object({
   visibility: fields.oneOf(VISIBILITIES, 'Choose who can find you.', optional),
 });
 
-export const venueSchema = object({
+export const positionSchema = object({
+  lat: fields.coordinate('Latitude', 90),
+  lng: fields.coordinate('Longitude', 180),
+}).test(across('lat', 'Give both coordinates or neither.', v => isGiven(v.lat) === isGiven(v.lng)));
+
+export const venueSchema = positionSchema.shape({
   id: clientId,
   name: fields.placeName('Name', 3, 80),
   city: fields.placeName('City', 1, 80),
   country: fields.country,
-  lat: fields.coordinate('Latitude', 90),
-  lng: fields.coordinate('Longitude', 180),
   dry_run: fields.flag('dry_run'),
-}).test(across('lat', 'Give both coordinates or neither.', v => isGiven(v.lat) === isGiven(v.lng)));
+});
 
 const resultSchema = object({
   id: clientId,

@@ -1,0 +1,4 @@
+#!/usr/bin/env node
+import { main } from '../src/cli/program.js';
+
+await main(process.argv);

@@ -1,0 +1,72 @@
+import compress from '@fastify/compress';
+import Fastify from 'fastify';
+
+import { readEpoch } from './db/epoch.js';
+import { accountRoutes } from './features/account/routes.js';
+import { communityRoutes } from './features/community/routes.js';
+import { feedbackRoutes } from './features/feedback/routes.js';
+import { inboxRoutes } from './features/inbox/routes.js';
+import { matchRoutes } from './features/matches/routes.js';
+import { profileRoutes } from './features/profile/routes.js';
+import { settingsRoutes } from './features/settings/routes.js';
+import { venueRoutes } from './features/venues/routes.js';
+import { createErrorHandler, notFoundHandler } from './http/errors.js';
+import { acceptJsonBodies, MAX_BODY_BYTES } from './http/input.js';
+import { limitRequests } from './http/limits.js';
+import { createAuthenticator } from './http/tokens.js';
+import { webApp } from './http/web-app.js';
+
+const FEATURES = [
+  accountRoutes,
+  communityRoutes,
+  feedbackRoutes,
+  inboxRoutes,
+  matchRoutes,
+  profileRoutes,
+  settingsRoutes,
+  venueRoutes,
+];
+
+// Long pages of history and exports repay compression. Everyday replies are smaller than this.
+const COMPRESS_FROM_BYTES = 64 * 1024;
+
+const api = async (app, { services }) => {
+  app.decorateRequest('player', null);
+  app.addHook('onRequest', (request, reply, done) => {
+    reply.header('cache-control', 'no-store').header('x-content-type-options', 'nosniff');
+    done();
+  });
+  app.addHook('onRequest', createAuthenticator(services));
+  if (services.settings.rateLimits) await limitRequests(app);
+  await app.register(compress, {
+    encodings: ['gzip'],
+    threshold: COMPRESS_FROM_BYTES,
+    globalDecompression: false,
+  });
+
+  app.get('/health', { config: { access: 'open', rateLimit: false } }, async () => {
+    await readEpoch(services.db);
+    return { status: 'ok' };
+  });
+  for (const addRoutes of FEATURES) addRoutes(app, services);
+};
+
+/** The HTTP side, not yet listening. `services` is `{ db, epoch, log, mailer, settings }`. */
+export const buildApp = services => {
+  const { settings, log } = services;
+  const errorHandler = createErrorHandler(log);
+  const app = Fastify({
+    bodyLimit: MAX_BODY_BYTES,
+    requestTimeout: 30_000,
+    https: settings.tls,
+    trustProxy: settings.trustProxy,
+    frameworkErrors: errorHandler,
+  });
+
+  acceptJsonBodies(app);
+  app.setErrorHandler(errorHandler);
+  app.setNotFoundHandler(notFoundHandler);
+  app.register(api, { services });
+  app.register(webApp, { appDir: settings.appDir });
+  return app;
+};

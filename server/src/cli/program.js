@@ -1,0 +1,59 @@
+import { createRequire } from 'node:module';
+
+import { Command } from 'commander';
+
+import { OperatorError } from '../operator-error.js';
+
+const { description, version } = createRequire(import.meta.url)('../../../package.json');
+
+const SETTINGS_HELP = `
+Settings, as environment variables:
+  HOST, PORT            where to listen (127.0.0.1, 3000)
+  DATA_DIR              folder for the SQLite file and mail (a per-user data folder)
+  DATABASE_URL          use PostgreSQL in place of SQLite
+  SMTP_URL, MAIL_FROM   send mail; without them each mail is a file in DATA_DIR/mail
+  TLS_CERT, TLS_KEY     serve HTTPS from these PEM files
+  TRUST_PROXY           "true", or the addresses of the HTTPS proxies in front
+  RATE_LIMITS           "off" for tests and benchmarks, on loopback only`;
+
+// Each command loads its own code, so that --help is instant and serving loads nothing spare.
+const run =
+  file =>
+  async (...args) =>
+    (await import(file)).run(...args);
+
+const buildProgram = () => {
+  const program = new Command('squash-match-record')
+    .description(description)
+    .version(version)
+    .addHelpText('after', SETTINGS_HELP);
+
+  program
+    .command('serve', { isDefault: true })
+    .description('serve the API and the app (the default)')
+    .action(run('./serve.js'));
+
+  program
+    .command('delete-account')
+    .description('delete an account for good, just as its player can in the app')
+    .argument('<email>', "the account's e-mail address")
+    .action(run('./delete-account.js'));
+
+  program
+    .command('feedback')
+    .description('print the feedback that players have sent, oldest first')
+    .option('--since <day>', 'only from this day on, as YYYY-MM-DD')
+    .action(run('./feedback.js'));
+
+  return program;
+};
+
+export const main = async argv => {
+  try {
+    await buildProgram().parseAsync(argv);
+  } catch (error) {
+    if (!(error instanceof OperatorError)) throw error;
+    console.error(error.message);
+    process.exitCode = 1;
+  }
+};

@@ -1,0 +1,22 @@
+import { existsSync } from 'node:fs';
+
+import { startServer } from '../server.js';
+import { readSettings } from '../settings.js';
+import { closeOnSignal } from './signals.js';
+
+export const run = async () => {
+  const settings = readSettings(process.env);
+  const { url, close } = await startServer(settings);
+  closeOnSignal(close);
+
+  const { appDir, dataDir, databaseUrl, mailDir, smtp } = settings;
+  const lines = [
+    `Squash Match Record is running at ${url}/app/`,
+    `Data: ${databaseUrl ? `PostgreSQL, and ${dataDir}` : dataDir}`,
+    smtp
+      ? `Mail: sent through ${new URL(smtp.url).host}`
+      : `Mail: SMTP_URL is not set, so each mail is saved as a file in ${mailDir}`,
+  ];
+  if (!existsSync(appDir)) lines.push('The browser app is not built, so only the API answers.');
+  console.log(lines.join('\n'));
+};

@@ -1,0 +1,33 @@
+import Database from 'better-sqlite3';
+import { SqliteAdapter, SqliteIntrospector, SqliteQueryCompiler } from 'kysely';
+
+import { createSqliteDriver } from './sqlite-driver.js';
+
+const PRAGMAS = [
+  // Deleted text is overwritten, which only helps if it has been so since the file was made.
+  'secure_delete = on',
+  'journal_mode = wal',
+  // In WAL mode the default does not sync at each commit.
+  'synchronous = full',
+  'foreign_keys = on',
+  // Savepoint journals and sorts would otherwise leave players' text in temporary files.
+  'temp_store = memory',
+];
+
+/** Makes Kysely migrate in one transaction, which is also the lock between two processes. */
+class TransactionalAdapter extends SqliteAdapter {
+  get supportsTransactionalDdl() {
+    return true;
+  }
+}
+
+export const sqliteDialect = file => {
+  const sqlite = new Database(file);
+  for (const pragma of PRAGMAS) sqlite.pragma(pragma);
+  return {
+    createAdapter: () => new TransactionalAdapter(),
+    createDriver: () => createSqliteDriver(sqlite),
+    createIntrospector: db => new SqliteIntrospector(db),
+    createQueryCompiler: () => new SqliteQueryCompiler(),
+  };
+};

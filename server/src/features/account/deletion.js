@@ -1,0 +1,54 @@
+import { sql } from 'kysely';
+
+import { playedBy, rivalIdsOf } from '../matches/sides.js';
+import { changeMatches } from '../profile/locks.js';
+import { requireAccount } from './accounts.js';
+import { finishErasures } from './erasures.js';
+import { FATES, hasDeletedRival, hasNoteBy } from './fates.js';
+
+/** The player's account, with counts of what deleting it would erase and keep. */
+export const previewDeletion = async (db, playerId) => {
+  const count = async (table, ...conditions) => {
+    const query = db.selectFrom(table).select(db.fn.countAll().as('count'));
+    return (await query.where(eb => eb.and(conditions)).executeTakeFirst()).count;
+  };
+  const isPlayer = column => sql`${sql.ref(column)} = ${playerId}`;
+
+  const { email } = await requireAccount(db, playerId);
+  const guest = await count('matches', isPlayer('recorder_id'), sql`guest_name is not null`);
+  const orphaned = await count('matches', playedBy(playerId), hasDeletedRival(playerId));
+  return {
+    id: playerId,
+    email,
+    erased: {
+      guest_matches: guest,
+      orphaned_matches: orphaned,
+      alerts: await count('alerts', isPlayer('user_id')),
+      feedback: await count('feedback', isPlayer('user_id')),
+      // Blocks against the player are erased too, but counting them would give them away.
+      blocks: await count('blocks', isPlayer('blocker_id')),
+      notes: await count('corrections', hasNoteBy(playerId)),
+    },
+    kept: {
+      matches: (await count('matches', playedBy(playerId))) - guest - orphaned,
+      venues: await count('venues', isPlayer('created_by')),
+    },
+  };
+};
+
+/**
+ * Deletes an account in one transaction, then erases its traces outside the tables. The account is
+ * gone even if that second step fails, so such a failure is logged and left to housekeeping.
+ */
+export const deleteAccount = async ({ db, settings, log }, playerId) => {
+  await changeMatches(
+    db,
+    playerId,
+    trx => rivalIdsOf(trx, playerId),
+    async ({ trx }) => {
+      const account = await requireAccount(trx, playerId);
+      for (const applyFate of Object.values(FATES)) await applyFate(trx, account);
+    },
+  );
+  await finishErasures(db, settings).catch(error => log('finishErasures failed', error));
+};

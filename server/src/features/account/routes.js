@@ -1,0 +1,66 @@
+import { Readable } from 'node:stream';
+
+import {
+  resetRequestSchema,
+  resetSchema,
+  signInSchema,
+  signUpSchema,
+  validate,
+} from '../../../../rules/schemas.js';
+import { networkOf, perHour } from '../../http/limits.js';
+import { invalid } from '../../http/refusal.js';
+import { revokeToken } from '../../http/tokens.js';
+import { changeAccount } from '../profile/locks.js';
+import { deleteAccount, previewDeletion } from './deletion.js';
+import { EXPORTS } from './export.js';
+import { completeReset, requestReset } from './reset.js';
+import { signIn, signUp } from './sign-in.js';
+
+const open = { config: { access: 'open' } };
+const beforeProfile = { config: { access: 'account' } };
+
+export const accountRoutes = (app, services) => {
+  const { db } = services;
+  const submit = (action, schema, request) =>
+    action(services, validate(schema, request.body), networkOf(request));
+
+  app.post('/auth/signup', open, async (request, reply) =>
+    reply.code(201).send(await submit(signUp, signUpSchema, request)),
+  );
+
+  app.post('/auth/signin', open, async request => submit(signIn, signInSchema, request));
+
+  app.post('/auth/reset', open, async (request, reply) => {
+    const { code, password } = request.body ?? {};
+    if (code !== undefined || password !== undefined) {
+      return submit(completeReset, resetSchema, request);
+    }
+    await submit(requestReset, resetRequestSchema, request);
+    return reply.code(202).send({});
+  });
+
+  app.post('/auth/signout', beforeProfile, async ({ player }, reply) => {
+    await changeAccount(db, player.id, trx => revokeToken(trx, player.tokenHash));
+    return reply.code(204).send();
+  });
+
+  app.get('/account', beforeProfile, async ({ player }) => previewDeletion(db, player.id));
+
+  app.get(
+    '/account/export',
+    { config: { access: 'account', rateLimit: perHour(30) } },
+    async ({ player, query: { format = 'json' } }, reply) => {
+      if (!EXPORTS.has(format)) throw invalid('format', 'The format must be json or csv.');
+      const { type, write } = EXPORTS.get(format);
+      return reply
+        .type(`${type}; charset=utf-8`)
+        .header('content-disposition', `attachment; filename="squash-match-record.${format}"`)
+        .send(Readable.from(write(db, player.id), { objectMode: false }));
+    },
+  );
+
+  app.delete('/account', beforeProfile, async ({ player }, reply) => {
+    await deleteAccount(services, player.id);
+    return reply.code(204).send();
+  });
+};

@@ -1,0 +1,30 @@
+import { Refusal, whenRefused } from '../../http/refusal.js';
+import { issueToken } from '../../http/tokens.js';
+import { changeAccount } from '../profile/locks.js';
+import { findAccountByEmail, insertAccount, requireAccount } from './accounts.js';
+import { refundAttempt, spendAttempt } from './attempts.js';
+import { hashPassword, isPasswordRight } from './passwords.js';
+
+export const signUp = async (services, { email, password }, network) => {
+  await spendAttempt(services, 'signUp', { network });
+  const passwordHash = await hashPassword(password);
+  return services.db
+    .transaction()
+    .execute(async trx => issueToken(trx, await insertAccount(trx, email, passwordHash)));
+};
+
+export const signIn = async (services, { email, password }, network) => {
+  await spendAttempt(services, 'signIn', { email, network });
+  const account = await findAccountByEmail(services.db, email);
+  if (!(await isPasswordRight(account?.password_hash, password))) {
+    throw new Refusal('wrong_credentials');
+  }
+
+  return changeAccount(services.db, account.id, async trx => {
+    // A reset that came between the check and the lock has signed every device out, this one too.
+    const { password_hash } = await requireAccount(trx, account.id);
+    if (password_hash !== account.password_hash) throw new Refusal('wrong_credentials');
+    await refundAttempt(trx, 'signIn', { email, network });
+    return issueToken(trx, account.id);
+  }).catch(whenRefused('account_deleted', () => Promise.reject(new Refusal('wrong_credentials'))));
+};

@@ -1,0 +1,19 @@
+import { pathId } from '../../http/input.js';
+import { cursorFor, pageRequest } from '../../http/paging.js';
+import { Refusal } from '../../http/refusal.js';
+import { changeAccount } from '../profile/locks.js';
+import { ALERT_CURSOR, alertPage, countUnread, markAlertRead } from './alerts.js';
+
+export const inboxRoutes = (app, { db }) => {
+  app.get('/alerts', async ({ player, query }) => {
+    const { rows, after } = await alertPage(db, player.id, pageRequest(query, ALERT_CURSOR));
+    return { alerts: rows, unread: await countUnread(db, player.id), next: cursorFor(after) };
+  });
+
+  app.post('/alerts/:id/read', async (request, reply) => {
+    const [playerId, alertId] = [request.player.id, pathId(request)];
+    const isFound = await changeAccount(db, playerId, trx => markAlertRead(trx, playerId, alertId));
+    if (!isFound) throw new Refusal('not_found');
+    return reply.code(204).send();
+  });
+};

@@ -1,0 +1,65 @@
+import { obstacleTo } from '../../../../rules/actions.js';
+import { roleOf } from '../../../../rules/matches.js';
+import { invalid, Refusal } from '../../http/refusal.js';
+import { changeMatches } from '../profile/locks.js';
+import { hasBlocked } from '../settings/blocks.js';
+import { findMatch, findMatchPlayers } from './store.js';
+
+export const noSuchMatch = () =>
+  new Refusal('not_found', { message: 'This match is no longer available.' });
+
+const opponentUnavailable = () => new Refusal('opponent_unavailable', { field: 'opponent_id' });
+
+/** The match, for one of its two players. To anyone else it does not exist. */
+export const requireMatch = async (db, matchId, playerId) => {
+  const match = await findMatch(db, matchId);
+  if (!match || !roleOf(match, playerId)) throw noSuchMatch();
+  return match;
+};
+
+/** The ids of the players to lock for an action on a match. An outsider locks nobody. */
+export const playerIdsOf = async (db, matchId, actorId) => {
+  const match = await findMatchPlayers(db, matchId);
+  return match && roleOf(match, actorId) ? [match.recorder_id, match.opponent_id] : [];
+};
+
+/**
+ * Runs `work(change, match)` with the match's players locked, and `newcomerId` too if given.
+ * Returns the match as it then stands.
+ */
+export const actOnMatch = (db, { actorId, matchId, newcomerId }, work) =>
+  changeMatches(
+    db,
+    actorId,
+    async trx => [...(await playerIdsOf(trx, matchId, actorId)), newcomerId],
+    async change => {
+      await work(change, await requireMatch(change.trx, matchId, actorId));
+      return findMatch(change.trx, matchId);
+    },
+  );
+
+/** The part of `requireAllowed` that comes before a repeat is recognised. */
+export const requireRole = (action, match, actorId) => {
+  if (obstacleTo(action, match, actorId) === 'wrong_role') throw new Refusal('wrong_role');
+};
+
+export const requireAllowed = (action, match, actorId) => {
+  const obstacle = obstacleTo(action, match, actorId);
+  if (obstacle) throw obstacle === 'outsider' ? noSuchMatch() : new Refusal(obstacle);
+};
+
+export const requireVersion = (match, version) => {
+  if (match.version !== version) throw new Refusal('stale_version');
+};
+
+export const requireNotBlockedBy = async ({ trx, actorId }, playerId) => {
+  if (playerId && (await hasBlocked(trx, playerId, actorId))) throw opponentUnavailable();
+};
+
+/** One answer for the private, the deleted, the blocking and the unknown, so that none shows. */
+export const requireNameable = async (change, opponentId) => {
+  if (opponentId === change.actorId) throw invalid('opponent_id', 'You cannot play yourself.');
+  const visibility = change.players.get(opponentId)?.visibility;
+  if (!visibility || visibility === 'private') throw opponentUnavailable();
+  await requireNotBlockedBy(change, opponentId);
+};

@@ -1,0 +1,41 @@
+import { sql } from 'kysely';
+
+import { prepared, rowLimit } from '../../db/prepared.js';
+import { AFTER_ALL_TEXT, cutPage, isCursorText } from '../../http/paging.js';
+import { selectMatchJson } from './match-json.js';
+import { matchSides } from './sides.js';
+
+export const HISTORY_CURSOR = [isCursorText, isCursorText, isCursorText];
+
+const newestFirst = table => query =>
+  query
+    .orderBy(`${table}.played_on`, 'desc')
+    .orderBy(`${table}.created_at`, 'desc')
+    .orderBy(`${table}.id`, 'desc');
+
+const findPage = prepared((db, $) => {
+  const page = db
+    .selectFrom(matchSides(db))
+    .selectAll()
+    .where('player_id', '=', $.playerId)
+    .where(sql`(played_on, created_at, id) < (${$.playedOn}, ${$.createdAt}, ${$.id})`)
+    .$call(newestFirst('sides'))
+    .limit(rowLimit($.limit));
+  return selectMatchJson(db, page.as('m')).$call(newestFirst('m'));
+});
+
+const sortKeyOf = json => {
+  const match = JSON.parse(json);
+  return [match.played_on, match.created_at, match.id];
+};
+
+/** A page of the player's matches, newest first, each as JSON text. */
+export const historyPage = async (db, playerId, { limit, after = [AFTER_ALL_TEXT, '', ''] }) => {
+  const [playedOn, createdAt, id] = after;
+  const rows = await findPage(db, { playerId, playedOn, createdAt, id, limit: limit + 1 });
+  return cutPage(
+    rows.map(row => row.json),
+    limit,
+    sortKeyOf,
+  );
+};

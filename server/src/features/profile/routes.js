@@ -1,0 +1,25 @@
+import { profileSchema, validate } from '../../../../rules/schemas.js';
+import { searchKey } from '../../http/input.js';
+import { perHour } from '../../http/limits.js';
+import { Refusal } from '../../http/refusal.js';
+import { findProfile, saveProfile } from './profiles.js';
+import { searchPlayers } from './search.js';
+
+export const profileRoutes = (app, { db }) => {
+  app.get('/profile', { config: { access: 'account' } }, async ({ player }) => {
+    const profile = await findProfile(db, player.id);
+    if (!profile) throw new Refusal('no_profile', { status: 404 });
+    return profile;
+  });
+
+  app.put(
+    '/profile',
+    // A rename rewrites every match of the player.
+    { config: { access: 'account', rateLimit: perHour(120) } },
+    async ({ player, body }) => saveProfile(db, player.id, validate(profileSchema, body)),
+  );
+
+  app.get('/players', async ({ player, query }) => ({
+    players: await searchPlayers(db, player.id, searchKey(query)),
+  }));
+};

@@ -1,0 +1,26 @@
+import { MINUTE } from './db/values.js';
+import { removeExpiredAttempts } from './features/account/attempts.js';
+import { finishErasures } from './features/account/erasures.js';
+import { removeExpiredCodes } from './features/account/reset.js';
+import { removeExpiredTokens } from './http/tokens.js';
+
+const INTERVAL = 5 * MINUTE;
+
+/** Finishes deletions that a crash cut short, and forgets what has expired. */
+export const keepHouse = async ({ db, settings, log }) => {
+  const chores = [finishErasures, removeExpiredAttempts, removeExpiredCodes, removeExpiredTokens];
+  for (const chore of chores) {
+    await chore(db, settings).catch(error => log(`${chore.name} failed`, error));
+  }
+};
+
+/** Keeps house now and then at intervals. Returns the function that stops it. */
+export const startHousekeeping = async services => {
+  let round = keepHouse(services);
+  await round;
+  const timer = setInterval(() => (round = round.then(() => keepHouse(services))), INTERVAL);
+  return async () => {
+    clearInterval(timer);
+    await round;
+  };
+};
