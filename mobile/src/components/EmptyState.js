@@ -1,0 +1,34 @@
+import { StyleSheet, View } from 'react-native';
+
+import { gap } from '../theme';
+import Avatar from './Avatar';
+import Button from './Button';
+import Text from './Text';
+
+const EmptyState = ({ icon, title, message, action }) => (
+  <View style={styles.empty}>
+    <Avatar icon={icon} size={80} />
+    <Text kind="heading" align="center" style={styles.words}>
+      {title}
+    </Text>
+    {message && (
+      <Text kind="detail" tone="muted" align="center" style={styles.words}>
+        {message}
+      </Text>
+    )}
+    {action && <Button {...action} style={styles.action} />}
+  </View>
+);
+
+const styles = StyleSheet.create({
+  empty: {
+    alignItems: 'center',
+    gap: gap[12],
+    paddingHorizontal: gap[8],
+    paddingVertical: gap[32],
+  },
+  words: { alignSelf: 'stretch' },
+  action: { maxWidth: '100%', marginTop: gap[8], paddingHorizontal: gap[24] },
+});
+
+export default EmptyState;

@@ -1,0 +1,29 @@
+import { useIsFocused } from '@react-navigation/native';
+import { StatusBar, StyleSheet, View } from 'react-native';
+
+import { gap, palette } from '../theme';
+import Header from './Header';
+import OfflineBanner from './OfflineBanner';
+
+/** What every screen has: its header, the offline banner, and room for a list or a Screen's body. */
+const Frame = ({ children, ...header }) => {
+  const focused = useIsFocused();
+  return (
+    <View style={styles.frame}>
+      {focused && <StatusBar barStyle={header.solid ? 'dark-content' : 'light-content'} />}
+      {header.title && <Header {...header} />}
+      {focused && <OfflineBanner />}
+      {children}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  frame: { flex: 1, backgroundColor: palette.page },
+  content: { flexGrow: 1, gap: gap[12], padding: gap[16], paddingTop: gap[8] },
+});
+
+/** The margins and rhythm of a screen's scrolling content. */
+export const contentStyle = styles.content;
+
+export default Frame;

@@ -1,0 +1,46 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { gap, palette } from '../theme';
+import IconButton from './IconButton';
+import Text from './Text';
+
+/** The top of a screen. A `root` screen has no way back, and a `solid` one is yellow. */
+const Header = ({ title, subtitle, root, solid, action }) => {
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  const tone = solid ? 'onBall' : 'ink';
+  return (
+    <View style={[styles.header, solid && styles.solid, { paddingTop: insets.top + gap[8] }]}>
+      {!root && (
+        <IconButton
+          icon="arrow-left"
+          label="Back"
+          tone={tone}
+          onPress={() => navigation.goBack()}
+        />
+      )}
+      <View style={[styles.words, root && styles.indented]}>
+        <Text role="heading" kind={root ? 'headline' : 'title'} tone={tone}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text kind="detail" tone="muted">
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
+      {action}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', padding: gap[4], paddingBottom: gap[8] },
+  solid: { backgroundColor: palette.ball },
+  words: { flex: 1, minHeight: 48, justifyContent: 'center' },
+  indented: { paddingLeft: gap[12] },
+});
+
+export default Header;

@@ -1,0 +1,34 @@
+import { StyleSheet, View } from 'react-native';
+
+import IconButton from './IconButton';
+import Text from './Text';
+
+/** Steps through periods. A missing handler means that there is nothing that way. */
+const Pager = ({ text, unit, onEarlier, onLater }) => (
+  <View style={styles.pager}>
+    <IconButton
+      icon="chevron-left"
+      tone="ball"
+      label={`Earlier ${unit}`}
+      disabled={!onEarlier}
+      onPress={onEarlier}
+    />
+    <Text aria-live="polite" kind="label" align="center" style={styles.text}>
+      {text}
+    </Text>
+    <IconButton
+      icon="chevron-right"
+      tone="ball"
+      label={`Later ${unit}`}
+      disabled={!onLater}
+      onPress={onLater}
+    />
+  </View>
+);
+
+const styles = StyleSheet.create({
+  pager: { flexDirection: 'row', alignItems: 'center' },
+  text: { flex: 1 },
+});
+
+export default Pager;

@@ -1,0 +1,51 @@
+import { StyleSheet, View } from 'react-native';
+
+import { gap } from '../theme';
+import { useLargeText } from '../theme/useLargeText';
+import Avatar from './Avatar';
+import Icon from './Icon';
+import Spinner from './Spinner';
+import Tap from './Tap';
+import Text from './Text';
+
+/** A line of a list: an icon or initial, a title over a subtitle, and an icon at the `end`. */
+const Row = ({
+  icon,
+  initial,
+  title,
+  subtitle,
+  end,
+  endTone,
+  tone,
+  busy,
+  onPress,
+  style,
+  ...props
+}) => {
+  const largeText = useLargeText();
+  const Frame = onPress ? Tap : View;
+  const tapping = onPress && { label: [title, subtitle].filter(Boolean).join(', '), onPress };
+  return (
+    <Frame style={[styles.row, style]} {...tapping} {...props}>
+      {(icon || initial) && !largeText && <Avatar icon={icon} name={initial} tone={tone} />}
+      <View style={styles.words}>
+        <Text kind="strong" tone={tone === 'danger' ? tone : 'ink'}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text kind="detail" tone="muted">
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
+      {busy ? <Spinner label="Working" /> : end && <Icon name={end} tone={endTone} />}
+    </Frame>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: gap[12], paddingVertical: gap[8] },
+  words: { flex: 1 },
+});
+
+export default Row;

@@ -1,0 +1,31 @@
+import { Text as NativeText } from 'react-native';
+
+import { FONT_FACTOR } from '../services/textScale';
+import { lettering, palette } from '../theme';
+
+// Large type grows less than body text, as it does in the phones' own apps.
+const GROWTH_LIMIT = { score: 1.5, brand: 1.25, headline: 1.5, title: 1.5 };
+
+const limited = (base, limit) => {
+  const shrink = Math.min(1, limit / FONT_FACTOR);
+  return { fontSize: base.fontSize * shrink, lineHeight: base.lineHeight * shrink };
+};
+
+const Text = ({ kind = 'body', tone = 'ink', align, growthLimit, style, ...props }) => {
+  const limit = growthLimit ?? GROWTH_LIMIT[kind];
+  const base = lettering[kind];
+  return (
+    <NativeText
+      maxFontSizeMultiplier={limit}
+      style={[
+        base,
+        limit && limited(base, limit),
+        { color: palette[tone], textAlign: align },
+        style,
+      ]}
+      {...props}
+    />
+  );
+};
+
+export default Text;

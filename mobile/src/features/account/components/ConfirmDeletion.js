@@ -1,0 +1,60 @@
+import { useState } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
+
+import Button from '../../../components/Button';
+import Problem from '../../../components/Problem';
+import Sheet from '../../../components/Sheet';
+import Text from '../../../components/Text';
+import TextField from '../../../components/TextField';
+import { SAVE_FAILED, useSaving } from '../../notices/useSaving';
+import { selectOffline } from '../../sync/connectionSlice';
+import { deleteAccount } from '../accountThunks';
+
+const WORD = 'DELETE';
+
+const NOT_DELETED = 'Your account was not deleted, and nothing has changed.';
+// The server may have done it without the reply getting back. The next poll finds out.
+const UNKNOWN =
+  'No answer came. If the deletion went through, this phone will say so once it is back online. If not, nothing has changed.';
+
+const ConfirmDeletion = ({ onClose }) => {
+  const dispatch = useDispatch();
+  const offline = useSelector(selectOffline);
+  const { save, saving } = useSaving();
+  const [typed, setTyped] = useState('');
+  const [problem, setProblem] = useState(null);
+
+  const remove = () =>
+    save(async () => {
+      setProblem(null);
+      const { error, payload } = await dispatch(deleteAccount());
+      if (!error) return;
+      const gatewayLostIt = [502, 504].includes(payload.status);
+      setProblem(payload.unanswered || gatewayLostIt ? UNKNOWN : `${SAVE_FAILED}. ${NOT_DELETED}`);
+    });
+
+  return (
+    <Sheet title="Delete your account?" onClose={onClose}>
+      <Text tone="muted">This cannot be undone.</Text>
+      <TextField
+        label={`Type ${WORD} to confirm`}
+        value={typed}
+        onChangeText={setTyped}
+        autoCapitalize="characters"
+        autoComplete="off"
+        autoCorrect={false}
+      />
+      <Problem message={problem} />
+      <Button
+        kind="danger"
+        label="Delete for good"
+        busy={Boolean(saving)}
+        disabled={offline || typed.trim().toUpperCase() !== WORD}
+        onPress={remove}
+      />
+      <Button kind="quiet" label="Keep my account" onPress={onClose} />
+    </Sheet>
+  );
+};
+
+export default ConfirmDeletion;

@@ -1,0 +1,26 @@
+import { useSelector } from 'react-redux';
+
+import Notice from '../../../components/Notice';
+import { unsentCount } from '../../../utils/words';
+import { selectFarewell } from '../../notices/noticesSlice';
+
+/** Says how the last sign-in ended, and what became of anything unsent. */
+const Farewell = () => {
+  const { reason, unsent } = useSelector(selectFarewell) ?? {};
+  if (reason === 'deleted') {
+    return (
+      <Notice
+        tone="good"
+        title="Your account has been deleted"
+        message="Nothing of it is left on this phone."
+      />
+    );
+  }
+  if (reason !== 'expired' && !unsent) return null;
+  const waiting = `${unsentCount(unsent)} will be sent when you next sign in on this phone.`;
+  return (
+    <Notice title="You are signed out" message={unsent ? waiting : 'Sign in again to carry on.'} />
+  );
+};
+
+export default Farewell;

@@ -1,0 +1,53 @@
+import { useState } from 'react';
+import { useSelector } from 'react-redux';
+
+import Button from '../../../components/Button';
+import Card from '../../../components/Card';
+import ListStatus from '../../../components/ListStatus';
+import Notice from '../../../components/Notice';
+import Screen from '../../../components/Screen';
+import Tray from '../../../components/Tray';
+import { unsentCount } from '../../../utils/words';
+import { selectUnsentCount } from '../../outbox/outboxSlice';
+import { useRemote } from '../../sync/useRemote';
+import { loadAccountSummary } from '../accountThunks';
+import ConfirmDeletion from '../components/ConfirmDeletion';
+import DeletionSummary from '../components/DeletionSummary';
+import ExportRows from '../components/ExportRows';
+
+const DeleteAccountScreen = () => {
+  const unsent = useSelector(selectUnsentCount);
+  const remote = useRemote(loadAccountSummary, unsent);
+  const [confirming, setConfirming] = useState(false);
+
+  return (
+    <Screen
+      title="Delete account"
+      tray={
+        <Tray sentence={remote.offline && 'Deleting your account needs a connection.'}>
+          <Button
+            kind="danger"
+            label="Delete my account"
+            disabled={remote.offline || !remote.data}
+            onPress={() => setConfirming(true)}
+          />
+        </Tray>
+      }
+    >
+      {unsent > 0 && (
+        <Notice
+          title={unsentCount(unsent)}
+          message="What has not been sent is in no export, and is erased from this phone with your account."
+        />
+      )}
+      <Card title="Take your record first">
+        <ExportRows />
+      </Card>
+      {remote.data && <DeletionSummary summary={remote.data} />}
+      <ListStatus remote={remote} />
+      {confirming && <ConfirmDeletion onClose={() => setConfirming(false)} />}
+    </Screen>
+  );
+};
+
+export default DeleteAccountScreen;

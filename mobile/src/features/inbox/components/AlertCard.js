@@ -1,0 +1,48 @@
+import { StyleSheet } from 'react-native';
+
+import { rivalOf } from '../../../../../rules/matches';
+import { cardStyle } from '../../../components/Card';
+import Row from '../../../components/Row';
+import { gap, palette } from '../../../theme';
+import { dayOfMoment, formatNearDay } from '../../../utils/days';
+import { dotted } from '../../../utils/words';
+import { ALERT_KINDS, describeAlert } from '../alertWords';
+
+/** One row of `alertRows`. */
+const AlertCard = ({ row, me, onPress }) => {
+  const rows = row.batch ?? [row];
+  const [{ alert, match }] = rows;
+  const { title, many, icon } = ALERT_KINDS[alert.kind];
+  const unread = rows.filter(each => !each.alert.read).length;
+  const when = formatNearDay(dayOfMoment(alert.created_at));
+
+  const words = row.batch
+    ? {
+        title: `${rows.length} ${many}`,
+        subtitle: `From ${rivalOf(match, me).display_name}\n${dotted(unread > 0 && `${unread} unread`, when)}`,
+        end: row.open ? 'chevron-up' : 'chevron-down',
+        'aria-expanded': row.open,
+      }
+    : {
+        title,
+        subtitle: `${describeAlert(alert.kind, match, me)}\n${dotted(unread > 0 && 'Unread', when)}`,
+        end: unread > 0 && 'circle-medium',
+      };
+  return (
+    <Row
+      {...words}
+      icon={icon}
+      tone={unread ? 'ball' : 'muted'}
+      endTone={unread ? 'ball' : 'muted'}
+      onPress={onPress}
+      style={[cardStyle, styles.card, unread > 0 && styles.unread]}
+    />
+  );
+};
+
+const styles = StyleSheet.create({
+  card: { marginBottom: gap[8], paddingHorizontal: gap[12], paddingVertical: gap[12] },
+  unread: { borderColor: palette.ball },
+});
+
+export default AlertCard;

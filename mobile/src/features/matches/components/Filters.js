@@ -1,0 +1,62 @@
+import { useState } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
+
+import Pill from '../../../components/Pill';
+import PillRow from '../../../components/PillRow';
+import RivalSheet from '../../players/components/RivalSheet';
+import { selectRivals, taggedName } from '../../players/rivals';
+import { filtersChanged, selectFilters, selectHasDeclined } from '../filtersSlice';
+
+const Filters = () => {
+  const dispatch = useDispatch();
+  const { status, rival } = useSelector(selectFilters);
+  const hasDeclined = useSelector(selectHasDeclined);
+  const chosen = useSelector(
+    state => rival && selectRivals(state).find(({ key }) => key === rival),
+  );
+  const [choosing, setChoosing] = useState(false);
+
+  const statuses = [
+    ['all', 'All'],
+    ['validated', 'Validated'],
+    ['notValidated', 'Not Validated'],
+    status === 'waiting' && ['waiting', 'Waiting for you'],
+    (hasDeclined || status === 'declined') && ['declined', 'Declined'],
+  ].filter(Boolean);
+  const pick = key => {
+    setChoosing(false);
+    dispatch(filtersChanged({ rival: key }));
+  };
+
+  return (
+    <PillRow label="Filters">
+      {statuses.map(([value, text]) => (
+        <Pill
+          key={value}
+          text={text}
+          selected={status === value}
+          onPress={() => dispatch(filtersChanged({ status: value }))}
+        />
+      ))}
+      {rival ? (
+        <Pill
+          selected
+          icon="close"
+          text={chosen ? taggedName(chosen) : 'Opponent'}
+          label={`Stop filtering by ${chosen?.display_name ?? 'opponent'}`}
+          onPress={() => pick(null)}
+        />
+      ) : (
+        <Pill
+          icon="chevron-down"
+          text="Opponent"
+          label="Filter by opponent"
+          onPress={() => setChoosing(true)}
+        />
+      )}
+      {choosing && <RivalSheet onPick={pick} onClose={() => setChoosing(false)} />}
+    </PillRow>
+  );
+};
+
+export default Filters;

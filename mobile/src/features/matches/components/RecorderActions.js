@@ -1,0 +1,83 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+
+import { may } from '../../../../../rules/actions';
+import Button from '../../../components/Button';
+import Question from '../../../components/Question';
+import Tray from '../../../components/Tray';
+import { gap } from '../../../theme';
+import { useSaving } from '../../notices/useSaving';
+import HeldActions from '../../outbox/components/HeldActions';
+import { discardMatch } from '../../outbox/outboxThunks';
+import { selectOffline } from '../../sync/connectionSlice';
+import { deleteMatch } from '../matchThunks';
+import LinkGuest from './LinkGuest';
+import NextWaiting from './NextWaiting';
+
+/** What the recorder can do about a match that is not yet validated, sent or not. */
+const RecorderActions = ({ match, me }) => {
+  const dispatch = useDispatch();
+  const navigation = useNavigation();
+  const { id, unsent } = match;
+  const cutOff = useSelector(selectOffline) && !unsent;
+  const { save, saving } = useSaving();
+  const [removing, setRemoving] = useState(false);
+
+  const verb = unsent ? 'Discard' : 'Delete';
+  const remove = () =>
+    save(async () => {
+      await dispatch(unsent ? discardMatch(id) : deleteMatch({ id })).unwrap();
+      navigation.goBack();
+    });
+  const justRejected = match.status === 'pending' && match.corrections.at(-1)?.state === 'rejected';
+
+  return (
+    <Tray sentence={cutOff && 'Changing a sent match needs a connection.'}>
+      {may('accept', match, me) && (
+        <Button
+          label="Review correction"
+          onPress={() => navigation.navigate('ReviewCorrection', { id })}
+        />
+      )}
+      {justRejected && <NextWaiting match={match} me={me} />}
+      {match.held && <HeldActions match={match} me={me} />}
+      {!match.opponent_id && !unsent && <LinkGuest match={match} me={me} disabled={cutOff} />}
+      <View style={styles.pair}>
+        {(unsent || may('edit', match, me)) && (
+          <Button
+            kind="outline"
+            label="Edit"
+            disabled={cutOff}
+            onPress={() => navigation.navigate('EditMatch', { id })}
+            style={styles.half}
+          />
+        )}
+        <Button
+          kind="danger"
+          label={verb}
+          busy={Boolean(saving)}
+          disabled={cutOff}
+          onPress={() => setRemoving(true)}
+          style={styles.half}
+        />
+      </View>
+      {removing && (
+        <Question
+          title={`${verb} this match?`}
+          message={`It leaves your record${match.opponent_id ? " and your opponent's" : ''}. This cannot be undone.`}
+          answers={[{ label: `${verb} match`, kind: 'danger', onPress: remove }]}
+          onClose={() => setRemoving(false)}
+        />
+      )}
+    </Tray>
+  );
+};
+
+const styles = StyleSheet.create({
+  pair: { flexDirection: 'row', flexWrap: 'wrap', gap: gap[8] },
+  half: { flexGrow: 1, minWidth: '45%' },
+});
+
+export default RecorderActions;

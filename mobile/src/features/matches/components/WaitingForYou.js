@@ -1,0 +1,82 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+
+import { rivalKey, rivalOf } from '../../../../../rules/matches';
+import Button from '../../../components/Button';
+import { cardStyle } from '../../../components/Card';
+import Row from '../../../components/Row';
+import Text from '../../../components/Text';
+import { gap, palette } from '../../../theme';
+import { formatDay } from '../../../utils/days';
+import { dotted, formatNumber } from '../../../utils/words';
+import { selectPlayerId } from '../../account/sessionSlice';
+import { answerRoute } from '../answerRoute';
+import { filtersChanged } from '../filtersSlice';
+import { selectWaiting } from '../timeline';
+
+const GROUPS_SHOWN = 3;
+
+/** One row per player and kind of question, so that a batch from one of them buries nobody. */
+const groupsOf = (waiting, me) => {
+  const groups = new Map();
+  for (const match of waiting) {
+    const key = `${match.status} ${rivalKey(match, me)}`;
+    if (!groups.has(key)) groups.set(key, { key, first: match, count: 0 });
+    groups.get(key).count += 1;
+  }
+  return [...groups.values()];
+};
+
+const titleOf = ({ first, count }, me) => {
+  const [did, what] =
+    first.status === 'disputed' ? ['suggested', 'correction'] : ['recorded', 'result'];
+  const howMany = count === 1 ? `a ${what}` : `${formatNumber(count)} ${what}s`;
+  return `${rivalOf(first, me).display_name} ${did} ${howMany}`;
+};
+
+const WaitingForYou = () => {
+  const dispatch = useDispatch();
+  const navigation = useNavigation();
+  const me = useSelector(selectPlayerId);
+  const waiting = useSelector(selectWaiting);
+  if (waiting.length === 0) return null;
+
+  const groups = groupsOf(waiting, me);
+  return (
+    <View style={styles.section}>
+      <Text role="heading" aria-level={2} kind="overline" tone="ball">
+        Waiting for you
+      </Text>
+      {groups.slice(0, GROUPS_SHOWN).map(group => (
+        <Row
+          key={group.key}
+          icon={group.first.status === 'disputed' ? 'swap-horizontal' : 'clipboard-check-outline'}
+          title={titleOf(group, me)}
+          subtitle={dotted(group.first.venue.name, formatDay(group.first.played_on))}
+          end="chevron-right"
+          onPress={() => navigation.navigate(...answerRoute(group.first))}
+          style={[cardStyle, styles.row]}
+        />
+      ))}
+      {waiting.length > Math.min(groups.length, GROUPS_SHOWN) && (
+        <Button
+          kind="link"
+          label={`List all ${formatNumber(waiting.length)} waiting`}
+          onPress={() => dispatch(filtersChanged({ status: 'waiting', rival: null }))}
+        />
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  section: { gap: gap[8] },
+  row: {
+    paddingHorizontal: gap[12],
+    borderColor: palette.ballDim,
+    backgroundColor: palette.ballFaint,
+  },
+});
+
+export default WaitingForYou;

@@ -1,0 +1,33 @@
+import { useSelector } from 'react-redux';
+
+import EmptyState from '../../../components/EmptyState';
+import Placeholders from '../../../components/Placeholders';
+import Screen from '../../../components/Screen';
+import { selectPlayerId } from '../../account/sessionSlice';
+import { selectHistoryComplete } from '../historySlice';
+import { selectMatch } from '../timeline';
+
+/** Hands a screen the match that its route names, or shows why there is none. */
+export const withMatch = MatchScreen => {
+  const WithMatch = ({ navigation, route }) => {
+    const match = useSelector(state => selectMatch(state, route.params.id));
+    const me = useSelector(selectPlayerId);
+    const complete = useSelector(selectHistoryComplete);
+    if (match) return <MatchScreen match={match} me={me} navigation={navigation} />;
+    return (
+      <Screen title="Match">
+        {complete ? (
+          <EmptyState
+            icon="file-remove-outline"
+            title="This match is no longer available"
+            message="Its recorder deleted it or named another opponent."
+            action={{ label: 'Back to Home', onPress: () => navigation.popToTop() }}
+          />
+        ) : (
+          <Placeholders />
+        )}
+      </Screen>
+    );
+  };
+  return WithMatch;
+};

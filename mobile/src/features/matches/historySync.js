@@ -1,0 +1,55 @@
+import { thunk } from '../../utils/thunk';
+import { selectPlayerId } from '../account/sessionSlice';
+import { holdLostMatches } from '../outbox/outboxThunks';
+import { changesReceived, downloadContinued, downloadStarted, selectHistory } from './historySlice';
+
+/**
+ * The server was restored from a backup. The old copy is replaced only once the matches that the
+ * server lost are safe in the outbox, so an interruption merely starts this again.
+ */
+const startAgain = async ({ api, dispatch, getState }) => {
+  const first = await api.matches.page();
+  let { matches, next } = first;
+  while (next) {
+    const page = await api.matches.page(next);
+    matches = matches.concat(page.matches);
+    next = page.next;
+  }
+  const onServer = new Set(matches.map(({ id }) => id));
+  const playerId = selectPlayerId(getState());
+  const lost = selectHistory(getState()).filter(
+    match => match.recorder_id === playerId && !onServer.has(match.id) && !match.opponent?.deleted,
+  );
+  await dispatch(holdLostMatches(lost)).unwrap();
+  dispatch(downloadStarted({ matches, sync: first.sync, next: null }));
+};
+
+const catchUp = async tools => {
+  const { api, dispatch, getState } = tools;
+  let changed = false;
+  for (;;) {
+    const { sync, cursor } = getState().history;
+    if (!sync) dispatch(downloadStarted(await api.matches.page()));
+    else if (cursor) dispatch(downloadContinued({ ...(await api.matches.page(cursor)), cursor }));
+    else {
+      const feed = await api.matches.changes(sync);
+      dispatch(changesReceived({ ...feed, since: sync }));
+      changed ||= feed.sync !== sync;
+      if (!feed.more && getState().history.sync === feed.sync) {
+        return { changed, unread: feed.unread };
+      }
+    }
+    changed ||= !sync || Boolean(cursor);
+  }
+};
+
+/** Brings the phone's history level with the server's, from wherever it stopped. */
+export const syncHistory = thunk('history/sync', (_, tools) =>
+  tools.historyLane(() =>
+    catchUp(tools).catch(async error => {
+      if (error.code !== 'sync_reset') throw error;
+      await startAgain(tools);
+      return { ...(await catchUp(tools)), changed: true };
+    }),
+  ),
+);

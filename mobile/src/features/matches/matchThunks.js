@@ -1,0 +1,42 @@
+import { MAX_LINKED_AT_ONCE } from '../../../../rules/schemas';
+import { thunk } from '../../utils/thunk';
+import { changeMatch } from './historySlice';
+import { syncHistory } from './historySync';
+
+const action = (type, request, { deletes = false } = {}) =>
+  thunk(type, async (argument, tools) => {
+    try {
+      return await changeMatch(tools, () => request(tools.api, argument), deletes && argument.id);
+    } catch (error) {
+      // The match has moved on. Show how it stands now, and never retry on the player's behalf.
+      if ([404, 409].includes(error.status)) await tools.dispatch(syncHistory());
+      throw error;
+    }
+  });
+
+export const approveMatch = action('matches/approve', (api, { id, version }) =>
+  api.matches.approve(id, version),
+);
+export const editMatch = action('matches/edit', (api, { id, ...body }) =>
+  api.matches.edit(id, body),
+);
+export const deleteMatch = action('matches/delete', (api, { id }) => api.matches.delete(id), {
+  deletes: true,
+});
+export const declineMatch = action('matches/decline', (api, { id }) => api.matches.decline(id));
+export const undeclineMatch = action('matches/undecline', (api, { id }) =>
+  api.matches.undecline(id),
+);
+export const suggestCorrection = action('matches/correct', (api, { matchId, ...body }) =>
+  api.matches.correct(matchId, body),
+);
+export const acceptCorrection = action('matches/accept', (api, id) => api.corrections.accept(id));
+export const rejectCorrection = action('matches/reject', (api, id) => api.corrections.reject(id));
+
+export const linkMatches = thunk('matches/link', async ({ playerId, ids }, { api, dispatch }) => {
+  for (let start = 0; start < ids.length; start += MAX_LINKED_AT_ONCE) {
+    const batch = ids.slice(start, start + MAX_LINKED_AT_ONCE);
+    await api.matches.link({ opponent_id: playerId, match_ids: batch });
+  }
+  await dispatch(syncHistory());
+});

@@ -1,0 +1,130 @@
+import { useScrollToTop } from '@react-navigation/native';
+import { useCallback, useEffect, useRef } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+
+import Frame, { contentStyle } from '../../../components/Frame';
+import IconButton from '../../../components/IconButton';
+import Text from '../../../components/Text';
+import { corner, gap, palette } from '../../../theme';
+import { useLargeText } from '../../../theme/useLargeText';
+import { dotted, formatNumber, matchCount } from '../../../utils/words';
+import { selectProfile } from '../../account/sessionSlice';
+import InboxBell from '../../inbox/components/InboxBell';
+import HeldNotices from '../../outbox/components/HeldNotices';
+import { selectStatistics } from '../../statistics/statisticsSlice';
+import { selectOffline, selectSyncFailed } from '../../sync/connectionSlice';
+import { useRefresh } from '../../sync/useRefresh';
+import Filters from '../components/Filters';
+import MatchCard from '../components/MatchCard';
+import NoMatches from '../components/NoMatches';
+import WaitingForYou from '../components/WaitingForYou';
+import { selectFilteredMatches, selectFilters } from '../filtersSlice';
+import { selectHistoryComplete } from '../historySlice';
+import { selectTimeline, selectTwins } from '../timeline';
+
+const BUTTON_SIZE = 56;
+
+const yearOf = match => match?.played_on.slice(0, 4);
+
+// "El Amir" and "Dr Rao" are not greeted by their first word.
+const givenName = name => name.match(/^\S{3,}/)?.[0] ?? name;
+
+const selectSummary = state => {
+  const { played, wins } = selectStatistics(state, false);
+  if (selectSyncFailed(state) && !selectOffline(state)) return "Couldn't refresh. Trying again…";
+  if (!selectHistoryComplete(state)) return played ? `Loading… ${matchCount(played)} so far` : null;
+  return played ? dotted(matchCount(played), `${formatNumber(wins)} won`) : null;
+};
+
+const HomeScreen = ({ navigation }) => {
+  const { id: me, display_name } = useSelector(selectProfile);
+  const summary = useSelector(selectSummary);
+  const matches = useSelector(selectFilteredMatches);
+  const twins = useSelector(selectTwins);
+  const filters = useSelector(selectFilters);
+  const hasMatches = useSelector(state => selectTimeline(state).length > 0);
+  const largeText = useLargeText();
+  const refreshProps = useRefresh();
+  const list = useRef(null);
+  useScrollToTop(list);
+
+  // A head-to-head row sets the filter from another tab, wherever this list was left.
+  useEffect(() => {
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [filters.rival]);
+
+  const open = useCallback(id => navigation.navigate('MatchDetail', { id }), [navigation]);
+  const filtered = filters.status !== 'all' || Boolean(filters.rival);
+
+  const renderMatch = ({ item, index }) => (
+    <View style={styles.item}>
+      {yearOf(item) !== yearOf(matches[index - 1]) && (
+        <Text role="heading" aria-level={2} kind="overline" tone="muted">
+          {yearOf(item)}
+        </Text>
+      )}
+      <MatchCard
+        match={item}
+        me={me}
+        hasTwin={twins.has(item.id)}
+        largeText={largeText}
+        onOpen={open}
+      />
+    </View>
+  );
+
+  return (
+    <Frame root title={`Hi, ${givenName(display_name)}`} subtitle={summary} action={<InboxBell />}>
+      <FlatList
+        ref={list}
+        data={matches}
+        renderItem={renderMatch}
+        initialNumToRender={6}
+        maxToRenderPerBatch={6}
+        windowSize={5}
+        contentContainerStyle={[contentStyle, styles.content]}
+        ListHeaderComponent={
+          <View style={styles.top}>
+            <HeldNotices />
+            <WaitingForYou />
+            {hasMatches && <Filters />}
+            {filtered && matches.length > 0 && (
+              <Text aria-live="polite" kind="detail" tone="muted">
+                {`Showing ${matchCount(matches.length)}`}
+              </Text>
+            )}
+          </View>
+        }
+        ListEmptyComponent={<NoMatches filtered={filtered} />}
+        {...refreshProps}
+      />
+      <IconButton
+        icon="plus"
+        size={28}
+        tone="onBall"
+        label="Record match"
+        onPress={() => navigation.navigate('RecordMatch')}
+        style={styles.record}
+      />
+    </Frame>
+  );
+};
+
+const styles = StyleSheet.create({
+  // Rows carry their own spacing, since the list measures them and would not count a gap.
+  content: { gap: 0, paddingBottom: BUTTON_SIZE + gap[32] },
+  top: { gap: gap[8] },
+  item: { gap: gap[8], paddingTop: gap[12] },
+  record: {
+    position: 'absolute',
+    right: gap[16],
+    bottom: gap[16],
+    width: BUTTON_SIZE,
+    height: BUTTON_SIZE,
+    borderRadius: corner.round,
+    backgroundColor: palette.ball,
+  },
+});
+
+export default HomeScreen;

@@ -1,0 +1,77 @@
+import { useRef, useState } from 'react';
+import { useDispatch, useStore } from 'react-redux';
+
+import { matchSchema } from '../../../../../rules/schemas';
+import Button from '../../../components/Button';
+import { useLeaveGuard } from '../../../components/useLeaveGuard';
+import { useSchemaForm } from '../../../utils/useSchemaForm';
+import { selectPlayerId } from '../../account/sessionSlice';
+import { offerNotifications } from '../../inbox/inboxThunks';
+import { toastShown } from '../../notices/noticesSlice';
+import { useSaving } from '../../notices/useSaving';
+import { saveMatch } from '../../outbox/outboxThunks';
+import { selectUsualVenue } from '../../venues/venuesSlice';
+import EntryScreen from '../components/EntryScreen';
+import { entryPhrase, newEntry } from '../entry';
+import { useSameDayWarning } from '../useSameDayWarning';
+
+const RecordMatchScreen = ({ navigation }) => {
+  const dispatch = useDispatch();
+  const state = useStore().getState();
+  const me = selectPlayerId(state);
+  const [first] = useState(() => newEntry(me, { venue: selectUsualVenue(state) }));
+  const form = useSchemaForm(matchSchema, first);
+  const { save, saving } = useSaving({ form });
+  const lastTried = useRef(null);
+
+  const scored = form.watch(['recorder_games', 'opponent_games']).some(Boolean);
+  const { leave, leaving, question } = useLeaveGuard(scored);
+  const open = id => leave(() => navigation.replace('MatchDetail', { id }));
+  const sameDay = useSameDayWarning({ onOpen: open });
+
+  const startAnother = entry => {
+    dispatch(toastShown(`Saved. ${entryPhrase(entry, me)}.`));
+    form.reset(newEntry(me, entry));
+  };
+
+  const record = (name, entry, then) =>
+    save(async () => {
+      const revised = lastTried.current === entry.id;
+      lastTried.current = entry.id;
+      await dispatch(saveMatch({ entry, revised })).unwrap();
+      if (entry.opponent_id) dispatch(offerNotifications());
+      then(entry);
+    }, name);
+
+  const submit = (name, then) =>
+    form.handleSubmit(entry => {
+      if (!leaving && !saving) sameDay.beforeSaving(entry, () => record(name, entry, then));
+    });
+
+  return (
+    <EntryScreen
+      title="Record match"
+      form={form}
+      actions={
+        <>
+          <Button
+            label="Save"
+            busy={saving === 'save'}
+            onPress={submit('save', ({ id }) => open(id))}
+          />
+          <Button
+            kind="link"
+            label="Save and add another"
+            busy={saving === 'another'}
+            onPress={submit('another', startAnother)}
+          />
+        </>
+      }
+    >
+      {question}
+      {sameDay.question}
+    </EntryScreen>
+  );
+};
+
+export default RecordMatchScreen;

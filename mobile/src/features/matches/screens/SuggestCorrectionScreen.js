@@ -1,0 +1,75 @@
+import { useDispatch } from 'react-redux';
+import { v4 as uuid } from 'uuid';
+
+import { changedFields, RESULT_FIELDS } from '../../../../../rules/matches';
+import {
+  correctionSchema,
+  MAX_NOTE_LENGTH,
+  UNCHANGED_CORRECTION_MESSAGE,
+} from '../../../../../rules/schemas';
+import Button from '../../../components/Button';
+import FormText from '../../../components/FormText';
+import { useLeaveGuard } from '../../../components/useLeaveGuard';
+import { useSchemaForm } from '../../../utils/useSchemaForm';
+import { useSaving } from '../../notices/useSaving';
+import { sendOutbox } from '../../outbox/outboxThunks';
+import EntryScreen from '../components/EntryScreen';
+import { withMatch } from '../components/withMatch';
+import { entryOf, resultOf } from '../entry';
+import { suggestCorrection } from '../matchThunks';
+import { useRevision } from '../useRevision';
+
+const SuggestCorrectionScreen = ({ match, me }) => {
+  const dispatch = useDispatch();
+  // The id is the correction's own, so that a retry suggests nothing twice.
+  const form = useSchemaForm(correctionSchema, {
+    ...entryOf(match, me),
+    id: uuid(),
+    version: match.version,
+    note: '',
+  });
+  const { save, saving } = useSaving({ form });
+  const { leave, leaving, question } = useLeaveGuard(form.formState.isDirty);
+  const revision = useRevision('correct', match, me, saving || leaving);
+
+  const submit = form.handleSubmit(({ id, note, ...entry }) => {
+    if (changedFields(match, entry, RESULT_FIELDS).length === 0) {
+      return form.setError('root', { message: UNCHANGED_CORRECTION_MESSAGE });
+    }
+    return save(async () => {
+      // The venue may be one that still waits in the outbox.
+      await dispatch(sendOutbox());
+      const correction = { id, note, version: match.version, ...resultOf(entry) };
+      await dispatch(suggestCorrection({ matchId: match.id, ...correction })).unwrap();
+      leave();
+    });
+  });
+
+  return (
+    <EntryScreen
+      typed
+      title="Suggest correction"
+      form={form}
+      {...revision}
+      actions={
+        <Button
+          label="Send correction"
+          busy={Boolean(saving)}
+          disabled={Boolean(revision.hindrance)}
+          onPress={submit}
+        />
+      }
+    >
+      <FormText
+        multiline
+        form={form}
+        name="note"
+        label="Note (optional)"
+        hint={`Up to ${MAX_NOTE_LENGTH} characters.`}
+      />
+      {question}
+    </EntryScreen>
+  );
+};
+
+export default withMatch(SuggestCorrectionScreen);

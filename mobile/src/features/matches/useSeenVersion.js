@@ -1,0 +1,29 @@
+import { useState } from 'react';
+
+import Notice from '../../components/Notice';
+import Changes from './components/Changes';
+import { differences, standingOf } from './matchWords';
+
+// An unsent match that reaches the server becomes its first version, unchanged.
+const versionOf = match => match.version ?? 1;
+
+/**
+ * Holds a screen to the version of the match that it opened with. When a newer one arrives,
+ * `notice` shows what changed, and the screen offers nothing until the player has acknowledged it.
+ * With `resultOnly`, a version whose result is the same needs no acknowledging.
+ */
+export const useSeenVersion = (match, me, { resultOnly = false } = {}) => {
+  const [seen, setSeen] = useState(match);
+  const changes = differences(match, seen, match);
+  const unseen = resultOnly ? changes.length > 0 : versionOf(seen) !== versionOf(match);
+  if (!unseen) return null;
+  return (
+    <Notice
+      title="This match has changed"
+      message={`It is now: ${standingOf(match, me)}.`}
+      action={{ label: 'I have seen the change', onPress: () => setSeen(match) }}
+    >
+      <Changes changes={changes} verb="Now" />
+    </Notice>
+  );
+};

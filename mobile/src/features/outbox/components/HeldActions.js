@@ -1,0 +1,52 @@
+import { useState } from 'react';
+import { useDispatch } from 'react-redux';
+
+import Button from '../../../components/Button';
+import { entryOf, naming } from '../../matches/entry';
+import { useSaving } from '../../notices/useSaving';
+import GuestSheet from '../../players/components/GuestSheet';
+import { resendMatches, saveMatch } from '../outboxThunks';
+
+/** The ways on for a queued match that the server refused or lost. */
+const HeldActions = ({ match, me }) => {
+  const dispatch = useDispatch();
+  const { save, saving } = useSaving();
+  const [askingName, setAskingName] = useState(false);
+  const { held, opponent } = match;
+  // Sending the same thing again cannot change these answers.
+  if (['already_approved', 'id_taken'].includes(held.code)) return null;
+
+  const unavailable = held.code === 'opponent_unavailable';
+  const keepAsGuest = guest => {
+    setAskingName(false);
+    const entry = { ...entryOf(match, me), ...naming(guest) };
+    save(() => dispatch(saveMatch({ entry, revised: true })).unwrap(), 'keep');
+  };
+
+  return (
+    <>
+      {unavailable && (
+        <Button
+          label="Keep as not on the app"
+          busy={saving === 'keep'}
+          onPress={() => setAskingName(true)}
+        />
+      )}
+      <Button
+        kind={unavailable ? 'outline' : 'primary'}
+        label="Send again"
+        busy={saving === 'resend'}
+        onPress={() => save(() => dispatch(resendMatches([match.id])).unwrap(), 'resend')}
+      />
+      {askingName && (
+        <GuestSheet
+          name={opponent.deleted || opponent.unnamed ? '' : opponent.display_name}
+          onPick={keepAsGuest}
+          onClose={() => setAskingName(false)}
+        />
+      )}
+    </>
+  );
+};
+
+export default HeldActions;

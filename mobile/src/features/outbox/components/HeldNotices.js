@@ -1,0 +1,46 @@
+import { useNavigation } from '@react-navigation/native';
+import { useDispatch, useSelector } from 'react-redux';
+
+import Notice from '../../../components/Notice';
+import { matchCount } from '../../../utils/words';
+import { useSaving } from '../../notices/useSaving';
+import { selectOutbox } from '../outboxSlice';
+import { LOST_BY_SERVER, resendMatches } from '../outboxThunks';
+
+/** Brings held matches to the top of Home, since their dates may put them far down the list. */
+const HeldNotices = () => {
+  const dispatch = useDispatch();
+  const navigation = useNavigation();
+  const { save, saving } = useSaving();
+  const held = useSelector(selectOutbox).filter(item => item.kind === 'match' && item.held);
+  const lost = held.filter(item => item.held.code === LOST_BY_SERVER).map(({ id }) => id);
+  const refused = held.filter(item => item.held.code !== LOST_BY_SERVER);
+
+  return (
+    <>
+      {lost.length > 0 && (
+        <Notice
+          title={`The server lost ${matchCount(lost.length)}`}
+          message="It was restored from a backup. This phone still has what you recorded, and your opponents will be asked to confirm again."
+          action={{
+            label: 'Send again',
+            busy: Boolean(saving),
+            onPress: () => save(() => dispatch(resendMatches(lost)).unwrap()),
+          }}
+        />
+      )}
+      {refused.length > 0 && (
+        <Notice
+          tone="danger"
+          title={`${matchCount(refused.length)} could not be sent`}
+          action={{
+            label: 'See why',
+            onPress: () => navigation.navigate('MatchDetail', { id: refused[0].id }),
+          }}
+        />
+      )}
+    </>
+  );
+};
+
+export default HeldNotices;

@@ -1,0 +1,149 @@
+import { ENTRY_FIELDS } from '../../../../rules/matches';
+import { ApiError } from '../../api/ApiError';
+import { thunk } from '../../utils/thunk';
+import { selectPlayerId } from '../account/sessionSlice';
+import { selectHistory } from '../matches/historySlice';
+import { nameForgotten, nameRemembered } from '../players/playersSlice';
+import { selectOffline, sendingDelayed, sendingResumed } from '../sync/connectionSlice';
+import { deliver } from './delivery';
+import { itemsPut, itemsRemoved, selectItem, selectOutbox } from './outboxSlice';
+
+export const LOST_BY_SERVER = 'lost_by_server';
+
+const bodyOf = entry =>
+  Object.fromEntries(['id', ...ENTRY_FIELDS].map(field => [field, entry[field] ?? null]));
+
+/** Puts items at the back of the queue and on disk, or fails. Returns a way to take them back. */
+const enqueue = async ({ dispatch, getState, outboxWritten }, drafts) => {
+  const state = getState();
+  const before = drafts.map(({ id }) => selectItem(state, id)).filter(Boolean);
+  const lastOrder = state.outbox.items.at(-1)?.order ?? 0;
+  const items = drafts.map((draft, index) => ({
+    owner: selectPlayerId(state),
+    order: lastOrder + index + 1,
+    queued_at: new Date().toISOString(),
+    ...draft,
+  }));
+  const takeBack = () => {
+    dispatch(itemsRemoved(items.map(({ id }) => id)));
+    dispatch(itemsPut(before));
+  };
+  dispatch(itemsPut(items));
+  try {
+    await outboxWritten();
+  } catch (error) {
+    takeBack();
+    throw error;
+  }
+  return takeBack;
+};
+
+/** Sends one item. A refusal is kept on it; any other failure is thrown. */
+const send = async (item, tools) => {
+  const { dispatch, getState } = tools;
+  let held;
+  try {
+    await deliver[item.kind](item, tools);
+  } catch (error) {
+    if (!error.final) throw error;
+    const { status, code, message, field } = error;
+    held = { status, code, message, field };
+  }
+  // Edited or discarded in flight: the newer item still has to go.
+  if (selectItem(getState(), item.id) !== item) return;
+  dispatch(held ? itemsPut([{ ...item, held }]) : itemsRemoved([item.id]));
+  // An unavailable player may have deleted their account, so their name goes then too.
+  if (!held || held.code === 'opponent_unavailable') dispatch(nameForgotten(item.id));
+};
+
+/** Sends in order, one at a time. Resolves to `{ id, error }` if an item stopped the queue. */
+const drain = tools =>
+  tools.outboxLane(async () => {
+    const { dispatch, getState } = tools;
+    for (;;) {
+      const item = selectOutbox(getState()).find(({ held }) => !held);
+      if (!item || selectOffline(getState())) return null;
+      try {
+        await send(item, tools);
+        dispatch(sendingResumed());
+      } catch (error) {
+        dispatch(sendingDelayed(Date.now()));
+        return { id: item.id, error };
+      }
+    }
+  });
+
+export const sendOutbox = thunk('outbox/send', (_, tools) => drain(tools));
+
+/**
+ * Saves for a player who is watching. With no answer the item stays queued; on a refusal or a
+ * server error it is taken back and the error thrown, so that their form stays.
+ */
+const enqueueAndSend = async (tools, draft) => {
+  const takeBack = await enqueue(tools, [draft]);
+  if (selectOffline(tools.getState())) return;
+  const stopped = await drain(tools);
+  const held = selectItem(tools.getState(), draft.id)?.held;
+  const error = held ? new ApiError(held) : stopped?.id === draft.id && stopped.error;
+  if (stopped?.error.signedOut) throw stopped.error;
+  if (!error || error.unanswered) return;
+  takeBack();
+  throw error;
+};
+
+/** Saves a new match, or a new version (`revised`) of one that may have been sent before. */
+export const saveMatch = thunk('outbox/saveMatch', async ({ entry, revised }, tools) => {
+  const { id, rival, venue } = entry;
+  if (rival.id) tools.dispatch(nameRemembered({ id, name: rival.display_name }));
+  try {
+    await enqueueAndSend(tools, { id, kind: 'match', body: bodyOf(entry), venue, revised });
+  } finally {
+    if (!selectItem(tools.getState(), id)) tools.dispatch(nameForgotten(id));
+  }
+});
+
+export const saveVenue = thunk('outbox/saveVenue', (venue, tools) =>
+  enqueueAndSend(tools, { id: venue.id, kind: 'venue', body: venue }),
+);
+
+export const discardMatch = thunk('outbox/discard', async (id, tools) => {
+  const { dispatch, getState } = tools;
+  const stored = selectHistory(getState()).find(match => match.id === id);
+  if (stored?.status === 'approved') dispatch(itemsRemoved([id]));
+  // The phone cannot know that no send ever arrived, so the server is always told.
+  else await enqueue(tools, [{ id, kind: 'deletion' }]);
+  dispatch(nameForgotten(id));
+  drain(tools);
+});
+
+/** Keeps matches that a restored server no longer has, until their recorder decides. */
+export const holdLostMatches = thunk('outbox/holdLost', async (matches, tools) => {
+  const held = { code: LOST_BY_SERVER, message: 'The server lost this match in a restore.' };
+  const unqueued = matches.filter(({ id }) => !selectItem(tools.getState(), id)).reverse();
+  for (const { id, opponent } of unqueued) {
+    if (opponent) tools.dispatch(nameRemembered({ id, name: opponent.display_name }));
+  }
+  await enqueue(
+    tools,
+    unqueued.map(match => ({
+      id: match.id,
+      kind: 'match',
+      body: bodyOf(match),
+      venue: match.venue,
+      held,
+    })),
+  );
+});
+
+/** Sends held matches again, each behind its venue, which the server may lack as well. */
+export const resendMatches = thunk('outbox/resend', async (ids, tools) => {
+  const matches = ids.map(id => selectItem(tools.getState(), id));
+  const venues = new Map(
+    matches.map(({ venue }) => [venue.id, selectItem(tools.getState(), venue.id)?.body ?? venue]),
+  );
+  await enqueue(tools, [
+    ...[...venues].map(([id, body]) => ({ id, kind: 'venue', body })),
+    ...matches.map(({ held, order, ...item }) => item),
+  ]);
+  await drain(tools);
+});

@@ -1,0 +1,22 @@
+import { thunk } from '../../utils/thunk';
+import { profileReceived, selectProfile } from '../account/sessionSlice';
+
+/** The player's profile, or null before they have set one up. */
+export const fetchProfile = api =>
+  api.profile.get().catch(error => {
+    if (error.code !== 'no_profile') throw error;
+    return null;
+  });
+
+export const refreshProfile = thunk('profile/refresh', async (_, { api, dispatch, getState }) => {
+  const held = selectProfile(getState());
+  const profile = await fetchProfile(api);
+  // A save that finished meanwhile is newer than this reply.
+  if (selectProfile(getState()) === held) dispatch(profileReceived(profile));
+});
+
+export const saveProfile = thunk('profile/save', async (values, { api, dispatch }) => {
+  const { display_name, country, region, home_venue_id, visibility } = values;
+  const body = { display_name, country, region, home_venue_id, visibility };
+  dispatch(profileReceived(await api.profile.save(body)));
+});

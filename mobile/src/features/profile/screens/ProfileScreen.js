@@ -1,0 +1,101 @@
+import { useDispatch, useSelector } from 'react-redux';
+
+import { DEFAULT_VISIBILITY } from '../../../../../rules/players';
+import { profileSchema } from '../../../../../rules/schemas';
+import Button from '../../../components/Button';
+import Card from '../../../components/Card';
+import CountryField from '../../../components/CountryField';
+import FormText from '../../../components/FormText';
+import Screen from '../../../components/Screen';
+import Tray from '../../../components/Tray';
+import { useLeaveGuard } from '../../../components/useLeaveGuard';
+import { useSchemaForm } from '../../../utils/useSchemaForm';
+import { signOut } from '../../account/accountThunks';
+import { selectProfile } from '../../account/sessionSlice';
+import { useSaving } from '../../notices/useSaving';
+import VenueField from '../../venues/components/VenueField';
+import VisibilityChoice from '../components/VisibilityChoice';
+import { saveProfile } from '../profileThunks';
+
+/** Profile setup for a newcomer, and the same form for editing later. */
+const ProfileScreen = ({ navigation, route }) => {
+  const dispatch = useDispatch();
+  const profile = useSelector(selectProfile);
+  const settingUp = route.name === 'ProfileSetup';
+  const form = useSchemaForm(profileSchema, {
+    display_name: profile?.display_name ?? '',
+    country: profile?.country ?? null,
+    region: profile?.region ?? '',
+    home_venue: profile?.home_venue ?? null,
+    home_venue_id: profile?.home_venue_id ?? null,
+    visibility: profile?.visibility ?? DEFAULT_VISIBILITY,
+  });
+  const { errors, isDirty } = form.formState;
+  const { save, saving } = useSaving({ form });
+  const { leave, question } = useLeaveGuard(isDirty && !settingUp);
+  const [homeVenue, country, visibility] = form.watch(['home_venue', 'country', 'visibility']);
+
+  const set = (name, value) => form.setValue(name, value, { shouldDirty: true });
+  const setHomeVenue = venue => {
+    set('home_venue', venue);
+    set('home_venue_id', venue?.id ?? null);
+  };
+  const submit = form.handleSubmit(values =>
+    save(async () => {
+      await dispatch(saveProfile(values)).unwrap();
+      // A newcomer is moved on by having a profile.
+      if (!settingUp) leave(() => navigation.popTo('Tabs', { screen: 'Home' }));
+    }),
+  );
+
+  return (
+    <Screen
+      typed
+      root={settingUp}
+      title={settingUp ? 'Set up your profile' : 'Edit profile'}
+      tray={
+        <Tray problem={errors.root?.message}>
+          <Button label="Save profile" busy={Boolean(saving)} onPress={submit} />
+          {settingUp && (
+            <>
+              <Button kind="quiet" label="Sign out" onPress={() => dispatch(signOut())} />
+              <Button
+                kind="quiet"
+                label="Delete account"
+                onPress={() => navigation.navigate('DeleteAccount')}
+              />
+            </>
+          )}
+        </Tray>
+      }
+    >
+      <FormText
+        form={form}
+        name="display_name"
+        label="Display name"
+        hint="The name your opponents will search for."
+        autoCapitalize="words"
+        autoComplete="name"
+        autoCorrect={false}
+      />
+      <CountryField form={form} />
+      <FormText form={form} name="region" label="Region (optional)" autoCapitalize="words" />
+      <VenueField
+        label="Home venue (optional)"
+        venue={homeVenue}
+        country={country}
+        problem={errors.home_venue_id?.message}
+        onChange={setHomeVenue}
+      />
+      {homeVenue && (
+        <Button kind="link" label="Remove home venue" onPress={() => setHomeVenue(null)} />
+      )}
+      <Card title="Visibility">
+        <VisibilityChoice value={visibility} onChange={choice => set('visibility', choice)} />
+      </Card>
+      {question}
+    </Screen>
+  );
+};
+
+export default ProfileScreen;

@@ -1,0 +1,82 @@
+import { useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import Button from '../../../components/Button';
+import Card from '../../../components/Card';
+import Tap from '../../../components/Tap';
+import Text from '../../../components/Text';
+import { gap, palette } from '../../../theme';
+import { useLargeText } from '../../../theme/useLargeText';
+import { formatNumber } from '../../../utils/words';
+import { taggedName, withTags } from '../../players/rivals';
+
+const FIRST_ROWS = 8;
+const MORE_ROWS = 50;
+const COLUMNS = { played: 'played', wins: 'won', losses: 'lost', draws: 'drawn' };
+
+const cells = (textOf, props) =>
+  Object.keys(COLUMNS).map(column => (
+    <Text key={column} align="right" style={styles.cell} {...props}>
+      {textOf(column)}
+    </Text>
+  ));
+
+const HeadToHead = ({ rows, onOpen }) => {
+  const largeText = useLargeText();
+  const [shown, setShown] = useState(FIRST_ROWS);
+  const rivals = useMemo(() => withTags(rows.map(({ rival }) => rival)), [rows]);
+
+  return (
+    <Card title="Head-to-head">
+      <View>
+        {!largeText && (
+          <View aria-hidden style={styles.heads}>
+            {cells(column => COLUMNS[column][0].toUpperCase(), { kind: 'caption', tone: 'muted' })}
+          </View>
+        )}
+        {rows.slice(0, shown).map((row, index) => {
+          const name = taggedName(rivals[index]);
+          const spelt = Object.entries(COLUMNS)
+            .map(([column, word]) => `${word} ${formatNumber(row[column])}`)
+            .join(', ');
+          return (
+            <Tap
+              key={row.key}
+              label={`${name}: ${spelt}`}
+              onPress={() => onOpen(row.key)}
+              style={[styles.row, !largeText && styles.abreast]}
+            >
+              <Text kind="label" style={!largeText && styles.name}>
+                {name}
+              </Text>
+              {largeText ? (
+                <Text kind="detail" tone="muted">
+                  {spelt}
+                </Text>
+              ) : (
+                cells(column => row[column], { kind: 'label' })
+              )}
+            </Tap>
+          );
+        })}
+        {rows.length > shown && (
+          <Button
+            kind="link"
+            label={`Show more (${formatNumber(rows.length - shown)} left)`}
+            onPress={() => setShown(shown + MORE_ROWS)}
+          />
+        )}
+      </View>
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  heads: { flexDirection: 'row', justifyContent: 'flex-end', paddingBottom: gap[4] },
+  row: { paddingVertical: gap[8], borderTopWidth: 1, borderTopColor: palette.hairline },
+  abreast: { flexDirection: 'row', alignItems: 'center' },
+  name: { flex: 1 },
+  cell: { minWidth: 42 },
+});
+
+export default HeadToHead;

@@ -1,0 +1,21 @@
+import { createSelector, createSlice } from '@reduxjs/toolkit';
+
+import { statisticsOf } from '../../../../rules/statistics';
+import { selectPlayerId } from '../account/sessionSlice';
+import { selectHistory } from '../matches/historySlice';
+
+const statisticsSlice = createSlice({
+  name: 'statistics',
+  initialState: { approvedOnly: false },
+  reducers: { approvedOnlySet: (state, { payload }) => ({ approvedOnly: payload }) },
+});
+
+export const { approvedOnlySet } = statisticsSlice.actions;
+export const selectApprovedOnly = state => state.statistics.approvedOnly;
+
+export const selectStatistics = createSelector(
+  [selectHistory, selectPlayerId, (state, approvedOnly) => approvedOnly],
+  (matches, me, approvedOnly) => statisticsOf(matches, me, { approvedOnly }),
+);
+
+export default statisticsSlice.reducer;

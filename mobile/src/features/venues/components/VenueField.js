@@ -1,0 +1,56 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useId, useState } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
+
+import PickerField from '../../../components/PickerField';
+import { venueLabel } from '../../matches/matchWords';
+import { briefVenue, selectChosenVenue, venueChosen } from '../venuesSlice';
+import VenueSheet from './VenueSheet';
+
+/** Chooses a venue, going by way of Add venue when it is not listed. */
+const VenueField = ({ label, venue, country, problem, onChange }) => {
+  const dispatch = useDispatch();
+  const navigation = useNavigation();
+  const field = useId();
+  const chosen = useSelector(selectChosenVenue);
+  const [open, setOpen] = useState(false);
+
+  useEffect(() => {
+    if (chosen?.field !== field) return;
+    dispatch(venueChosen(null));
+    onChange(chosen.venue);
+  }, [dispatch, chosen, field, onChange]);
+
+  const pick = picked => {
+    setOpen(false);
+    onChange(briefVenue(picked));
+  };
+  const add = name => {
+    setOpen(false);
+    navigation.navigate('AddVenue', { field, name, ...(country && { country }) });
+  };
+
+  return (
+    <>
+      <PickerField
+        icon="map-marker"
+        label={label}
+        value={venue && venueLabel(venue)}
+        prompt="Choose a venue"
+        problem={problem}
+        onPress={() => setOpen(true)}
+      />
+      {open && (
+        <VenueSheet
+          title="Venue"
+          chosenId={venue?.id}
+          onPick={pick}
+          onAdd={add}
+          onClose={() => setOpen(false)}
+        />
+      )}
+    </>
+  );
+};
+
+export default VenueField;

@@ -1,0 +1,63 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useState } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+
+import EmptyState from '../../../components/EmptyState';
+import Frame from '../../../components/Frame';
+import IconButton from '../../../components/IconButton';
+import ListStatus from '../../../components/ListStatus';
+import SearchBox from '../../../components/SearchBox';
+import { gap } from '../../../theme';
+import VenueOrder from '../components/VenueOrder';
+import VenueRow from '../components/VenueRow';
+import { useVenueSearch } from '../useVenueSearch';
+
+const VenuesScreen = ({ navigation }) => {
+  const [query, setQuery] = useState('');
+  const search = useVenueSearch(query);
+  const { venues, remote } = search;
+  useFocusEffect(remote.reload);
+  const add = () => navigation.navigate('AddVenue', { name: query });
+
+  return (
+    <Frame
+      root
+      title="Venues"
+      action={<IconButton icon="plus" size={28} tone="ball" label="Add venue" onPress={add} />}
+    >
+      <View style={styles.inset}>
+        <SearchBox label="Search by name or city" value={query} onChange={setQuery} />
+      </View>
+      <FlatList
+        tabIndex={0}
+        data={venues}
+        renderItem={({ item }) => <VenueRow venue={item} />}
+        onEndReached={search.loadMore}
+        onRefresh={remote.reload}
+        refreshing={false}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        initialNumToRender={12}
+        windowSize={5}
+        contentContainerStyle={styles.inset}
+        ListHeaderComponent={<VenueOrder search={search} />}
+        ListEmptyComponent={
+          !remote.loading &&
+          !remote.failed && (
+            <EmptyState
+              icon="map-marker-plus"
+              title={query ? 'No venue found' : 'No venues yet'}
+              message="Add it once, and every player can find it."
+              action={{ label: 'Add a venue', onPress: add }}
+            />
+          )
+        }
+        ListFooterComponent={<ListStatus remote={remote} />}
+      />
+    </Frame>
+  );
+};
+
+const styles = StyleSheet.create({ inset: { paddingHorizontal: gap[16], paddingTop: gap[4] } });
+
+export default VenuesScreen;

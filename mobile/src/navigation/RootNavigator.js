@@ -1,0 +1,116 @@
+import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useEffect, useState } from 'react';
+import { useSelector } from 'react-redux';
+
+import { OfflineContext } from '../components/OfflineBanner';
+import { useAnnouncement } from '../components/useAnnouncement';
+import DeleteAccountScreen from '../features/account/screens/DeleteAccountScreen';
+import ResetPasswordScreen from '../features/account/screens/ResetPasswordScreen';
+import SignInScreen from '../features/account/screens/SignInScreen';
+import { selectPlayerId, selectProfile } from '../features/account/sessionSlice';
+import FeedbackScreen from '../features/feedback/screens/FeedbackScreen';
+import InboxScreen from '../features/inbox/screens/InboxScreen';
+import EditMatchScreen from '../features/matches/screens/EditMatchScreen';
+import MatchDetailScreen from '../features/matches/screens/MatchDetailScreen';
+import RecordMatchScreen from '../features/matches/screens/RecordMatchScreen';
+import ReviewCorrectionScreen from '../features/matches/screens/ReviewCorrectionScreen';
+import SuggestCorrectionScreen from '../features/matches/screens/SuggestCorrectionScreen';
+import BlockedScreen from '../features/players/screens/BlockedScreen';
+import ProfileScreen from '../features/profile/screens/ProfileScreen';
+import PrivacyScreen from '../features/settings/screens/PrivacyScreen';
+import { selectOffline } from '../features/sync/connectionSlice';
+import { useSyncLoop } from '../features/sync/useSyncLoop';
+import AddVenueScreen from '../features/venues/screens/AddVenueScreen';
+import { onNotificationTap } from '../services/notifications';
+import { navigationTheme } from '../theme';
+import { guardScreen } from './guardScreen';
+import { linkingFrom, openedToDelete } from './linking';
+import TabsNavigator from './TabsNavigator';
+
+const Stack = createNativeStackNavigator();
+
+const ANY_ACCOUNT = { AddVenue: AddVenueScreen, DeleteAccount: DeleteAccountScreen };
+
+/** The screens of each stage of a sign-in. The first is where the stage begins. */
+const STAGES = {
+  signedOut: { SignIn: SignInScreen, ResetPassword: ResetPasswordScreen },
+  newcomer: { ProfileSetup: ProfileScreen, ...ANY_ACCOUNT },
+  player: {
+    Tabs: TabsNavigator,
+    RecordMatch: RecordMatchScreen,
+    MatchDetail: MatchDetailScreen,
+    EditMatch: EditMatchScreen,
+    SuggestCorrection: SuggestCorrectionScreen,
+    ReviewCorrection: ReviewCorrectionScreen,
+    Inbox: InboxScreen,
+    EditProfile: ProfileScreen,
+    Blocked: BlockedScreen,
+    Feedback: FeedbackScreen,
+    ...ANY_ACCOUNT,
+  },
+};
+
+const selectStage = state => {
+  if (!selectPlayerId(state)) return 'signedOut';
+  return selectProfile(state) ? 'player' : 'newcomer';
+};
+
+const RootNavigator = () => {
+  const navigation = useNavigationContainerRef();
+  const stage = useSelector(selectStage);
+  const offline = useSelector(selectOffline) && stage !== 'signedOut';
+  const [linking] = useState(() => linkingFrom(Object.keys(STAGES[stage])[0]));
+  const [ready, setReady] = useState(false);
+  // The link for deleting an account leads through sign-in, and then on to its screen.
+  const [cameToDelete, setCameToDelete] = useState(openedToDelete() && stage === 'signedOut');
+
+  useSyncLoop();
+  useAnnouncement(offline && 'Offline');
+
+  useEffect(() => {
+    if (!ready || !cameToDelete || stage === 'signedOut') return undefined;
+    // The navigator takes on the stage's screens just after this effect.
+    const timer = setTimeout(() => {
+      setCameToDelete(false);
+      navigation.navigate('DeleteAccount');
+    });
+    return () => clearTimeout(timer);
+  }, [navigation, ready, cameToDelete, stage]);
+
+  useEffect(() => {
+    if (!ready || stage !== 'player') return undefined;
+    return onNotificationTap(({ matchId: id }) =>
+      id ? navigation.navigate('MatchDetail', { id }) : navigation.navigate('Inbox'),
+    );
+  }, [navigation, ready, stage]);
+
+  return (
+    <OfflineContext value={offline}>
+      <NavigationContainer
+        ref={navigation}
+        theme={navigationTheme}
+        linking={linking}
+        documentTitle={{ enabled: false }}
+        onReady={() => setReady(true)}
+      >
+        <Stack.Navigator screenLayout={guardScreen} screenOptions={{ headerShown: false }}>
+          <Stack.Group navigationKey={stage}>
+            {Object.entries({ ...STAGES[stage], Privacy: PrivacyScreen }).map(([name, screen]) => (
+              <Stack.Screen
+                key={name}
+                name={name}
+                component={screen}
+                // Another match is another screen, with nothing carried over from the last.
+                getId={({ params }) => params?.id}
+                initialParams={name === 'SignIn' && cameToDelete ? { toDelete: true } : undefined}
+              />
+            ))}
+          </Stack.Group>
+        </Stack.Navigator>
+      </NavigationContainer>
+    </OfflineContext>
+  );
+};
+
+export default RootNavigator;

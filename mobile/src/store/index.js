@@ -1,0 +1,88 @@
+import { combineReducers, configureStore } from '@reduxjs/toolkit';
+import { persistReducer, persistStore } from 'redux-persist';
+
+import { createApi } from '../api';
+import { endSession } from '../features/account/accountThunks';
+import session, { sessionEnded } from '../features/account/sessionSlice';
+import community from '../features/community/communitySlice';
+import inbox from '../features/inbox/inboxSlice';
+import filters from '../features/matches/filtersSlice';
+import history from '../features/matches/historySlice';
+import notices from '../features/notices/noticesSlice';
+import outbox from '../features/outbox/outboxSlice';
+import players from '../features/players/playersSlice';
+import statistics from '../features/statistics/statisticsSlice';
+import connection, { reachabilityLearnt } from '../features/sync/connectionSlice';
+import venues from '../features/venues/venuesSlice';
+import { reportCrash } from '../services/crashReports';
+import { SERVER_URL } from '../services/serverAddress';
+import { storage as deviceStorage } from '../services/storage';
+import { createLane } from '../utils/lane';
+import { createHistoryStorage } from './historyStorage';
+import { createOutboxStorage } from './outboxStorage';
+
+const clearedAtSignOut = reducers =>
+  Object.fromEntries(
+    Object.entries(reducers).map(([name, reducer]) => [
+      name,
+      (state, action) => reducer(sessionEnded.match(action) ? undefined : state, action),
+    ]),
+  );
+
+// With its default timeout, redux-persist would start empty on a slow phone and save that.
+const persisted = (config, reducer) =>
+  persistReducer({ version: 1, timeout: 0, writeFailHandler: reportCrash, ...config }, reducer);
+
+const createReducer = (storage, outboxStorage) => {
+  const small = { session, inbox, players, venues, community, statistics };
+  const own = clearedAtSignOut({ ...small, history, filters, connection });
+  const whole = { serialize: false, deserialize: false };
+  return persisted(
+    { key: 'app', storage, whitelist: Object.keys(small) },
+    combineReducers({
+      ...own,
+      notices,
+      history: persisted(
+        { key: 'history', storage: createHistoryStorage(storage), ...whole },
+        own.history,
+      ),
+      outbox: persisted({ key: 'outbox', storage: outboxStorage, ...whole }, outbox),
+    }),
+  );
+};
+
+/** The app's state, with `opened` resolving once what the phone has stored is back in it. */
+export const createStore = ({ storage = deviceStorage, serverUrl = SERVER_URL } = {}) => {
+  const outboxStorage = createOutboxStorage(storage);
+
+  const extraArgument = {
+    api: createApi({
+      baseURL: serverUrl,
+      onReachable: reachable => store.dispatch(reachabilityLearnt(reachable)),
+      onUnauthorized: code =>
+        store.dispatch(endSession(code === 'account_deleted' ? 'deleted' : 'expired')),
+    }),
+    historyLane: createLane(),
+    outboxLane: createLane(),
+    alertsLane: createLane(),
+    flushStorage: () => persistor.flush(),
+    outboxWritten: () => {
+      persistor.flush();
+      return outboxStorage.written();
+    },
+  };
+
+  const store = configureStore({
+    reducer: createReducer(storage, outboxStorage),
+    // Both checks would walk a whole career on every action.
+    middleware: defaults =>
+      defaults({ thunk: { extraArgument }, immutableCheck: false, serializableCheck: false }),
+    devTools: __DEV__,
+  });
+
+  let persistor;
+  const opened = new Promise(resolve => {
+    persistor = persistStore(store, null, resolve);
+  });
+  return { store, opened, flush: extraArgument.flushStorage };
+};

@@ -1,0 +1,94 @@
+import { DarkTheme } from '@react-navigation/native';
+import { configureFonts, MD3DarkTheme } from 'react-native-paper';
+
+import { FONT_FACTOR, fontFamily } from '../services/textScale';
+
+export const palette = {
+  page: '#000000',
+  card: '#111111',
+  raised: '#161616',
+  sheet: '#1A1A1A',
+  hairline: 'rgba(255, 255, 255, 0.08)',
+  line: 'rgba(255, 255, 255, 0.15)',
+  pressed: 'rgba(255, 255, 255, 0.1)',
+  ball: '#FFCC00',
+  ballFaint: 'rgba(255, 204, 0, 0.1)',
+  ballSoft: 'rgba(255, 204, 0, 0.2)',
+  ballDim: 'rgba(255, 204, 0, 0.33)',
+  onBall: '#000000',
+  ink: '#FFFFFF',
+  muted: '#A0AAB5',
+  mutedTint: 'rgba(160, 170, 181, 0.15)',
+  good: '#2ED573',
+  goodTint: 'rgba(46, 213, 115, 0.15)',
+  waiting: '#FF9F2E',
+  waitingTint: 'rgba(255, 143, 0, 0.15)',
+  danger: '#FF8078',
+  dangerTint: 'rgba(244, 67, 54, 0.15)',
+  badge: '#D32F2F',
+  clear: 'transparent',
+};
+
+export const gap = { 4: 4, 8: 8, 12: 12, 16: 16, 20: 20, 24: 24, 32: 32 };
+
+export const corner = { tag: 6, control: 10, card: 14, tray: 20, sheet: 28, round: 999 };
+
+/** The smallest thing a thumb is asked to hit. */
+export const TARGET = 48;
+
+/** Sheets and dialogs stay phone-sized on a tablet or in a desktop browser. */
+export const WIDEST = 480;
+
+export const face = {
+  regular: fontFamily('Outfit-Regular'),
+  medium: fontFamily('Outfit-Medium'),
+  semibold: fontFamily('Outfit-SemiBold'),
+  bold: fontFamily('Outfit-Bold'),
+  heavy: fontFamily('Outfit-ExtraBold'),
+};
+
+const style = (size, family, extra) => ({
+  fontFamily: family,
+  fontSize: size * FONT_FACTOR,
+  lineHeight: Math.round(size * 1.3) * FONT_FACTOR,
+  ...extra,
+});
+
+export const lettering = {
+  score: style(40, face.heavy),
+  brand: style(32, face.heavy),
+  headline: style(24, face.bold),
+  title: style(20, face.bold),
+  heading: style(18, face.semibold),
+  strong: style(16, face.semibold),
+  body: style(16, face.regular),
+  label: style(14, face.semibold),
+  detail: style(14, face.regular),
+  caption: style(12, face.medium),
+  overline: style(12, face.bold, { letterSpacing: 1, textTransform: 'uppercase' }),
+};
+
+export const paperTheme = {
+  ...MD3DarkTheme,
+  fonts: configureFonts({ config: { fontFamily: face.regular, fontWeight: 'normal' } }),
+  colors: {
+    ...MD3DarkTheme.colors,
+    primary: palette.ball,
+    onPrimary: palette.onBall,
+    background: palette.page,
+    surface: palette.card,
+    surfaceVariant: palette.raised,
+    onSurface: palette.ink,
+    onSurfaceVariant: palette.muted,
+    outline: palette.line,
+    outlineVariant: palette.hairline,
+    error: palette.danger,
+    inverseSurface: palette.ink,
+    inverseOnSurface: palette.page,
+  },
+};
+
+export const navigationTheme = {
+  ...DarkTheme,
+  colors: { ...DarkTheme.colors, primary: palette.ball, background: palette.page },
+};
