@@ -11,13 +11,11 @@ const refusalFor = error => {
   return error.statusCode >= 400 && error.statusCode < 500 ? new Refusal('unreadable') : null;
 };
 
-const FAILURE = { status: 500, code: 'server_error', message: 'Something went wrong. Try again.' };
-
 /** The one place where an error becomes a reply. */
 export const createErrorHandler = log => (error, request, reply) => {
   const refusal = refusalFor(error);
   if (!refusal) log(`${request.method} ${request.routeOptions.url} failed`, error);
-  const { status, code, message, field, retryAfter } = refusal ?? FAILURE;
+  const { status, code, message, field, retryAfter } = refusal ?? new Refusal('server_error');
   if (retryAfter) reply.header('retry-after', retryAfter);
   reply.code(status).type('application/json').send({ error: { code, message, field } });
 };

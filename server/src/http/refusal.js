@@ -17,6 +17,7 @@ const REFUSALS = {
   invalid: [422, 'That value is not allowed.'],
   opponent_unavailable: [422, 'This player is not available as an opponent.'],
   rate_limited: [429, 'Too many tries. Wait a while, then try again.'],
+  server_error: [500, 'Something went wrong. Try again.'],
 };
 
 /** The answer "no", by its code. Thrown inside a transaction, it also undoes that. */

@@ -19,6 +19,9 @@ const CAREER_DAYS = 25 * 365;
 const GAMES = [0, 1, 2, 3];
 const SCORES = GAMES.flatMap(a => GAMES.map(b => [a, b])).filter(([a, b]) => isValidScore(a, b));
 
+let hashing;
+const sharedPasswordHash = () => (hashing ??= hashPassword(PASSWORD));
+
 const insertAll = async (trx, table, rows) => {
   for (let start = 0; start < rows.length; start += ROWS_PER_STATEMENT) {
     await trx
@@ -33,7 +36,7 @@ const insertAll = async (trx, table, rows) => {
  * Returns `{ id, name, email, password, token }` for each, which `playerFor` turns into a client.
  */
 export const seedPlayers = async (db, people) => {
-  const [passwordHash, now] = [await hashPassword(PASSWORD), timestamp()];
+  const [passwordHash, now] = [await sharedPasswordHash(), timestamp()];
   const players = people.map(person => ({
     id: randomUUID(),
     email: `${randomUUID()}@example.com`,
