@@ -1,0 +1,17 @@
+import { existsSync } from 'node:fs';
+import { delimiter, join } from 'node:path';
+
+import { chromium } from 'playwright-core';
+
+const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+const onPath = () =>
+  NAMES.flatMap(name => process.env.PATH.split(delimiter).map(dir => join(dir, name))).find(
+    existsSync,
+  );
+
+export const launchBrowser = () => {
+  const executablePath = process.env.CHROMIUM ?? onPath();
+  if (!executablePath) throw new Error('Install Chromium, or set CHROMIUM to its path.');
+  return chromium.launch({ executablePath });
+};

@@ -1,0 +1,55 @@
+const PATIENCE_MS = 12000;
+
+/**
+ * One phone: a browser context of its own, driven by what a player can see. Screens beneath the
+ * top one stay in the page, so every look-up keeps to what is visible and not hidden from readers.
+ * `textScale` enlarges text as a reader's own font size does; other options go to Playwright.
+ */
+export const openPhone = async (browser, url, { textScale = 1, path = '', ...options } = {}) => {
+  const context = await browser.newContext({
+    viewport: { width: 390, height: 844 },
+    hasTouch: true,
+    ...options,
+  });
+  context.setDefaultTimeout(PATIENCE_MS);
+  const page = await context.newPage();
+  const crashes = [];
+  page.on('pageerror', error => crashes.push(error));
+  const devtools = await context.newCDPSession(page);
+  await devtools.send('Page.enable');
+  await devtools.send('Page.setFontSizes', { fontSizes: { standard: 16 * textScale } });
+
+  const named = name => ({ name, exact: typeof name === 'string' });
+  const inView = page.locator(':not([aria-hidden="true"] *)').filter({ visible: true });
+  const role = (kind, name) => page.getByRole(kind, named(name));
+  const text = words => page.getByText(words, { exact: true }).and(inView);
+  const control = name =>
+    ['radio', 'tab', 'checkbox'].reduce(
+      (any, kind) => any.or(role(kind, name)),
+      role('button', name),
+    );
+
+  const phone = {
+    context,
+    page,
+    devtools,
+    crashes,
+    taps: 0,
+    role,
+    text,
+    control,
+    field: name =>
+      page.getByLabel(name, { exact: true }).and(page.locator('input, textarea')).and(inView),
+    open: (at = '') => page.goto(`${url}/app/${at}`),
+    tap: async name => {
+      phone.taps += 1;
+      await (name.click ? name : control(name).last()).click();
+    },
+    type: (name, value) => phone.field(name).fill(value),
+    sees: words => text(words).first().waitFor(),
+    loses: words => text(words).first().waitFor({ state: 'detached' }),
+    close: () => context.close(),
+  };
+  await phone.open(path);
+  return phone;
+};
