@@ -29,7 +29,7 @@ const project = (platform, testMatch) => ({
 
 module.exports = {
   // A first run compiles React Native while the first test's clock is running.
-  testTimeout: 60_000,
+  testTimeout: 120_000,
   projects: [
     project('ios', ['**/*.test.js']),
     // Only what can differ between the phones runs twice.
