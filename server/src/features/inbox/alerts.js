@@ -84,6 +84,14 @@ export const markAlertRead = async (trx, playerId, alertId) => {
   return numUpdatedRows > 0;
 };
 
+export const markAllRead = (trx, playerId) =>
+  trx
+    .updateTable('alerts')
+    .set({ read: 1 })
+    .where('user_id', '=', playerId)
+    .where(IS_UNREAD)
+    .execute();
+
 export const markMatchRead = (trx, playerId, matchId) => setMatchRead(trx, { playerId, matchId });
 
 export const removeUnreadResult = (trx, playerId, matchId) =>

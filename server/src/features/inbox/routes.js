@@ -2,12 +2,17 @@ import { pathId } from '../../http/input.js';
 import { cursorFor, pageRequest } from '../../http/paging.js';
 import { Refusal } from '../../http/refusal.js';
 import { changeAccount } from '../profile/locks.js';
-import { ALERT_CURSOR, alertPage, countUnread, markAlertRead } from './alerts.js';
+import { ALERT_CURSOR, alertPage, countUnread, markAlertRead, markAllRead } from './alerts.js';
 
 export const inboxRoutes = (app, { db }) => {
   app.get('/alerts', async ({ player, query }) => {
     const { rows, after } = await alertPage(db, player.id, pageRequest(query, ALERT_CURSOR));
     return { alerts: rows, unread: await countUnread(db, player.id), next: cursorFor(after) };
+  });
+
+  app.post('/alerts/read', async ({ player }, reply) => {
+    await changeAccount(db, player.id, trx => markAllRead(trx, player.id));
+    return reply.code(204).send();
   });
 
   app.post('/alerts/:id/read', async (request, reply) => {
