@@ -45,6 +45,11 @@ const buildProgram = () => {
     .option('--since <day>', 'only from this day on, as YYYY-MM-DD')
     .action(run('./feedback.js'));
 
+  program
+    .command('compact')
+    .description('rewrite the database without the remains of deleted rows; stop the server first')
+    .action(run('./compact.js'));
+
   return program;
 };
 

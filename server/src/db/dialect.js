@@ -25,12 +25,3 @@ export const jsonBuilders = db => {
   };
   return { object, boolean, array };
 };
-
-/** Removes the old copies of rows that SQLite's write-ahead log still holds. */
-export const emptyWriteAheadLog = async db => {
-  if (!isSqlite(db)) return;
-  const { rows } = await sql`pragma wal_checkpoint(truncate)`.execute(db);
-  if (rows[0].busy) {
-    throw Object.assign(new Error('Another process is reading the log.'), { code: 'SQLITE_BUSY' });
-  }
-};

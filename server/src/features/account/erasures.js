@@ -4,7 +4,7 @@
 import { open } from 'node:fs/promises';
 import { dirname } from 'node:path';
 
-import { emptyWriteAheadLog } from '../../db/dialect.js';
+import { removeStaleCopies } from '../../db/stale-copies.js';
 import { removeMailOf } from '../../mail/mailer.js';
 
 const withSync = async (path, flags, work) => {
@@ -32,7 +32,7 @@ export const finishErasures = async (db, { deletedIdsFile, mailDir }) => {
 
   await recordDeletedIds(deletedIdsFile, ids);
   for (const id of ids) await removeMailOf(mailDir, id);
-  await emptyWriteAheadLog(db);
+  await removeStaleCopies(db);
   for (const id of ids) {
     await db.deleteFrom('pending_erasures').where('player_id', '=', id).execute();
   }

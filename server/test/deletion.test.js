@@ -1,0 +1,233 @@
+import assert from 'node:assert/strict';
+import { mkdir, readdir, readFile, rmdir } from 'node:fs/promises';
+import { join } from 'node:path';
+import { describe, test } from 'node:test';
+
+import { sql } from 'kysely';
+
+import { digest } from '../src/db/values.js';
+import { FATES } from '../src/features/account/fates.js';
+import { startServer } from '../src/server.js';
+import { assertInvariants } from './support/invariants.js';
+import { savedMails } from './support/mail.js';
+import { openPhone } from './support/phone.js';
+import { clientFor, ok, signUpPlayer } from './support/players.js';
+import { startTestServer } from './support/server.js';
+import { isPostgres, refused, times, useServer } from './support/suite.js';
+
+const tableNames = async db => (await db.introspection.getTables()).map(({ name }) => name).sort();
+
+const dumpTables = async db => {
+  const dump = {};
+  for (const name of await tableNames(db)) {
+    const rows = await db.selectFrom(name).selectAll().execute();
+    dump[name] = rows.map(row => JSON.stringify(row)).sort();
+  }
+  return dump;
+};
+
+const dumpFiles = async dir => {
+  const entries = await readdir(dir, { recursive: true, withFileTypes: true });
+  const paths = entries.filter(each => each.isFile()).map(each => join(each.parentPath, each.name));
+  return (await Promise.all(paths.map(path => readFile(path, 'latin1')))).join('\n');
+};
+
+const deletedIds = ({ settings }) => readFile(settings.deletedIdsFile, 'utf8').catch(() => '');
+
+describe('deleting an account', () => {
+  const server = useServer({ env: { RATE_LIMITS: 'on' } });
+  const anyone = () => clientFor(server.url);
+
+  /** A player with every kind of data, in which each of their own texts holds `marker`. */
+  const playerWithEverything = async marker => {
+    const [bob, cy, gone] = await server.players('Bob', 'Cy', 'Gone');
+    const leaver = await signUpPlayer(server.url, {
+      name: `Old ${marker}`,
+      email: `${marker}@example.com`,
+    });
+    const home_venue_id = (await leaver.addVenue()).id;
+    await leaver.updateProfile({ display_name: marker, region: marker, home_venue_id });
+
+    const note = { opponent_games: 2, note: `Note by ${marker}` };
+    await leaver.record(`Guest of ${marker}`);
+    await ok(leaver.delete(`/matches/${(await leaver.record(`Deleted ${marker}`)).id}`));
+    await bob.approve(await leaver.record(bob));
+    await bob.correct(await leaver.record(bob), { opponent_games: 2, note: 'Note by Bob' });
+    await leaver.record(bob);
+    await bob.accept(await leaver.correct(await bob.record(leaver), note));
+    await leaver.correct(await bob.record(leaver), note);
+    await bob.record(leaver);
+    await leaver.correct(await gone.record(leaver), note);
+    await ok(gone.delete('/account'));
+
+    await ok(leaver.put(`/blocks/${cy.id}`));
+    await ok(cy.put(`/blocks/${leaver.id}`));
+    await ok(leaver.post('/feedback', { category: 'other', message: `${marker} `.repeat(150) }));
+    await anyone().post('/auth/signin', { email: leaver.email, password: 'wrong' });
+    await ok(anyone().post('/auth/reset', { email: leaver.email }));
+    return { leaver, bob, cy };
+  };
+
+  test('every table has a declared fate', async () => {
+    assert.deepEqual(Object.keys(FATES).sort(), await tableNames(server.db));
+  });
+
+  test('the player is told beforehand what goes and what stays', async () => {
+    const { leaver } = await playerWithEverything('preview');
+    assert.deepEqual(await ok(leaver.get('/account')), {
+      id: leaver.id,
+      email: leaver.email,
+      erased: {
+        guest_matches: 1,
+        orphaned_matches: 1,
+        alerts: 7,
+        feedback: 1,
+        blocks: 1,
+        notes: 3,
+      },
+      kept: { matches: 6, venues: 2 },
+    });
+  });
+
+  test('nothing of the player is left in a table, a file or the log', async () => {
+    const { leaver, bob } = await playerWithEverything('zqxmarker');
+    await ok(anyone().post('/auth/reset', { email: bob.email }));
+    const account = server.db.selectFrom('accounts').selectAll().where('id', '=', leaver.id);
+    const { password_hash } = await account.executeTakeFirst();
+    const traces = ['zqxmarker', password_hash, digest(leaver.email)];
+    const tracesIn = text => traces.filter(trace => text.includes(trace));
+    assert.deepEqual(tracesIn(JSON.stringify(await dumpTables(server.db))), traces);
+    assert.deepEqual(tracesIn(await dumpFiles(server.dataDir)), isPostgres ? [traces[0]] : traces);
+
+    assert.equal((await leaver.delete('/account')).status, 204);
+    const tables = await dumpTables(server.db);
+    assert.deepEqual(tracesIn(JSON.stringify(tables)), []);
+    assert.deepEqual(tracesIn(await dumpFiles(server.dataDir)), []);
+    assert.deepEqual(server.logged, []);
+
+    const holdsId = rows => rows.some(row => row.includes(leaver.id));
+    const holders = Object.keys(tables).filter(name => holdsId(tables[name]));
+    assert.deepEqual(holders, ['corrections', 'matches', 'profiles']);
+    const profile = JSON.parse(tables.profiles.find(row => row.includes(leaver.id)));
+    assert.deepEqual(Object.values(profile).filter(Boolean), [leaver.id, 1]);
+    assert.ok((await savedMails(server.dataDir)).some(mail => mail.includes(bob.email)));
+    assert.ok((await deletedIds(server)).split('\n').includes(leaver.id));
+    await assertInvariants(server.db);
+  });
+
+  test('the opponent keeps every match, frozen, and their own notes and alerts', async () => {
+    const { leaver, bob } = await playerWithEverything('frozen');
+    const phone = await openPhone(bob);
+    const [before, alerts] = [await bob.matches(), await bob.alerts()];
+    const { activity, venues } = await dumpTables(server.db);
+    await ok(leaver.delete('/account'));
+
+    const after = await bob.matches();
+    const expected = before.map((match, index) => ({
+      ...match,
+      [match.recorder_id === leaver.id ? 'recorder' : 'opponent']: {
+        id: leaver.id,
+        display_name: 'Deleted player',
+        deleted: true,
+      },
+      ...(match.status === 'disputed' && {
+        status: 'pending',
+        version: match.version + 1,
+        updated_at: after[index].updated_at,
+      }),
+      corrections: match.corrections.map(correction => ({
+        ...correction,
+        state: correction.state === 'open' ? 'rejected' : correction.state,
+        note: correction.proposed_by === bob.id ? 'Note by Bob' : null,
+      })),
+    }));
+    assert.deepEqual([after, await bob.alerts()], [expected, alerts]);
+    await phone.assertCatchesUp();
+    const left = await dumpTables(server.db);
+    assert.deepEqual([left.activity, left.venues.length], [activity, venues.length]);
+
+    await ok(bob.delete('/account'));
+    assert.ok(!(await dumpTables(server.db)).matches.join().includes(bob.id));
+  });
+
+  test('other phones learn of it, and the address starts afresh', async () => {
+    const { leaver } = await playerWithEverything('afresh');
+    const otherPhone = clientFor(
+      server.url,
+      (await ok(anyone().post('/auth/signin', leaver))).token,
+    );
+    await ok(leaver.delete('/account'));
+
+    await refused(leaver.delete('/account'), 401, 'account_deleted');
+    await refused(otherPhone.get('/matches'), 401, 'account_deleted');
+    await refused(anyone().post('/auth/signin', leaver), 401, 'wrong_credentials');
+    const reborn = await signUpPlayer(server.url, { email: leaver.email });
+    assert.deepEqual([reborn.id === leaver.id, await reborn.matches()], [false, []]);
+  });
+
+  test('a failure midway leaves the account whole, and no id for a restore to delete', async t => {
+    const { leaver } = await playerWithEverything('whole');
+    const before = await dumpTables(server.db);
+    t.mock.method(FATES, 'profiles', () =>
+      Promise.reject(new Error(`No room for ${leaver.email}`)),
+    );
+
+    await refused(leaver.delete('/account'), 500, 'server_error');
+    assert.deepEqual(await dumpTables(server.db), before);
+    assert.ok(!(await deletedIds(server)).includes(leaver.id));
+    assert.ok((await savedMails(server.dataDir)).some(mail => mail.includes(leaver.email)));
+    const [line, ...more] = server.logged.splice(0);
+    assert.deepEqual([JSON.parse(line).event, more], ['DELETE /account failed', []]);
+    assert.ok(!line.includes(leaver.email));
+  });
+});
+
+describe('a deletion whose last step fails', () => {
+  test('stands, and the next start finishes it', async t => {
+    const server = await startTestServer();
+    t.after(server.close);
+    const leaver = await signUpPlayer(server.url);
+    await ok(clientFor(server.url).post('/auth/reset', { email: leaver.email }));
+    await mkdir(server.settings.deletedIdsFile);
+
+    assert.equal((await leaver.delete('/account')).status, 204);
+    assert.match(server.logged.join(), /EISDIR/);
+    await rmdir(server.settings.deletedIdsFile);
+    await (await startServer(server.settings)).close();
+
+    assert.equal((await deletedIds(server)).trim(), leaver.id);
+    assert.ok(!(await dumpFiles(server.dataDir)).includes(leaver.email));
+  });
+});
+
+describe('deleting accounts from a well-used SQLite file', { skip: isPostgres }, () => {
+  const server = useServer();
+
+  test('removes the copies that secure_delete misses when rows move between pages', async () => {
+    const { db, dataDir } = server;
+    const players = await server.players(...times(600, () => 'Player'));
+    const markerOf = ({ id }) => `zq${id.slice(0, 8)}`;
+    const setRegions = regionOf =>
+      db.transaction().execute(async trx => {
+        for (const [index, player] of players.entries()) {
+          const region = regionOf(player, index);
+          await trx.updateTable('profiles').set({ region }).where('id', '=', player.id).execute();
+        }
+      });
+    const withStrayCopies = async candidates => {
+      const bytes = await dumpFiles(dataDir);
+      return candidates.filter(player => bytes.includes(markerOf(player)));
+    };
+
+    for (const round of [1, 2, 3]) {
+      await setRegions((player, index) => markerOf(player).repeat(1 + ((index * round) % 8)));
+    }
+    await setRegions(() => null);
+    await sql`pragma wal_checkpoint(truncate)`.execute(db);
+    const leavers = (await withStrayCopies(players)).slice(0, 5);
+    assert.ok(leavers.length > 0);
+
+    for (const leaver of leavers) await ok(leaver.delete('/account'));
+    assert.deepEqual(await withStrayCopies(leavers), []);
+  });
+});
