@@ -32,7 +32,7 @@ const Bars = ({ title, bars }) => {
       aria-label={`${title}. ${bars.map(({ name, value }) => `${name}: ${value}`).join(', ')}`}
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
     >
-      <View style={styles.plot}>
+      <View style={[styles.plot, { paddingLeft: (slot - barWidth) / 2 }]}>
         {width > 0 && (
           <BarChart
             data={data}
@@ -41,7 +41,7 @@ const Bars = ({ title, bars }) => {
             maxValue={tallest * HEADROOM}
             barWidth={barWidth}
             spacing={slot - barWidth}
-            initialSpacing={(slot - barWidth) / 2}
+            initialSpacing={0}
             endSpacing={0}
             barBorderTopLeftRadius={corner.tag / 2}
             barBorderTopRightRadius={corner.tag / 2}

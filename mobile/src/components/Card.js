@@ -4,8 +4,8 @@ import { corner, gap, palette } from '../theme';
 import Text from './Text';
 
 /** A rounded section, with a small capital title and something `aside` of it if wanted. */
-const Card = ({ title, tone = 'ball', aside, style, children }) => (
-  <View style={[cardStyle, styles.card, style]}>
+const Card = ({ title, tone = 'ball', aside, style, children, ...props }) => (
+  <View style={[cardStyle, styles.card, style]} {...props}>
     {title && (
       <View style={styles.top}>
         <Text role="heading" aria-level={2} kind="overline" tone={tone} style={styles.title}>

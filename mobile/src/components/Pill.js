@@ -5,11 +5,12 @@ import Icon from './Icon';
 import Tap from './Tap';
 import Text from './Text';
 
-/** One of a row of choices. With an `icon` it is a button that opens more. */
-const Pill = ({ text, label = text, selected, icon, onPress, style }) => (
+/** One of a row of choices. With `role` 'button' it does something other than choose itself. */
+const Pill = ({ text, label = text, role = 'radio', selected, icon, onPress, style }) => (
   <Tap
     label={label}
-    {...(!icon && { role: 'radio', 'aria-checked': selected })}
+    role={role}
+    aria-checked={role === 'radio' ? selected : undefined}
     onPress={onPress}
     style={[styles.target, style]}
   >

@@ -1,3 +1,4 @@
+import { useLargeText } from '../theme/useLargeText';
 import TextField from './TextField';
 
 const LONGEST_QUERY = 80;
@@ -7,7 +8,7 @@ const SearchBox = ({ label, value, onChange }) => (
     bare
     icon="magnify"
     label={label}
-    placeholder={label}
+    placeholder={useLargeText() ? 'Search' : label}
     value={value}
     onChangeText={onChange}
     maxLength={LONGEST_QUERY}

@@ -1,10 +1,10 @@
-import { Text as NativeText } from 'react-native';
+import { Text as NativeText, StyleSheet } from 'react-native';
 
 import { FONT_FACTOR } from '../services/textScale';
 import { lettering, palette } from '../theme';
 
 // Large type grows less than body text, as it does in the phones' own apps.
-const GROWTH_LIMIT = { score: 1.5, brand: 1.25, headline: 1.5, title: 1.5 };
+const GROWTH_LIMIT = { score: 1.5, brand: 1.25, headline: 1.5, title: 1.65 };
 
 const limited = (base, limit) => {
   const shrink = Math.min(1, limit / FONT_FACTOR);
@@ -18,6 +18,7 @@ const Text = ({ kind = 'body', tone = 'ink', align, growthLimit, style, ...props
     <NativeText
       maxFontSizeMultiplier={limit}
       style={[
+        styles.text,
         base,
         limit && limited(base, limit),
         { color: palette[tone], textAlign: align },
@@ -27,5 +28,8 @@ const Text = ({ kind = 'body', tone = 'ink', align, growthLimit, style, ...props
     />
   );
 };
+
+// Lets one long word break in a browser, as it does on a phone.
+const styles = StyleSheet.create({ text: { minWidth: 0 } });
 
 export default Text;

@@ -48,15 +48,8 @@ export const syncAlerts = thunk('inbox/sync', async (_, tools) => {
   if (selectInbox(tools.getState()).stale) await loadAlerts(tools);
 });
 
-export const loadOlderAlerts = thunk(
-  'inbox/loadOlder',
-  (_, { api, dispatch, getState, alertsLane }) =>
-    alertsLane(async () => {
-      const { alerts, next } = selectInbox(getState());
-      if (!next) return;
-      const older = await api.alerts.page(next);
-      dispatch(alertsReceived({ ...older, alerts: [...alerts, ...older.alerts] }));
-    }),
+export const loadOlderAlerts = thunk('inbox/loadOlder', (cursor, { api }) =>
+  api.alerts.page(cursor),
 );
 
 export const readAlertsOf = thunk('inbox/read', async (matchId, tools) => {

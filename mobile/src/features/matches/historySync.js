@@ -1,3 +1,5 @@
+import { isFrozen } from '../../../../rules/actions';
+import { clearNotifications } from '../../services/notifications';
 import { thunk } from '../../utils/thunk';
 import { selectPlayerId } from '../account/sessionSlice';
 import { holdLostMatches } from '../outbox/outboxThunks';
@@ -35,6 +37,8 @@ const catchUp = async tools => {
       const feed = await api.matches.changes(sync);
       dispatch(changesReceived({ ...feed, since: sync }));
       changed ||= feed.sync !== sync;
+      // A notification that is still showing may name a player who has now left.
+      if (feed.matches.some(isFrozen)) clearNotifications();
       if (!feed.more && getState().history.sync === feed.sync) {
         return { changed, unread: feed.unread };
       }

@@ -36,7 +36,7 @@ const Toast = () => {
 const styles = StyleSheet.create({
   toast: {
     position: 'absolute',
-    left: 52,
+    left: gap[12],
     right: gap[12],
     minHeight: 48,
     justifyContent: 'center',

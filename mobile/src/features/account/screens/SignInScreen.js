@@ -60,7 +60,7 @@ const SignInScreen = ({ navigation, route }) => {
       {route.params?.toDelete && !justLeft && (
         <Notice tone="muted" message="Sign in to delete your account." />
       )}
-      <Card style={styles.card}>
+      <Card role="form" style={styles.card}>
         <Segments label="Sign in or sign up" options={MODES} value={isNew} onChange={switchTo} />
         <EmailField
           form={form}

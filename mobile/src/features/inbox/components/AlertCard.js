@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 
+import { awaitedPlayer } from '../../../../../rules/actions';
 import { rivalOf } from '../../../../../rules/matches';
 import { cardStyle } from '../../../components/Card';
 import Row from '../../../components/Row';
@@ -14,18 +15,20 @@ const AlertCard = ({ row, me, onPress }) => {
   const [{ alert, match }] = rows;
   const { title, many, icon } = ALERT_KINDS[alert.kind];
   const unread = rows.filter(each => !each.alert.read).length;
+  // An alert outlives its question, and must not go on asking it.
+  const settled = alert.kind !== 'approved' && rows.every(each => awaitedPlayer(each.match) !== me);
   const when = formatNearDay(dayOfMoment(alert.created_at));
 
   const words = row.batch
     ? {
         title: `${rows.length} ${many}`,
-        subtitle: `From ${rivalOf(match, me).display_name}\n${dotted(unread > 0 && `${unread} unread`, when)}`,
+        subtitle: `From ${rivalOf(match, me).display_name}\n${dotted(unread > 0 && `${unread} unread`, settled && 'Answered', when)}`,
         end: row.open ? 'chevron-up' : 'chevron-down',
         'aria-expanded': row.open,
       }
     : {
         title,
-        subtitle: `${describeAlert(alert.kind, match, me)}\n${dotted(unread > 0 && 'Unread', when)}`,
+        subtitle: `${describeAlert(alert.kind, match, me)}\n${dotted(unread > 0 && 'Unread', settled && 'Answered', when)}`,
         end: unread > 0 && 'circle-medium',
       };
   return (

@@ -16,15 +16,15 @@ import { poll } from '../../sync/syncThunks';
 import { useRefresh } from '../../sync/useRefresh';
 import { alertRows } from '../alertRows';
 import AlertCard from '../components/AlertCard';
-import { selectInbox } from '../inboxSlice';
-import { loadOlderAlerts, readAllAlerts } from '../inboxThunks';
+import { readAllAlerts } from '../inboxThunks';
+import { useAlertPages } from '../useAlertPages';
 
 const InboxScreen = ({ navigation }) => {
   const dispatch = useDispatch();
   const insets = useSafeAreaInsets();
   const me = useSelector(selectPlayerId);
   const matches = useSelector(selectTimeline);
-  const { alerts, unread, next, stale } = useSelector(selectInbox);
+  const { alerts, unread, next, stale, loadOlder } = useAlertPages();
   const offline = useSelector(selectOffline);
   const stuck = useSelector(selectSyncFailed) || offline;
   const refreshProps = useRefresh();
@@ -36,7 +36,6 @@ const InboxScreen = ({ navigation }) => {
     dispatch(poll());
   }, [dispatch]);
 
-  const loadOlder = () => paging.save(() => dispatch(loadOlderAlerts()).unwrap());
   const press = ({ key, batch, open, match }) => {
     if (!batch) navigation.navigate('MatchDetail', { id: match.id });
     else setOpened(open ? opened.filter(other => other !== key) : [...opened, key]);
@@ -92,7 +91,7 @@ const InboxScreen = ({ navigation }) => {
               label="Show older alerts"
               busy={Boolean(paging.saving)}
               disabled={offline}
-              onPress={loadOlder}
+              onPress={() => paging.save(loadOlder)}
             />
           )
         }

@@ -41,6 +41,7 @@ const Filters = () => {
       {rival ? (
         <Pill
           selected
+          role="button"
           icon="close"
           text={chosen ? taggedName(chosen) : 'Opponent'}
           label={`Stop filtering by ${chosen?.display_name ?? 'opponent'}`}
@@ -48,7 +49,7 @@ const Filters = () => {
         />
       ) : (
         <Pill
-          icon="chevron-down"
+          role="button"
           text="Opponent"
           label="Filter by opponent"
           onPress={() => setChoosing(true)}

@@ -40,7 +40,7 @@ const styles = StyleSheet.create({
   stepper: { gap: 2 },
   controls: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center' },
   step: { borderRadius: corner.round, backgroundColor: palette.ballFaint },
-  games: { minWidth: 34, maxWidth: 64, flexGrow: 1 },
+  games: { minWidth: 34, maxWidth: 42, flexGrow: 1 },
 });
 
 export default GamesStepper;

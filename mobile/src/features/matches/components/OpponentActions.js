@@ -36,7 +36,7 @@ const OpponentActions = ({ match, me }) => {
   const sentence = `${resultPhrase('opponent', match, recorder.display_name)}. ${consequence}`;
 
   return (
-    <Tray sentence={offline ? 'Answering needs a connection.' : canApprove && sentence}>
+    <Tray decisive sentence={offline ? 'Answering needs a connection.' : canApprove && sentence}>
       {(declined || disputed) && <NextWaiting match={match} me={me} />}
       {canApprove &&
         button('approve', {

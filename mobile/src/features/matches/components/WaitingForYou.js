@@ -45,9 +45,19 @@ const WaitingForYou = () => {
   const groups = groupsOf(waiting, me);
   return (
     <View style={styles.section}>
-      <Text role="heading" aria-level={2} kind="overline" tone="ball">
-        Waiting for you
-      </Text>
+      <View style={styles.top}>
+        <Text role="heading" aria-level={2} kind="overline" tone="ball" style={styles.title}>
+          Waiting for you
+        </Text>
+        {waiting.length > Math.min(groups.length, GROUPS_SHOWN) && (
+          <Button
+            kind="link"
+            label={`List all ${formatNumber(waiting.length)}`}
+            style={styles.listAll}
+            onPress={() => dispatch(filtersChanged({ status: 'waiting', rival: null }))}
+          />
+        )}
+      </View>
       {groups.slice(0, GROUPS_SHOWN).map(group => (
         <Row
           key={group.key}
@@ -59,18 +69,19 @@ const WaitingForYou = () => {
           style={[cardStyle, styles.row]}
         />
       ))}
-      {waiting.length > Math.min(groups.length, GROUPS_SHOWN) && (
-        <Button
-          kind="link"
-          label={`List all ${formatNumber(waiting.length)} waiting`}
-          onPress={() => dispatch(filtersChanged({ status: 'waiting', rival: null }))}
-        />
-      )}
     </View>
   );
 };
 
 const styles = StyleSheet.create({
+  top: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
+  listAll: { marginVertical: -gap[8], paddingHorizontal: 0 },
+  title: { flexShrink: 1 },
   section: { gap: gap[8] },
   row: {
     paddingHorizontal: gap[12],

@@ -73,6 +73,7 @@ const ReviewCorrectionScreen = ({ match, me, navigation }) => {
       title="Review correction"
       tray={
         <Tray
+          decisive
           sentence={
             offline
               ? 'Answering needs a connection.'
