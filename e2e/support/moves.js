@@ -1,6 +1,10 @@
 // What players do, step by step on the screens.
 
-export const PASSWORD = 'a long rally';
+import { readFile } from 'node:fs/promises';
+
+import { PASSWORD } from '../../server/test/support/players.js';
+
+export { PASSWORD };
 
 export const atHome = phone => phone.role('button', 'Record match').waitFor();
 
@@ -84,3 +88,68 @@ export const stepScore = async (phone, mine, theirs) => {
 };
 
 export const goBack = phone => phone.tap('Back');
+
+/** Fills in Record match, or one of its kin, with whichever parts are given. */
+export const enterResult = async (phone, { opponent, guest, venue, date, score }) => {
+  if (opponent) await chooseOpponent(phone, opponent);
+  if (guest) await chooseGuest(phone, guest);
+  if (venue) await (venue.city ? addVenue : chooseVenue)(phone, venue);
+  if (date) await typeDate(phone, date);
+  if (score) await stepScore(phone, ...score);
+};
+
+export const atMatch = phone => phone.sees('Recorded by');
+
+/** From Home to the new match's own screen. */
+export const recordMatch = async (phone, result) => {
+  await phone.tap('Record match');
+  await enterResult(phone, result);
+  await phone.tap('Save');
+  await atMatch(phone);
+};
+
+/** Opens the match on Home whose card begins with these words, such as "You beat Tom Berg 3-1". */
+export const openMatch = async (phone, words) => {
+  await phone.tap(phone.page.getByRole('button', { name: words }).first());
+  await atMatch(phone);
+};
+
+export const suggestCorrection = async (phone, { note, ...result }) => {
+  await phone.tap('Suggest correction');
+  await enterResult(phone, result);
+  if (note) await phone.type('Note (optional)', note);
+  await phone.tap('Send correction');
+  await phone.sees(/^Disputed · waiting for /);
+};
+
+export const atSignIn = phone => phone.role('button', 'Reset password').waitFor();
+
+export const signOut = async phone => {
+  await phone.tap('Settings');
+  await phone.tap(/^Sign out/);
+  await atSignIn(phone);
+};
+
+/** From the Delete account screen to the last tap. */
+export const confirmDeletion = async phone => {
+  await phone.tap('Delete my account');
+  await phone.type('Type DELETE to confirm', 'DELETE');
+  await phone.tap('Delete for good');
+};
+
+export const openDeleteAccount = async phone => {
+  await phone.tap('Settings');
+  await phone.tap('Delete account');
+};
+
+export const deleteAccount = async phone => {
+  await openDeleteAccount(phone);
+  await confirmDeletion(phone);
+  await phone.sees('Your account has been deleted');
+};
+
+/** Taps an export, and returns the text of the file that it hands over. */
+export const exportFile = async (phone, name) => {
+  const [download] = await Promise.all([phone.page.waitForEvent('download'), phone.tap(name)]);
+  return readFile(await download.path(), 'utf8');
+};

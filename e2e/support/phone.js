@@ -1,17 +1,23 @@
-const PATIENCE_MS = 12000;
+import { MIDDAY_ZONE } from './calendar.js';
+import { PATIENCE_MS } from './waiting.js';
 
 /**
  * One phone: a browser context of its own, driven by what a player can see. Screens beneath the
  * top one stay in the page, so every look-up keeps to what is visible and not hidden from readers.
- * `textScale` enlarges text as a reader's own font size does; other options go to Playwright.
+ * `textScale` enlarges text as a reader's own font size does, `prepare(context)` runs before the app
+ * first opens at `path`, and other options go to Playwright.
  */
-export const openPhone = async (browser, url, { textScale = 1, path = '', ...options } = {}) => {
+export const openPhone = async (browser, url, settings = {}) => {
+  const { textScale = 1, path = '', prepare, ...options } = settings;
   const context = await browser.newContext({
     viewport: { width: 390, height: 844 },
     hasTouch: true,
+    locale: 'en-GB',
+    timezoneId: MIDDAY_ZONE,
     ...options,
   });
   context.setDefaultTimeout(PATIENCE_MS);
+  await prepare?.(context);
   const page = await context.newPage();
   const crashes = [];
   page.on('pageerror', error => crashes.push(error));
@@ -20,7 +26,9 @@ export const openPhone = async (browser, url, { textScale = 1, path = '', ...opt
   await devtools.send('Page.setFontSizes', { fontSizes: { standard: 16 * textScale } });
 
   const named = name => ({ name, exact: typeof name === 'string' });
-  const inView = page.locator(':not([aria-hidden="true"] *)').filter({ visible: true });
+  const inView = page
+    .locator(':not([aria-hidden="true"] *, #announcer *)')
+    .filter({ visible: true });
   const role = (kind, name) => page.getByRole(kind, named(name));
   const text = words => page.getByText(words, { exact: true }).and(inView);
   const control = name =>
@@ -48,6 +56,13 @@ export const openPhone = async (browser, url, { textScale = 1, path = '', ...opt
     type: (name, value) => phone.field(name).fill(value),
     sees: words => text(words).first().waitFor(),
     loses: words => text(words).first().waitFor({ state: 'detached' }),
+    hears: words =>
+      page.locator('#announcer').getByText(words).first().waitFor({ state: 'attached' }),
+    offers: name => control(name).first().waitFor(),
+    lacks: name => control(name).first().waitFor({ state: 'detached' }),
+    disables: name => control(name).and(page.locator('[aria-disabled="true"]')).waitFor(),
+    /** Brings the app to the front, which makes it sync at once. */
+    refresh: () => page.evaluate(() => document.dispatchEvent(new Event('visibilitychange'))),
     close: () => context.close(),
   };
   await phone.open(path);

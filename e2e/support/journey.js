@@ -1,0 +1,58 @@
+import assert from 'node:assert/strict';
+import { after, test } from 'node:test';
+
+import { playerFor } from '../../server/test/support/players.js';
+import { seedPlayers } from '../../server/test/support/seed.js';
+import { startTestServer } from '../../server/test/support/server.js';
+import { launchBrowser } from './browser.js';
+import { signIn } from './moves.js';
+import { openPhone } from './phone.js';
+
+let launching;
+after(async () => (await launching)?.close());
+
+const describeScreen = async ({ page }) =>
+  `At ${page.url()}:\n${await page.locator('body').ariaSnapshot()}`;
+
+/**
+ * A test with a server of its own, which `start` may replace. `play` is given:
+ * - `server`;
+ * - `players('Ann', { name: 'Bob', country: 'EG' })`, which makes accounts and their API clients;
+ * - `newPhone(settings)`, a phone at Sign-in, and `phoneOf(player, settings)`, one at Home.
+ * An uncaught error on any phone fails the test, and a failure prints what each phone showed.
+ */
+export const journey = (name, play, { start = startTestServer } = {}) =>
+  test(name, async t => {
+    const browser = await (launching ??= launchBrowser());
+    const server = await start(t);
+    const phones = [];
+
+    const players = async (...people) => {
+      const given = people.map(person => (person.name ? person : { name: person }));
+      return (await seedPlayers(server.db, given)).map(player => playerFor(server.url, player));
+    };
+    const newPhone = async settings => {
+      const phone = await openPhone(browser, server.url, settings);
+      phones.push(phone);
+      return phone;
+    };
+    const phoneOf = async (player, settings) => {
+      const phone = await newPhone(settings);
+      await signIn(phone, player);
+      return phone;
+    };
+
+    try {
+      await play({ server, players, newPhone, phoneOf, t });
+      assert.deepEqual(
+        phones.flatMap(({ crashes }) => crashes),
+        [],
+      );
+    } catch (error) {
+      for (const phone of phones) t.diagnostic(await describeScreen(phone).catch(String));
+      throw error;
+    } finally {
+      await Promise.all(browser.contexts().map(context => context.close()));
+      await server.close();
+    }
+  });

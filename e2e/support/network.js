@@ -1,0 +1,74 @@
+// What can go wrong between a phone and the server. The app's own files always load, as they are
+// installed on a real phone.
+
+const isApi = ({ pathname }) => !pathname.startsWith('/app/');
+
+/** Handles the API requests whose "METHOD /path?query" fits. Returns a way to stop. */
+const intercept = async (phone, pattern, handle) => {
+  const handler = route => {
+    const { pathname, search } = new URL(route.request().url());
+    const fits = pattern.test(`${route.request().method()} ${pathname}${search}`);
+    return fits ? handle(route) : route.fallback();
+  };
+  await phone.context.route(isApi, handler);
+  return () => phone.context.unroute(isApi, handler);
+};
+
+/** Makes requests fail before they reach the server. Returns a way to stop. */
+export const dropRequests = (phone, pattern) => intercept(phone, pattern, route => route.abort());
+
+const reconnecting = (phone, stop) => async () => {
+  await stop();
+  await phone.refresh();
+};
+
+/** Cuts the phone off from the server, across restarts too. Returns a way to reconnect. */
+export const loseSignal = async phone => {
+  const stop = await dropRequests(phone, /./);
+  await phone.refresh();
+  await phone.sees('Offline');
+  return reconnecting(phone, stop);
+};
+
+/**
+ * The next request that fits reaches the server, and the signal is lost before its reply.
+ * Returns a way to reconnect.
+ */
+export const loseReply = async (phone, pattern) => {
+  let lost = false;
+  const stopDropping = await intercept(phone, /./, route =>
+    lost ? route.abort() : route.fallback(),
+  );
+  const stopWatching = await intercept(phone, pattern, async route => {
+    if (lost) return route.fallback();
+    lost = true;
+    await route.fetch();
+    return route.abort();
+  });
+  return reconnecting(phone, () => Promise.all([stopWatching(), stopDropping()]));
+};
+
+/** Leaves requests unanswered. Returns a way to let them, and later ones, through. */
+export const holdRequests = async (phone, pattern) => {
+  let release;
+  const released = new Promise(resolve => {
+    release = resolve;
+  });
+  await intercept(phone, pattern, async route => {
+    await released;
+    // The app may have given up on the request by now.
+    await route.fallback().catch(() => {});
+  });
+  return release;
+};
+
+/** Lists "METHOD /path" for each API request other than a read, from now on. */
+export const watchWrites = phone => {
+  const writes = [];
+  phone.page.on('request', request => {
+    if (request.method() !== 'GET') {
+      writes.push(`${request.method()} ${new URL(request.url()).pathname}`);
+    }
+  });
+  return writes;
+};
