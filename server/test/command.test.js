@@ -3,7 +3,7 @@ import { describe, test } from 'node:test';
 
 import { OperatorError } from '../src/operator-error.js';
 import { readSettings } from '../src/settings.js';
-import { runCommand, spawnServer } from './support/command.js';
+import { failsWith, runCommand, spawnServer } from './support/command.js';
 import { ok, playerFor, signUpPlayer } from './support/players.js';
 import { freePort } from './support/postgres.js';
 import { createStorage } from './support/server.js';
@@ -12,12 +12,8 @@ import { refused, useServer } from './support/suite.js';
 describe('the command', () => {
   const server = useServer();
 
-  const assertReason = async (args, env, reason) => {
-    const { code, stderr } = await runCommand(args, { ...server.env, ...env });
-    assert.equal(code, 1);
-    assert.match(stderr, /^.+\n$/);
-    assert.match(stderr, reason);
-  };
+  const assertReason = (args, env, reason) =>
+    failsWith(runCommand(args, { ...server.env, ...env }), reason);
 
   test('serves, says where things are, stops cleanly and keeps its data', async t => {
     const { env, remove } = await createStorage();

@@ -1,6 +1,5 @@
 import assert from 'node:assert/strict';
-import { mkdir, readdir, readFile, rmdir } from 'node:fs/promises';
-import { join } from 'node:path';
+import { mkdir, readFile, rmdir } from 'node:fs/promises';
 import { describe, test } from 'node:test';
 
 import { sql } from 'kysely';
@@ -8,29 +7,13 @@ import { sql } from 'kysely';
 import { digest } from '../src/db/values.js';
 import { FATES } from '../src/features/account/fates.js';
 import { startServer } from '../src/server.js';
+import { dumpFiles, dumpTables, tableNames } from './support/dump.js';
 import { assertInvariants } from './support/invariants.js';
 import { savedMails } from './support/mail.js';
 import { openPhone } from './support/phone.js';
 import { clientFor, ok, signUpPlayer } from './support/players.js';
 import { startTestServer } from './support/server.js';
 import { isPostgres, refused, times, useServer } from './support/suite.js';
-
-const tableNames = async db => (await db.introspection.getTables()).map(({ name }) => name).sort();
-
-const dumpTables = async db => {
-  const dump = {};
-  for (const name of await tableNames(db)) {
-    const rows = await db.selectFrom(name).selectAll().execute();
-    dump[name] = rows.map(row => JSON.stringify(row)).sort();
-  }
-  return dump;
-};
-
-const dumpFiles = async dir => {
-  const entries = await readdir(dir, { recursive: true, withFileTypes: true });
-  const paths = entries.filter(each => each.isFile()).map(each => join(each.parentPath, each.name));
-  return (await Promise.all(paths.map(path => readFile(path, 'latin1')))).join('\n');
-};
 
 const deletedIds = ({ settings }) => readFile(settings.deletedIdsFile, 'utf8').catch(() => '');
 

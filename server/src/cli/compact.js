@@ -1,11 +1,9 @@
 import { rewriteDatabase } from '../db/stale-copies.js';
-import { OperatorError, reasonOf } from '../operator-error.js';
+import { explain } from '../operator-error.js';
 import { withDatabase } from './with-database.js';
 
 export const run = () =>
   withDatabase(async ({ db }) => {
-    await rewriteDatabase(db).catch(error => {
-      throw new OperatorError(`Cannot compact the database: ${reasonOf(error)}`);
-    });
+    await rewriteDatabase(db).catch(explain('Cannot compact the database'));
     console.log('The database is compacted.');
   });

@@ -34,6 +34,19 @@ const buildProgram = () => {
     .action(run('./serve.js'));
 
   program
+    .command('backup')
+    .description('save the whole database to a new file; safe while the server runs')
+    .argument('<file>', 'the file to make, such as squash-2026-03-31.backup')
+    .action(run('./backup.js'));
+
+  program
+    .command('restore')
+    .description('load a backup, but not the accounts deleted since; stop the server first')
+    .argument('<file>', 'a backup of either kind of database')
+    .option('--replace', 'discard what the database holds now')
+    .action(run('./restore.js'));
+
+  program
     .command('delete-account')
     .description('delete an account for good, just as its player can in the app')
     .argument('<email>', "the account's e-mail address")

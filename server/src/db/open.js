@@ -34,3 +34,13 @@ export const openDatabase = async settings => {
     throw new OperatorError(`Cannot open ${name}: ${reasonOf(error)}`);
   }
 };
+
+/** Runs `work(db)` on a connection of its own. */
+export const usingDatabase = async (settings, work) => {
+  const db = await openDatabase(settings);
+  try {
+    return await work(db);
+  } finally {
+    await db.destroy();
+  }
+};

@@ -1,3 +1,4 @@
+import assert from 'node:assert/strict';
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { fileURLToPath } from 'node:url';
@@ -31,4 +32,19 @@ export const spawnServer = async (env, script = COMMAND) => {
       return exited;
     },
   };
+};
+
+/** Asserts that a run of the command fails, with one line that matches `reason`. */
+export const failsWith = async (running, reason) => {
+  const { code, stderr } = await running;
+  assert.match(stderr, /^.+\n$/);
+  assert.match(stderr, reason);
+  assert.equal(code, 1);
+};
+
+/** The output of a run of the command that must have succeeded. */
+export const succeeds = async running => {
+  const { code, stdout, stderr } = await running;
+  assert.deepEqual([code, stderr], [0, '']);
+  return stdout;
 };

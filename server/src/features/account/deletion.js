@@ -4,7 +4,7 @@ import { playedBy, rivalIdsOf } from '../matches/sides.js';
 import { changeMatches } from '../profile/locks.js';
 import { requireAccount } from './accounts.js';
 import { finishErasures } from './erasures.js';
-import { FATES, hasDeletedRival, hasNoteBy } from './fates.js';
+import { applyFates, hasDeletedRival, hasNoteBy } from './fates.js';
 
 /** The player's account, with counts of what deleting it would erase and keep. */
 export const previewDeletion = async (db, playerId) => {
@@ -45,10 +45,7 @@ export const deleteAccount = async ({ db, settings, log }, playerId) => {
     db,
     playerId,
     trx => rivalIdsOf(trx, playerId),
-    async ({ trx }) => {
-      const account = await requireAccount(trx, playerId);
-      for (const applyFate of Object.values(FATES)) await applyFate(trx, account);
-    },
+    async ({ trx }) => applyFates(trx, await requireAccount(trx, playerId)),
   );
   await finishErasures(db, settings).catch(error => log('finishErasures failed', error));
 };

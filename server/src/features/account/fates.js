@@ -103,3 +103,7 @@ export const FATES = {
   activity: holdsNoPlayer,
   epoch: holdsNoPlayer,
 };
+
+export const applyFates = async (trx, account) => {
+  for (const applyFate of Object.values(FATES)) await applyFate(trx, account);
+};

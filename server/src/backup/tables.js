@@ -1,0 +1,30 @@
+/**
+ * What a backup holds: each table with its primary key, after the tables that it refers to. A test
+ * fails when the schema differs. The epoch is left out, since a restore starts a new one.
+ */
+export const TABLES = {
+  profiles: ['id'],
+  accounts: ['id'],
+  tokens: ['hash'],
+  reset_codes: ['player_id', 'hash'],
+  attempts: ['email_key', 'network_key', 'kind'],
+  pending_erasures: ['player_id'],
+  venues: ['id'],
+  matches: ['id'],
+  corrections: ['id'],
+  removals: ['player_id', 'seq', 'match_id'],
+  deleted_matches: ['id'],
+  alerts: ['id'],
+  blocks: ['blocker_id', 'blocked_id'],
+  feedback: ['id'],
+  activity: ['period', 'country'],
+};
+
+const countRows = async (db, table) =>
+  (await db.selectFrom(table).select(db.fn.countAll().as('count')).executeTakeFirst()).count;
+
+/** The figures by which an operator can tell that it is the right database. */
+export const takeStock = async db => ({
+  accounts: await countRows(db, 'accounts'),
+  matches: await countRows(db, 'matches'),
+});
