@@ -2,10 +2,13 @@
 
 import { randomBytes, randomUUID } from 'node:crypto';
 
+import { CompiledQuery } from 'kysely';
+
 import { monthOf } from '../../../rules/dates.js';
 import { DEFAULT_VISIBILITY } from '../../../rules/players.js';
 import { isValidScore } from '../../../rules/score.js';
 import { fold } from '../../../rules/text.js';
+import { isSqlite } from '../../src/db/dialect.js';
 import { DAY, digest, newId, timestamp } from '../../src/db/values.js';
 import { hashPassword } from '../../src/features/account/passwords.js';
 import { countMatch } from '../../src/features/community/activity.js';
@@ -22,12 +25,19 @@ const SCORES = GAMES.flatMap(a => GAMES.map(b => [a, b])).filter(([a, b]) => isV
 let hashing;
 const sharedPasswordHash = () => (hashing ??= hashPassword(PASSWORD));
 
+// Written as text, because the query builder would take longer over it than the database.
 const insertAll = async (trx, table, rows) => {
+  const columns = Object.keys(rows[0] ?? {});
+  const mark = isSqlite(trx) ? () => '?' : index => `$${index + 1}`;
+  const tuple = row => `(${columns.map((_, column) => mark(row * columns.length + column))})`;
+  const tuples = rows.slice(0, ROWS_PER_STATEMENT).map((_, row) => tuple(row));
+
   for (let start = 0; start < rows.length; start += ROWS_PER_STATEMENT) {
-    await trx
-      .insertInto(table)
-      .values(rows.slice(start, start + ROWS_PER_STATEMENT))
-      .execute();
+    const batch = rows.slice(start, start + ROWS_PER_STATEMENT);
+    const text = `insert into ${table} (${columns}) values ${tuples.slice(0, batch.length)}`;
+    const values = [];
+    for (const row of batch) for (const column of columns) values.push(row[column]);
+    await trx.executeQuery(CompiledQuery.raw(text, values));
   }
 };
 
