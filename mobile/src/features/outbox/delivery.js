@@ -20,7 +20,10 @@ export const deliver = {
 
   match: async ({ id, body, revised }, tools) => {
     const { matches } = tools.api;
-    const stored = await changeMatch(tools, () => matches.record(body));
+    const stored = await changeMatch(tools, () => matches.record(body)).catch(error => {
+      // It arrived earlier, and its recorder has since deleted it on another phone.
+      if (revised || error.code !== 'id_taken') throw error;
+    });
     // An earlier send may have arrived without its reply, and the player has edited since.
     if (!revised || changedFields(stored, body, ENTRY_FIELDS).length === 0) return;
     if (stored.status === 'approved') throw alreadyApproved();

@@ -1,0 +1,118 @@
+import { signUpPlayer } from '../../../server/test/support/players';
+import { signOut } from '../../src/features/account/accountThunks';
+import { naming, newEntry } from '../../src/features/matches/entry';
+import { discardMatch, saveMatch } from '../../src/features/outbox/outboxThunks';
+import { poll } from '../../src/features/sync/syncThunks';
+import { device } from '../device';
+import { openStore } from '../support/phone';
+import { serverForFile } from '../support/server';
+
+const server = serverForFile();
+let ana;
+let ben;
+let phone;
+let entry;
+
+beforeEach(async () => {
+  ana = await signUpPlayer(server.url, { name: 'Ana Roy' });
+  ben = await signUpPlayer(server.url, { name: 'Ben Oke' });
+  phone = await openStore(server.signal.url, ana);
+  await phone.catchUp();
+  const kept = { venue: await ana.addVenue(), ...naming({ id: ben.id, display_name: ben.name }) };
+  entry = { ...newEntry(ana.id, kept), recorder_games: 3 };
+});
+
+afterEach(() => phone.flush());
+
+const saveWithFate = async fate => {
+  server.signal.set(() => fate);
+  await phone.run(saveMatch({ entry }));
+};
+const reconnect = async () => {
+  server.signal.clear();
+  await phone.catchUp();
+};
+const revise = () =>
+  phone.run(saveMatch({ entry: { ...entry, opponent_games: 2 }, revised: true }));
+
+test.each(['lost', 'reply_lost', 'portal'])(
+  'a send that ends %s stays queued and arrives once',
+  async fate => {
+    await saveWithFate(fate);
+    expect(phone.timeline()).toMatchObject([{ unsent: true }]);
+    phone = await openStore(server.signal.url);
+    await reconnect();
+    expect(phone.outbox()).toEqual([]);
+    expect(await ben.matches()).toMatchObject([{ id: entry.id }]);
+    expect(await ben.alerts()).toHaveLength(1);
+  },
+);
+
+test('an edit follows a send that arrived unnoticed', async () => {
+  await saveWithFate('reply_lost');
+  await revise();
+  await reconnect();
+  expect(await ben.matches()).toMatchObject([{ opponent_games: 2, version: 2 }]);
+});
+
+test('an edit of a send that was approved meanwhile is held, and changes nothing', async () => {
+  await saveWithFate('reply_lost');
+  await ben.approve(await ben.match(entry));
+  await revise();
+  await reconnect();
+  expect(phone.outbox()).toMatchObject([{ held: { code: 'already_approved' } }]);
+  await phone.run(discardMatch(entry.id));
+  expect(phone.timeline()).toMatchObject([{ status: 'approved', opponent_games: 0 }]);
+});
+
+test('a repeat never undoes what was changed on the server since', async () => {
+  await saveWithFate('reply_lost');
+  await ana.edit(await ana.match(entry), { opponent_games: 1 });
+  await reconnect();
+  expect(await ben.matches()).toMatchObject([{ opponent_games: 1 }]);
+});
+
+test('discarding a send that arrived unnoticed deletes it', async () => {
+  await saveWithFate('reply_lost');
+  await phone.run(discardMatch(entry.id));
+  await reconnect();
+  expect([await ben.matches(), phone.timeline(), phone.outbox()]).toEqual([[], [], []]);
+});
+
+test.each([429, 503])('a %i in the background is retried, but not at once', async status => {
+  await saveWithFate('lost');
+  let sends = 0;
+  server.signal.set(request => request === 'POST /matches' && (sends += 1) && status);
+  await phone.catchUp();
+  const soFar = sends;
+  await phone.run(poll());
+  expect(soFar).toBeGreaterThan(0);
+  expect(sends).toBe(soFar);
+  await reconnect();
+  expect(await ben.matches()).toHaveLength(1);
+});
+
+test('signing out keeps the queue, with no names, and nobody else sends it', async () => {
+  await saveWithFate('lost');
+  await phone.run(signOut());
+  expect([...device.storage.values()].join()).not.toMatch(/Ana Roy|Ben Oke/);
+
+  server.signal.clear();
+  phone = await openStore(server.signal.url, await signUpPlayer(server.url));
+  await phone.catchUp();
+  expect([phone.timeline(), await ben.matches()]).toEqual([[], []]);
+  await phone.run(signOut());
+
+  phone = await openStore(server.signal.url, ana);
+  await phone.catchUp();
+  expect(await ben.matches()).toMatchObject([{ recorder_id: ana.id }]);
+});
+
+test('an item that cannot be read is left as it is, and hides no other', async () => {
+  device.storage.set('outbox/1/damaged', '{"id":');
+  await saveWithFate('lost');
+  phone = await openStore(server.signal.url);
+  await reconnect();
+  expect(await ben.matches()).toHaveLength(1);
+  expect(device.storage.get('outbox/1/damaged')).toBe('{"id":');
+});

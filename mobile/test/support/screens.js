@@ -1,0 +1,46 @@
+import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+
+import { setAppState } from '../device';
+
+configure({ asyncUtilTimeout: 15000 });
+
+// The app runs on real timers against a real server, so it updates whenever it likes.
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
+
+/** The app reads the server's address as it loads, so it is loaded only once there is one. */
+export const launch = () => {
+  const App = require('../../App').default;
+  return render(<App />);
+};
+
+export const see = async words => (await screen.findAllByText(words))[0];
+
+export const control = async (name, role = 'button') =>
+  (await screen.findAllByRole(role, { name })).at(-1);
+
+export const tap = async (name, role) => {
+  await waitFor(async () => expect(await control(name, role)).toBeEnabled());
+  const target = await control(name, role);
+  await act(async () => fireEvent.press(target));
+};
+
+export const type = async (label, text) =>
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+
+/** Coming back to the app makes it catch up at once. */
+export const comeBack = () => act(async () => setAppState('active'));
+
+export const signIn = async ({ email, password }) => {
+  await type('E-mail', email);
+  await type('Password', password);
+  await tap('Sign in');
+  await control('Record match');
+};
+
+export const launchAs = async player => {
+  const app = launch();
+  await signIn(player);
+  return app;
+};
