@@ -20,7 +20,7 @@ export const useSeenVersion = (match, me, { resultOnly = false } = {}) => {
   return (
     <Notice
       title="This match has changed"
-      message={`It is now: ${standingOf(match, me)}.`}
+      message={changes.length === 0 && `It is now: ${standingOf(match, me)}.`}
       action={{ label: 'I have seen the change', onPress: () => setSeen(match) }}
     >
       <Changes changes={changes} verb="Now" />

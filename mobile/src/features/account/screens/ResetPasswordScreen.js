@@ -57,7 +57,7 @@ const ResetPasswordScreen = () => {
             form={form}
             name="code"
             label="Code"
-            icon="numeric"
+            icon="key-outline"
             inputMode="numeric"
             autoComplete="one-time-code"
           />

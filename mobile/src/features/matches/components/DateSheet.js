@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { Keyboard } from 'react-native';
 
 import { localDay } from '../../../../../rules/dates';
 import { readTypedDay } from '../../../../../rules/typedDay';
@@ -26,6 +27,12 @@ const DateSheet = ({ day, onPick, onClose }) => {
     setText(typed);
     setTurnedTo(null);
     setTried(false);
+  };
+
+  const openCalendar = () => {
+    Keyboard.dismiss();
+    type('');
+    setCalendarOpen(true);
   };
 
   return (
@@ -67,9 +74,7 @@ const DateSheet = ({ day, onPick, onClose }) => {
           onPress={() => onPick(reading)}
         />
       ))}
-      {!calendarOpen && (
-        <Button kind="link" label="Open the calendar" onPress={() => setCalendarOpen(true)} />
-      )}
+      {!calendarOpen && <Button kind="link" label="Open the calendar" onPress={openCalendar} />}
     </Sheet>
   );
 };
