@@ -1,4 +1,4 @@
 #!/usr/bin/env node
 import { main } from '../src/cli/program.js';
 
-await main(process.argv);
+await main(process.argv.slice(2));

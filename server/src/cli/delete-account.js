@@ -11,7 +11,7 @@ const reportLeftovers = (event, error) => {
 };
 
 export const run = address =>
-  withDatabase(async ({ db, settings }) => {
+  withDatabase('The account was not deleted', async ({ db, settings }) => {
     const email = fields.email.cast(address);
     const account = await findAccountByEmail(db, email);
     if (!account) throw new OperatorError(`No account has the address ${email}.`);

@@ -9,6 +9,8 @@ const format = ({ created_at, category, email, message }) =>
 
 export const run = async ({ since = EARLIEST_DAY }) => {
   if (!isRealDay(since)) throw new OperatorError('--since must be a day such as 2026-03-31.');
-  const feedback = await withDatabase(({ db }) => feedbackSince(db, since));
+  const feedback = await withDatabase('Cannot read the feedback', ({ db }) =>
+    feedbackSince(db, since),
+  );
   console.log(feedback.map(format).join('\n\n') || 'No feedback.');
 };

@@ -29,7 +29,7 @@ const buildProgram = () => {
     .addHelpText('after', SETTINGS_HELP);
 
   program
-    .command('serve', { isDefault: true })
+    .command('serve')
     .description('serve the API and the app (the default)')
     .action(run('./serve.js'));
 
@@ -66,9 +66,11 @@ const buildProgram = () => {
   return program;
 };
 
-export const main = async argv => {
+export const main = async args => {
+  // The database is for this user alone, even in a DATA_DIR that others may look into.
+  process.umask(0o077);
   try {
-    await buildProgram().parseAsync(argv);
+    await buildProgram().parseAsync(args.length > 0 ? args : ['serve'], { from: 'user' });
   } catch (error) {
     if (!(error instanceof OperatorError)) throw error;
     console.error(error.message);

@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 
 import { usingDatabase } from '../db/open.js';
-import { OperatorError } from '../operator-error.js';
+import { explain, OperatorError } from '../operator-error.js';
 import { readStorageSettings } from '../settings.js';
 
 /** Where the server's database is. */
@@ -14,8 +14,11 @@ export const existingStorage = () => {
   return settings;
 };
 
-/** Runs `work({ db, settings })` on the server's database, which may be in use meanwhile. */
-export const withDatabase = work => {
+/**
+ * Runs `work({ db, settings })` on the server's database, which may be in use meanwhile.
+ * `failure` opens the line that says what went wrong.
+ */
+export const withDatabase = (failure, work) => {
   const settings = existingStorage();
-  return usingDatabase(settings, db => work({ db, settings }));
+  return usingDatabase(settings, db => work({ db, settings })).catch(explain(failure));
 };
