@@ -10,8 +10,6 @@ const PRAGMAS = [
   // In WAL mode the default does not sync at each commit.
   'synchronous = full',
   'foreign_keys = on',
-  // Savepoint journals and sorts would otherwise leave players' text in temporary files.
-  'temp_store = memory',
 ];
 
 /** Makes Kysely migrate in one transaction, which is also the lock between two processes. */

@@ -32,12 +32,6 @@ export const removeStaleCopies = async db => {
 
 /** Rewrites the whole database from its live rows, whatever its size. Writers wait meanwhile. */
 export const rewriteDatabase = async db => {
-  if (!isSqlite(db)) {
-    await run(db, 'vacuum full');
-    return;
-  }
-  // The copy holds live rows alone, and may be larger than the memory.
-  await run(db, 'pragma temp_store = file');
-  await run(db, 'vacuum');
-  await emptyWriteAheadLog(db);
+  await run(db, isSqlite(db) ? 'vacuum' : 'vacuum full');
+  if (isSqlite(db)) await emptyWriteAheadLog(db);
 };

@@ -12,7 +12,7 @@ const columns = (prefix, names) =>
   Object.fromEntries(names.map(name => [name, sql.ref(prefix + name)]));
 
 const matchJson = db => {
-  const { object, boolean, array } = jsonBuilders(db);
+  const { object, boolean, array, emptyArray } = jsonBuilders(db);
   const venue = table => object(columns(`${table}.`, VENUE_SUMMARY));
   const player = table =>
     object({
@@ -33,6 +33,7 @@ const matchJson = db => {
     .leftJoin('venues as previous', 'previous.id', 'c.previous_venue_id')
     .select(array(correction, sql.ref('c.position')).as('list'))
     .whereRef('c.match_id', '=', 'm.id');
+  const isCorrected = sql`exists (select 1 from corrections where match_id = m.id)`;
 
   return object({
     ...columns('m.', ['id', 'recorder_id', ...ENTRY_FIELDS]),
@@ -41,7 +42,8 @@ const matchJson = db => {
     recorder: player('recorder'),
     opponent: sql`case when m.opponent_id is not null then ${player('opponent')} end`,
     venue: venue('venue'),
-    corrections,
+    // Most matches have none, and setting up the sorted list is the dearest part of a row.
+    corrections: sql`case when ${isCorrected} then ${corrections} else ${emptyArray} end`,
   });
 };
 
