@@ -47,7 +47,7 @@ const ResultFields = ({ form, role }) => {
     for (const [name, value] of Object.entries(changes)) {
       form.setValue(name, value, { shouldDirty: true });
     }
-    form.clearErrors([...Object.keys(changes), ...alsoSolved]);
+    form.clearErrors([...Object.keys(changes), ...alsoSolved, 'root']);
     setSheet(null);
   };
   const score = scoreFor(role, values);
