@@ -24,7 +24,7 @@ const describeScreen = async ({ page }) =>
 export const journey = (name, play, { start = startTestServer } = {}) =>
   test(name, async t => {
     const browser = await (launching ??= launchBrowser());
-    const server = await start(t);
+    const server = await start();
     const phones = [];
 
     const players = async (...people) => {
@@ -43,7 +43,7 @@ export const journey = (name, play, { start = startTestServer } = {}) =>
     };
 
     try {
-      await play({ server, players, newPhone, phoneOf, t });
+      await play({ server, players, newPhone, phoneOf });
       assert.deepEqual(
         phones.flatMap(({ crashes }) => crashes),
         [],

@@ -68,3 +68,6 @@ export const openPhone = async (browser, url, settings = {}) => {
   await phone.open(path);
   return phone;
 };
+
+/** The settings of a small phone whose owner reads at twice the usual size. */
+export const LARGE_TEXT = { textScale: 2, viewport: { width: 320, height: 640 } };

@@ -1,0 +1,65 @@
+// The server goes back to a backup that phones have already synced past.
+
+import assert from 'node:assert/strict';
+import { join } from 'node:path';
+
+import { runCommand, spawnServer, succeeds } from '../server/test/support/command.js';
+import { signUpPlayer } from '../server/test/support/players.js';
+import { createStorage } from '../server/test/support/server.js';
+import { journey } from './support/journey.js';
+import * as moves from './support/moves.js';
+import { loseSignal } from './support/network.js';
+import { scoresOf } from './support/scenes.js';
+import { listsMatches } from './support/sights.js';
+
+/** The server in a process of its own, with an operator at its command line. */
+const startOperated = async () => {
+  const { env, remove } = await createStorage();
+  const backup = join(env.DATA_DIR, 'backup');
+  let running = await spawnServer(env);
+  return {
+    url: running.url,
+    backUp: () => succeeds(runCommand(['backup', backup], env)),
+    restore: async () => {
+      await running.stop();
+      await succeeds(runCommand(['restore', backup, '--replace'], env));
+      running = await spawnServer({ ...env, PORT: new URL(running.url).port });
+    },
+    close: () => running.stop().finally(remove),
+  };
+};
+
+journey(
+  'a phone starts again, keeps its queue, and offers to resend what the server lost',
+  async ({ server, phoneOf }) => {
+    const maya = await signUpPlayer(server.url, { name: 'Maya Lind' });
+    const tom = await signUpPlayer(server.url, { name: 'Tom Berg' });
+    await tom.approve(await maya.record(tom, { played_on: '2024-05-01' }));
+    const [mayas, toms] = await Promise.all([maya, tom].map(player => phoneOf(player)));
+    await server.backUp();
+    const cellar = await maya.addVenue({ name: 'The Cellar', city: 'York' });
+    const lost = { venue_id: cellar.id, played_on: '2024-05-02', opponent_games: 2 };
+    await tom.approve(await maya.record(tom, lost));
+    for (const phone of [mayas, toms]) {
+      await phone.refresh();
+      await listsMatches(phone, [/Cellar, Validated/, /Riverside/]);
+    }
+
+    const reconnect = await loseSignal(mayas);
+    await moves.recordMatch(mayas, { opponent: 'Tom Berg', venue: 'Riverside', score: [3, 0] });
+    await moves.goBack(mayas);
+    await server.restore();
+    await reconnect();
+    await mayas.sees('The server lost 1 match');
+    await listsMatches(mayas, [/3-0.*Not Validated/, /3-2.*Not synced/, /3-1/]);
+    await toms.refresh();
+    await listsMatches(toms, [/0-3/, /1-3/]);
+
+    await mayas.tap('Send again');
+    await listsMatches(mayas, [/3-0/, /3-2.*The Cellar, Not Validated/, /3-1/]);
+    await toms.refresh();
+    await toms.offers(/^Maya Lind recorded 2 results/);
+    assert.deepEqual(await scoresOf(tom), ['3-0', '3-2', '3-1']);
+  },
+  { start: startOperated },
+);
