@@ -6,7 +6,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import CrashBoundary from './src/components/CrashBoundary';
 import Toast from './src/features/notices/Toast';
-import RootNavigator from './src/navigation/RootNavigator';
+import AppStack from './src/navigation/AppStack';
 import StoreGate from './src/store/StoreGate';
 import { palette, paperTheme } from './src/theme';
 
@@ -17,7 +17,7 @@ const App = () => (
         <ThemeProvider theme={paperTheme}>
           <CrashBoundary recovery="Try again">
             <StoreGate>
-              <RootNavigator />
+              <AppStack />
               <Toast />
             </StoreGate>
           </CrashBoundary>

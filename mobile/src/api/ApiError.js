@@ -16,8 +16,8 @@ export class ApiError extends Error {
     return this.code === 'signed_out';
   }
 
-  /** The server judged the request, and would judge it the same way again. */
+  /** Our server judged the request, and would again. A proxy's refusal comes with no code. */
   get final() {
-    return this.status >= 400 && this.status < 500 && ![408, 429].includes(this.status);
+    return Boolean(this.code) && this.status >= 400 && this.status < 500 && this.status !== 429;
   }
 }

@@ -13,6 +13,11 @@ const unanswered = () =>
 // A wifi sign-in page also answers 200, and must not pass for a saved match.
 const isWebPage = ({ status, headers }) => status < 400 && /html/.test(headers['content-type']);
 
+// An export is asked for as text, so its refusal arrives unparsed.
+const refusalIn = ({ data, headers }) =>
+  (typeof data === 'string' && /json/.test(headers['content-type']) ? JSON.parse(data) : data)
+    ?.error;
+
 /** Speaks HTTP for one sign-in at a time. It is told its token, and knows nothing of the store. */
 export const createClient = ({ baseURL, onReachable, onUnauthorized }) => {
   const http = axios.create({ baseURL, timeout: TIMEOUT_MS, validateStatus: null });
@@ -37,9 +42,9 @@ export const createClient = ({ baseURL, onReachable, onUnauthorized }) => {
     onReachable(answered);
     if (answered && response.status < 400) return response.data;
 
-    noteFailedRequest({ method, path, status: response?.status ?? 0 });
+    noteFailedRequest({ method, path, status: response?.status });
     if (!answered) throw unanswered();
-    const refusal = response.data?.error;
+    const refusal = refusalIn(response);
     if (response.status === 401 && token) {
       onUnauthorized(refusal?.code);
       throw signedOut();

@@ -34,7 +34,7 @@ const CountryField = ({ form }) => {
           data={searchCountries(query)}
           keyExtractor={({ code }) => code}
           renderItem={({ item }) => <Row title={item.name} onPress={() => pick(item.code)} />}
-          ListEmptyComponent={<ListStatus remote={{}} note="No country has that name." />}
+          ListEmptyComponent={<ListStatus note="No country has that name." />}
         />
       )}
     </>

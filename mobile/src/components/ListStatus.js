@@ -6,7 +6,7 @@ import Spinner from './Spinner';
 import Text from './Text';
 
 /** The foot of a list that comes from the server: a spinner, a way to retry, or a `note`. */
-const ListStatus = ({ remote: { loading, failed, reload }, note }) => {
+const ListStatus = ({ remote: { loading, failed, reload } = {}, note }) => {
   const message = failed ? "Couldn't load this." : note;
   if (!loading && !message) return null;
   return (

@@ -4,13 +4,12 @@ import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { corner, gap, palette, WIDEST } from '../theme';
+import { useModalTurn } from './useModalTurn';
 
-/**
- * A panel that rises from the bottom, clear of the keyboard. It is open for as long as it is
- * rendered: with no closing animation, iOS never refuses the screen or panel that comes next.
- */
+/** A panel that rises from the bottom, clear of the keyboard, for as long as it is rendered. */
 const Overlay = ({ label, tall, onClose, children }) => {
   const insets = useSafeAreaInsets();
+  if (!useModalTurn()) return null;
   return (
     <Modal
       isVisible

@@ -3,10 +3,9 @@ import Sheet from './Sheet';
 import Text from './Text';
 
 /** Asks before something that matters. Each of the `answers` is a Button's props; any one closes it. */
-const Question = ({ title, message, answers, cancel = 'Cancel', onClose, children }) => (
+const Question = ({ title, message, answers, cancel = 'Cancel', onClose }) => (
   <Sheet title={title} onClose={onClose}>
     <Text tone="muted">{message}</Text>
-    {children}
     {answers.filter(Boolean).map(({ onPress, ...answer }) => (
       <Button
         key={answer.label}

@@ -10,7 +10,6 @@ export const palette = {
   sheet: '#1A1A1A',
   hairline: 'rgba(255, 255, 255, 0.08)',
   line: 'rgba(255, 255, 255, 0.15)',
-  pressed: 'rgba(255, 255, 255, 0.1)',
   ball: '#FFCC00',
   ballFaint: 'rgba(255, 204, 0, 0.1)',
   ballSoft: 'rgba(255, 204, 0, 0.2)',
@@ -29,7 +28,7 @@ export const palette = {
   clear: 'transparent',
 };
 
-export const gap = { 4: 4, 8: 8, 12: 12, 16: 16, 20: 20, 24: 24, 32: 32 };
+export const gap = { 4: 4, 8: 8, 12: 12, 16: 16, 24: 24, 32: 32 };
 
 export const corner = { tag: 6, control: 10, card: 14, tray: 20, sheet: 28, round: 999 };
 

@@ -122,3 +122,40 @@ test('a failed save keeps the form, and saving again makes one match', async () 
   await see('Pending · waiting for Ben Oke');
   expect(await ben.matches()).toHaveLength(2);
 });
+
+test('a correction that arrived unnoticed is not passed off as the later one', async () => {
+  const [ana, ben] = await twoPlayers();
+  const match = await ana.record(ben);
+  await launchAs(ben);
+  await tap(/^Ana Roy recorded a result/);
+  await tap('Suggest correction');
+  await tap('I lost 0-3', 'radio');
+  server.signal.set(request => (request.endsWith('/corrections') ? 'reply_as_504' : 503));
+  await tap('Send correction');
+  await see("Couldn't save — try again");
+
+  server.signal.set(request => !request.endsWith('/corrections') && 503);
+  await tap('I lost 2-3', 'radio');
+  await tap('Send correction');
+  await see('Your first correction had arrived after all, so that one stands.');
+  expect((await ana.match(match)).corrections).toMatchObject([{ opponent_games: 0 }]);
+});
+
+test('an edit that would not ask a decliner again says so', async () => {
+  const [ana, ben] = await twoPlayers();
+  await ben.decline(await ana.record(ben));
+  await launchAs(ana);
+  await tap(/^You beat Ben Oke 3-1/);
+  await tap('Edit');
+  await tap('Save');
+  await see('Nothing has changed, so they would not be asked again.');
+
+  // One sheet follows another here, which iOS must be given time for.
+  await tap(/^Opponent:/);
+  await tap('Not on the app');
+  await type('Their name', 'Uncle Ray');
+  await tap('Use this name');
+  await tap('Save');
+  await see('Pending · not on the app');
+  expect(await ben.matches()).toEqual([]);
+});

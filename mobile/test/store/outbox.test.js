@@ -1,5 +1,5 @@
 import { signUpPlayer } from '../../../server/test/support/players';
-import { signOut } from '../../src/features/account/accountThunks';
+import { exportRecord, signOut } from '../../src/features/account/accountThunks';
 import { naming, newEntry } from '../../src/features/matches/entry';
 import { discardMatch, saveMatch } from '../../src/features/outbox/outboxThunks';
 import { poll } from '../../src/features/sync/syncThunks';
@@ -79,7 +79,44 @@ test('discarding a send that arrived unnoticed deletes it', async () => {
   expect([await ben.matches(), phone.timeline(), phone.outbox()]).toEqual([[], [], []]);
 });
 
-test.each([429, 503])('a %i in the background is retried, but not at once', async status => {
+test("a proxy's 404 does not pass for the server's word that a discarded match is gone", async () => {
+  await saveWithFate('reply_lost');
+  await phone.run(discardMatch(entry.id));
+  server.signal.set(() => 404);
+  await phone.catchUp();
+  await reconnect();
+  expect(await ben.matches()).toEqual([]);
+});
+
+test('a failed edit leaves the queued match with its own opponent and name', async () => {
+  const cas = await signUpPlayer(server.url, { name: 'Cas Wu' });
+  await saveWithFate('lost');
+  server.signal.set(request => request === 'POST /matches' && 503);
+  await phone.catchUp();
+  const edited = { ...entry, ...naming({ id: cas.id, display_name: cas.name }) };
+  await expect(phone.run(saveMatch({ entry: edited, revised: true }))).rejects.toMatchObject({
+    status: 503,
+  });
+  expect(phone.timeline()).toMatchObject([{ opponent: { id: ben.id, display_name: 'Ben Oke' } }]);
+});
+
+test('a save that fails after its form was left stays queued', async () => {
+  server.signal.set(() => 500);
+  await phone.run(saveMatch({ entry, isFormOpen: () => false }));
+  await reconnect();
+  expect(await ben.matches()).toHaveLength(1);
+});
+
+test('an export is enough to learn that the account is gone, and the queue goes with it', async () => {
+  await saveWithFate('lost');
+  await ana.delete('/account');
+  server.signal.clear();
+  await phone.dispatch(exportRecord('csv'));
+  await phone.flush();
+  expect([...device.storage.values()].join()).not.toContain(ana.id);
+});
+
+test.each([404, 429, 503])('a %i in the background is retried, but not at once', async status => {
   await saveWithFate('lost');
   let sends = 0;
   server.signal.set(request => request === 'POST /matches' && (sends += 1) && status);

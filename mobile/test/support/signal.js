@@ -3,7 +3,7 @@ import { createServer, request as forward } from 'node:http';
 
 /**
  * The air between a phone and the server. `set(decide)` gives each request a fate: 'lost',
- * 'reply_lost', 'portal' (a wifi sign-in page), a status to answer with, or a function whose
+ * 'reply_lost', 'reply_as_504', 'portal' (a wifi sign-in page), a status to answer with, or a function whose
  * promise holds the server's reply back. Anything else passes.
  */
 export const startSignal = async serverUrl => {
@@ -20,6 +20,8 @@ export const startSignal = async serverUrl => {
 
     const onward = forward(serverUrl + url, { method, headers }, async reply => {
       if (fate === 'reply_lost') return reply.resume().on('end', () => response.destroy());
+      if (fate === 'reply_as_504')
+        return reply.resume().on('end', () => response.writeHead(504).end());
       if (typeof fate === 'function') await fate();
       return reply.pipe(response.writeHead(reply.statusCode, reply.headers));
     });

@@ -6,7 +6,7 @@ export const historyClaimed = createAction('history/claimed');
 export const downloadStarted = createAction('history/downloadStarted');
 export const downloadContinued = createAction('history/downloadContinued');
 export const changesReceived = createAction('history/changesReceived');
-export const replyReceived = createAction('history/replyReceived');
+const replyReceived = createAction('history/replyReceived');
 
 /**
  * The phone's copy of every match, newest first. `sync` is where the change feed resumes, and
@@ -50,12 +50,11 @@ const historyReducer = (state = initialState, { type, payload }) => {
 };
 
 export const selectHistory = state => state.history.matches;
-export const selectSync = state => state.history.sync;
 export const selectHistoryComplete = ({ history }) => Boolean(history.sync) && !history.cursor;
 
 /** Makes a request that changes a match, and files its answer. A deletion names its `removed` id. */
 export const changeMatch = async ({ dispatch, getState }, request, removed) => {
-  const syncAtRequest = selectSync(getState());
+  const syncAtRequest = getState().history.sync;
   const match = await request();
   const change = removed ? { removed: [removed] } : { matches: [match] };
   dispatch(replyReceived({ ...change, syncAtRequest }));

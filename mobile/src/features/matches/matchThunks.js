@@ -1,10 +1,13 @@
 import { MAX_LINKED_AT_ONCE } from '../../../../rules/schemas';
 import { thunk } from '../../utils/thunk';
+import { sendOutbox } from '../outbox/outboxThunks';
 import { changeMatch } from './historySlice';
 import { syncHistory } from './historySync';
 
-const action = (type, request, { deletes = false } = {}) =>
+const action = (type, request, { deletes = false, namesVenue = false } = {}) =>
   thunk(type, async (argument, tools) => {
+    // The venue may be a new one that still waits in the outbox.
+    if (namesVenue) await tools.dispatch(sendOutbox());
     try {
       return await changeMatch(tools, () => request(tools.api, argument), deletes && argument.id);
     } catch (error) {
@@ -17,8 +20,10 @@ const action = (type, request, { deletes = false } = {}) =>
 export const approveMatch = action('matches/approve', (api, { id, version }) =>
   api.matches.approve(id, version),
 );
-export const editMatch = action('matches/edit', (api, { id, ...body }) =>
-  api.matches.edit(id, body),
+export const editMatch = action(
+  'matches/edit',
+  (api, { id, ...body }) => api.matches.edit(id, body),
+  { namesVenue: true },
 );
 export const deleteMatch = action('matches/delete', (api, { id }) => api.matches.delete(id), {
   deletes: true,
@@ -27,8 +32,10 @@ export const declineMatch = action('matches/decline', (api, { id }) => api.match
 export const undeclineMatch = action('matches/undecline', (api, { id }) =>
   api.matches.undecline(id),
 );
-export const suggestCorrection = action('matches/correct', (api, { matchId, ...body }) =>
-  api.matches.correct(matchId, body),
+export const suggestCorrection = action(
+  'matches/correct',
+  (api, { matchId, ...body }) => api.matches.correct(matchId, body),
+  { namesVenue: true },
 );
 export const acceptCorrection = action('matches/accept', (api, id) => api.corrections.accept(id));
 export const rejectCorrection = action('matches/reject', (api, id) => api.corrections.reject(id));

@@ -8,11 +8,11 @@ import { selectUnsentNames } from '../players/playersSlice';
 import { selectHistory } from './historySlice';
 import { withMatches } from './matchOrder';
 
-const opponentOf = ({ id, body: { opponent_id } }, history, names, me) => {
+const opponentOf = ({ body: { opponent_id } }, history, names, me) => {
   if (!opponent_id) return null;
   const earlier = history.find(match => rivalKey(match, me) === opponent_id);
   if (earlier) return rivalOf(earlier, me);
-  const name = names[id];
+  const name = names[opponent_id];
   return { id: opponent_id, display_name: name ?? 'Your opponent', deleted: false, unnamed: !name };
 };
 

@@ -33,8 +33,8 @@ export const deliver = {
   deletion: ({ id }, tools) =>
     changeMatch(tools, () => tools.api.matches.delete(id), id).catch(error => {
       if (!error.final) throw error;
-      // A 404 is the usual case: the match never left the phone.
-      if (error.status === 404) return;
+      // The usual answer is 404: the match never left the phone.
+      if (error.code !== 'wrong_status') return;
       tools.dispatch(toastShown('A match you discarded had already been approved, so it stays.'));
     }),
 };

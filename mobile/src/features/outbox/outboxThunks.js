@@ -3,7 +3,7 @@ import { ApiError } from '../../api/ApiError';
 import { thunk } from '../../utils/thunk';
 import { selectPlayerId } from '../account/sessionSlice';
 import { selectHistory } from '../matches/historySlice';
-import { nameForgotten, nameRemembered } from '../players/playersSlice';
+import { nameRemembered, namesNarrowed } from '../players/playersSlice';
 import { selectOffline, sendingDelayed, sendingResumed } from '../sync/connectionSlice';
 import { deliver } from './delivery';
 import { itemsPut, itemsRemoved, selectItem, selectOutbox } from './outboxSlice';
@@ -12,6 +12,14 @@ export const LOST_BY_SERVER = 'lost_by_server';
 
 const bodyOf = entry =>
   Object.fromEntries(['id', ...ENTRY_FIELDS].map(field => [field, entry[field] ?? null]));
+
+const forgetUnneededNames = ({ dispatch, getState }) => {
+  // An unavailable player may have deleted their account, so their name goes too.
+  const waiting = selectOutbox(getState()).filter(
+    ({ held }) => held?.code !== 'opponent_unavailable',
+  );
+  dispatch(namesNarrowed(waiting.map(({ body }) => body?.opponent_id)));
+};
 
 /** Puts items at the back of the queue and on disk, or fails. Returns a way to take them back. */
 const enqueue = async ({ dispatch, getState, outboxWritten }, drafts) => {
@@ -52,8 +60,7 @@ const send = async (item, tools) => {
   // Edited or discarded in flight: the newer item still has to go.
   if (selectItem(getState(), item.id) !== item) return;
   dispatch(held ? itemsPut([{ ...item, held }]) : itemsRemoved([item.id]));
-  // An unavailable player may have deleted their account, so their name goes then too.
-  if (!held || held.code === 'opponent_unavailable') dispatch(nameForgotten(item.id));
+  forgetUnneededNames(tools);
 };
 
 /** Sends in order, one at a time. Resolves to `{ id, error }` if an item stopped the queue. */
@@ -76,30 +83,27 @@ const drain = tools =>
 export const sendOutbox = thunk('outbox/send', (_, tools) => drain(tools));
 
 /**
- * Saves for a player who is watching. With no answer the item stays queued; on a refusal or a
- * server error it is taken back and the error thrown, so that their form stays.
+ * With no answer the item stays queued. On a refusal or a server error it is taken back and the
+ * error thrown, so that the form stays, unless the player has left the form meanwhile.
  */
-const enqueueAndSend = async (tools, draft) => {
+const enqueueAndSend = async (tools, draft, isFormOpen = () => true) => {
   const takeBack = await enqueue(tools, [draft]);
   if (selectOffline(tools.getState())) return;
   const stopped = await drain(tools);
   const held = selectItem(tools.getState(), draft.id)?.held;
   const error = held ? new ApiError(held) : stopped?.id === draft.id && stopped.error;
   if (stopped?.error.signedOut) throw stopped.error;
-  if (!error || error.unanswered) return;
+  if (!error || error.unanswered || !isFormOpen()) return;
   takeBack();
   throw error;
 };
 
 /** Saves a new match, or a new version (`revised`) of one that may have been sent before. */
-export const saveMatch = thunk('outbox/saveMatch', async ({ entry, revised }, tools) => {
+export const saveMatch = thunk('outbox/saveMatch', ({ entry, revised, isFormOpen }, tools) => {
   const { id, rival, venue } = entry;
-  if (rival.id) tools.dispatch(nameRemembered({ id, name: rival.display_name }));
-  try {
-    await enqueueAndSend(tools, { id, kind: 'match', body: bodyOf(entry), venue, revised });
-  } finally {
-    if (!selectItem(tools.getState(), id)) tools.dispatch(nameForgotten(id));
-  }
+  if (rival.id && !rival.unnamed) tools.dispatch(nameRemembered(rival));
+  const draft = { id, kind: 'match', body: bodyOf(entry), venue, revised };
+  return enqueueAndSend(tools, draft, isFormOpen).finally(() => forgetUnneededNames(tools));
 });
 
 export const saveVenue = thunk('outbox/saveVenue', (venue, tools) =>
@@ -112,7 +116,7 @@ export const discardMatch = thunk('outbox/discard', async (id, tools) => {
   if (stored?.status === 'approved') dispatch(itemsRemoved([id]));
   // The phone cannot know that no send ever arrived, so the server is always told.
   else await enqueue(tools, [{ id, kind: 'deletion' }]);
-  dispatch(nameForgotten(id));
+  forgetUnneededNames(tools);
   drain(tools);
 });
 
@@ -120,8 +124,8 @@ export const discardMatch = thunk('outbox/discard', async (id, tools) => {
 export const holdLostMatches = thunk('outbox/holdLost', async (matches, tools) => {
   const held = { code: LOST_BY_SERVER, message: 'The server lost this match in a restore.' };
   const unqueued = matches.filter(({ id }) => !selectItem(tools.getState(), id)).reverse();
-  for (const { id, opponent } of unqueued) {
-    if (opponent) tools.dispatch(nameRemembered({ id, name: opponent.display_name }));
+  for (const { opponent } of unqueued) {
+    if (opponent) tools.dispatch(nameRemembered(opponent));
   }
   await enqueue(
     tools,

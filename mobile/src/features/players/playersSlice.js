@@ -2,22 +2,24 @@ import { createSlice } from '@reduxjs/toolkit';
 
 const playersSlice = createSlice({
   name: 'players',
-  // The outbox holds opponents' ids alone. Their names wait here, by match, and go at sign-out.
+  // The outbox holds opponents' ids alone. Their names wait here, and go at sign-out.
   initialState: { blockedIds: [], unsentNames: {} },
   reducers: {
     blockedReceived: (state, { payload: ids }) => {
       if (ids.join() !== state.blockedIds.join()) state.blockedIds = ids;
     },
-    nameRemembered: (state, { payload: { id, name } }) => {
-      state.unsentNames[id] = name;
+    nameRemembered: (state, { payload: { id, display_name } }) => {
+      state.unsentNames[id] = display_name;
     },
-    nameForgotten: (state, { payload: id }) => {
-      delete state.unsentNames[id];
+    namesNarrowed: (state, { payload: neededIds }) => {
+      for (const id of Object.keys(state.unsentNames)) {
+        if (!neededIds.includes(id)) delete state.unsentNames[id];
+      }
     },
   },
 });
 
-export const { blockedReceived, nameRemembered, nameForgotten } = playersSlice.actions;
+export const { blockedReceived, nameRemembered, namesNarrowed } = playersSlice.actions;
 export const selectBlockedIds = state => state.players.blockedIds;
 export const selectUnsentNames = state => state.players.unsentNames;
 

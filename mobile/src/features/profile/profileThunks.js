@@ -1,5 +1,6 @@
 import { thunk } from '../../utils/thunk';
 import { profileReceived, selectProfile } from '../account/sessionSlice';
+import { sendOutbox } from '../outbox/outboxThunks';
 
 /** The player's profile, or null before they have set one up. */
 export const fetchProfile = api =>
@@ -18,5 +19,7 @@ export const refreshProfile = thunk('profile/refresh', async (_, { api, dispatch
 export const saveProfile = thunk('profile/save', async (values, { api, dispatch }) => {
   const { display_name, country, region, home_venue_id, visibility } = values;
   const body = { display_name, country, region, home_venue_id, visibility };
+  // The home venue may be a new one that still waits in the outbox.
+  if (home_venue_id) await dispatch(sendOutbox());
   dispatch(profileReceived(await api.profile.save(body)));
 });

@@ -29,6 +29,8 @@ export const { reachabilityLearnt, syncSettled, sendingDelayed, sendingResumed }
   connectionSlice.actions;
 export const selectOffline = state => state.connection.offline;
 export const selectSyncFailed = state => state.connection.syncFailed;
+export const selectStuck = state => selectOffline(state) || selectSyncFailed(state);
+export const selectFailedSends = state => state.connection.failedSends;
 export const selectSendAgainAt = state => state.connection.sendAgainAt;
 
 export default connectionSlice.reducer;

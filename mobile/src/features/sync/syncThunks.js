@@ -5,7 +5,7 @@ import { syncHistory } from '../matches/historySync';
 import { sendOutbox } from '../outbox/outboxThunks';
 import { loadBlocked } from '../players/playerThunks';
 import { refreshProfile } from '../profile/profileThunks';
-import { selectSendAgainAt, syncSettled } from './connectionSlice';
+import { selectFailedSends, selectSendAgainAt, syncSettled } from './connectionSlice';
 
 /** One beat of an open app. When nothing has happened it is one small request and no write. */
 export const poll = thunk('sync/poll', async (_, { dispatch, getState }) => {
@@ -19,6 +19,14 @@ export const poll = thunk('sync/poll', async (_, { dispatch, getState }) => {
     if (error.code === 'no_profile') await dispatch(refreshProfile());
     if (!error.signedOut) dispatch(syncSettled(true));
   }
+});
+
+/**
+ * Coming back online ends the back-off, once. When reads get through and sends do not, each read
+ * looks like a reconnection, and would otherwise set off another send.
+ */
+export const sendOnReconnect = thunk('sync/reconnect', async (_, { dispatch, getState }) => {
+  if (selectFailedSends(getState()) <= 1) await dispatch(sendOutbox());
 });
 
 /** Everything at once, with no back-off: at launch, on foreground and when the player asks. */

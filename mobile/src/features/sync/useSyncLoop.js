@@ -4,9 +4,8 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import { watchRadio } from '../../services/connectivity';
 import { selectPlayerId, selectProfile } from '../account/sessionSlice';
-import { sendOutbox } from '../outbox/outboxThunks';
 import { reachabilityLearnt, selectOffline } from './connectionSlice';
-import { poll, refresh } from './syncThunks';
+import { poll, refresh, sendOnReconnect } from './syncThunks';
 
 const POLL_MS = 5000;
 
@@ -49,6 +48,6 @@ export const useSyncLoop = () => {
   }, [dispatch, playerId, hasProfile]);
 
   useEffect(() => {
-    if (!offline) dispatch(sendOutbox());
+    if (!offline) dispatch(sendOnReconnect());
   }, [dispatch, offline]);
 };

@@ -1,4 +1,5 @@
-import { useEffect, useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { fold } from '../../../../rules/text';
@@ -19,9 +20,12 @@ export const useVenueSearch = query => {
   const [locating, setLocating] = useState('unasked');
   const [more, setMore] = useState(null);
 
-  useEffect(() => {
-    locate({ ask: false }).then(found => found && setPosition(roughly(found)));
-  }, []);
+  // On every visit, since the player may have travelled since the last.
+  useFocusEffect(
+    useCallback(() => {
+      locate({ ask: false }).then(found => setPosition(roughly(found)));
+    }, []),
+  );
 
   const askForPosition = async () => {
     setLocating('asking');

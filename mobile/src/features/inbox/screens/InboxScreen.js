@@ -11,7 +11,7 @@ import { gap } from '../../../theme';
 import { selectPlayerId } from '../../account/sessionSlice';
 import { selectTimeline } from '../../matches/timeline';
 import { useSaving } from '../../notices/useSaving';
-import { selectOffline, selectSyncFailed } from '../../sync/connectionSlice';
+import { selectOffline, selectStuck } from '../../sync/connectionSlice';
 import { poll } from '../../sync/syncThunks';
 import { useRefresh } from '../../sync/useRefresh';
 import { alertRows } from '../alertRows';
@@ -26,7 +26,7 @@ const InboxScreen = ({ navigation }) => {
   const matches = useSelector(selectTimeline);
   const { alerts, unread, next, stale, loadOlder } = useAlertPages();
   const offline = useSelector(selectOffline);
-  const stuck = useSelector(selectSyncFailed) || offline;
+  const stuck = useSelector(selectStuck);
   const refreshProps = useRefresh();
   const reading = useSaving();
   const paging = useSaving({ failure: "Couldn't load — try again" });

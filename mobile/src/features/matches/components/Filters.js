@@ -1,20 +1,17 @@
-import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
 import Pill from '../../../components/Pill';
 import PillRow from '../../../components/PillRow';
-import RivalSheet from '../../players/components/RivalSheet';
 import { selectRivals, taggedName } from '../../players/rivals';
 import { filtersChanged, selectFilters, selectHasDeclined } from '../filtersSlice';
 
-const Filters = () => {
+const Filters = ({ onChooseRival }) => {
   const dispatch = useDispatch();
   const { status, rival } = useSelector(selectFilters);
   const hasDeclined = useSelector(selectHasDeclined);
   const chosen = useSelector(
     state => rival && selectRivals(state).find(({ key }) => key === rival),
   );
-  const [choosing, setChoosing] = useState(false);
 
   const statuses = [
     ['all', 'All'],
@@ -23,10 +20,6 @@ const Filters = () => {
     status === 'waiting' && ['waiting', 'Waiting for you'],
     (hasDeclined || status === 'declined') && ['declined', 'Declined'],
   ].filter(Boolean);
-  const pick = key => {
-    setChoosing(false);
-    dispatch(filtersChanged({ rival: key }));
-  };
 
   return (
     <PillRow label="Filters">
@@ -45,17 +38,11 @@ const Filters = () => {
           icon="close"
           text={chosen ? taggedName(chosen) : 'Opponent'}
           label={`Stop filtering by ${chosen?.display_name ?? 'opponent'}`}
-          onPress={() => pick(null)}
+          onPress={() => dispatch(filtersChanged({ rival: null }))}
         />
       ) : (
-        <Pill
-          role="button"
-          text="Opponent"
-          label="Filter by opponent"
-          onPress={() => setChoosing(true)}
-        />
+        <Pill role="button" text="Opponent" label="Filter by opponent" onPress={onChooseRival} />
       )}
-      {choosing && <RivalSheet onPick={pick} onClose={() => setChoosing(false)} />}
     </PillRow>
   );
 };

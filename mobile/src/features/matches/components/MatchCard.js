@@ -20,16 +20,19 @@ const MatchCard = ({ match, me, hasTwin, largeText, onOpen }) => {
     match.status !== 'approved' && (match.held?.message ?? standingOf(match, me)),
     hasTwin && 'Recorded by both of you?',
   ].filter(Boolean);
+  // In the order in which it is shown, for those who tap by saying what they see.
+  const shown = [
+    match.venue.name,
+    day,
+    chipLabel(match),
+    `You ${mine}`,
+    `${name} ${theirs}`,
+    ...notes,
+  ];
 
   return (
     <Tap
-      label={[
-        resultPhrase(role, match, name),
-        day,
-        match.venue.name,
-        chipLabel(match),
-        ...notes,
-      ].join(', ')}
+      label={[resultPhrase(role, match, name), ...shown].join(', ')}
       onPress={() => onOpen(match.id)}
       style={[cardStyle, styles.card]}
     >

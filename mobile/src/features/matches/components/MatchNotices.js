@@ -23,7 +23,7 @@ const explain = (match, me) => {
   if (match.declined) {
     return {
       message: recorded
-        ? `${name} says they didn't play this. Edit it to ask again, or delete it.`
+        ? `${name} says they didn't play this. Changing it asks them again. If it is right as it is, they can undo that under Declined on their Home.`
         : "You said you didn't play this. It is left out of your list and statistics.",
     };
   }

@@ -2,30 +2,17 @@ import { useNavigation } from '@react-navigation/native';
 import { useDispatch, useSelector } from 'react-redux';
 
 import EmptyState from '../../../components/EmptyState';
-import Placeholders from '../../../components/Placeholders';
-import { selectOffline, selectSyncFailed } from '../../sync/connectionSlice';
-import { refresh } from '../../sync/syncThunks';
 import { filtersChanged, NO_FILTERS } from '../filtersSlice';
 import { selectHistoryComplete } from '../historySlice';
+import HistoryLoading from './HistoryLoading';
 
 /** Why Home's list is empty, and what to do next. */
 const NoMatches = ({ filtered }) => {
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const complete = useSelector(selectHistoryComplete);
-  const stuck = useSelector(state => selectOffline(state) || selectSyncFailed(state));
 
-  if (!complete && !stuck) return <Placeholders />;
-  if (!complete) {
-    return (
-      <EmptyState
-        icon="cloud-off-outline"
-        title="Couldn't load your matches"
-        message="They are safe on the server. You can still record new ones."
-        action={{ label: 'Try again', kind: 'outline', onPress: () => dispatch(refresh()) }}
-      />
-    );
-  }
+  if (!complete) return <HistoryLoading />;
   return filtered ? (
     <EmptyState
       icon="filter-outline"

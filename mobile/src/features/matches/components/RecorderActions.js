@@ -33,6 +33,17 @@ const RecorderActions = ({ match, me }) => {
     });
   const justRejected = match.status === 'pending' && match.corrections.at(-1)?.state === 'rejected';
 
+  if (match.held?.code === 'already_approved') {
+    return (
+      <Tray>
+        <Button
+          label="Keep the approved version"
+          onPress={() => save(() => dispatch(discardMatch(id)).unwrap())}
+        />
+      </Tray>
+    );
+  }
+
   return (
     <Tray sentence={cutOff && 'Changing a sent match needs a connection.'}>
       {may('accept', match, me) && (

@@ -1,11 +1,11 @@
 import { useSelector } from 'react-redux';
 
 import EmptyState from '../../../components/EmptyState';
-import Placeholders from '../../../components/Placeholders';
 import Screen from '../../../components/Screen';
 import { selectPlayerId } from '../../account/sessionSlice';
 import { selectHistoryComplete } from '../historySlice';
 import { selectMatch } from '../timeline';
+import HistoryLoading from './HistoryLoading';
 
 /** Hands a screen the match that its route names, or shows why there is none. */
 export const withMatch = MatchScreen => {
@@ -20,11 +20,11 @@ export const withMatch = MatchScreen => {
           <EmptyState
             icon="file-remove-outline"
             title="This match is no longer available"
-            message="Its recorder deleted it or named another opponent."
+            message="It was deleted, or now names another opponent."
             action={{ label: 'Back to Home', onPress: () => navigation.popToTop() }}
           />
         ) : (
-          <Placeholders />
+          <HistoryLoading />
         )}
       </Screen>
     );

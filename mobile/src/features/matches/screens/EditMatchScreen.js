@@ -1,6 +1,6 @@
 import { useDispatch } from 'react-redux';
 
-import { changedFields } from '../../../../../rules/matches';
+import { changedFields, ENTRY_FIELDS } from '../../../../../rules/matches';
 import { matchSchema } from '../../../../../rules/schemas';
 import Button from '../../../components/Button';
 import { useLeaveGuard } from '../../../components/useLeaveGuard';
@@ -18,7 +18,9 @@ const EditMatchScreen = ({ match, me, navigation }) => {
   const dispatch = useDispatch();
   const form = useSchemaForm(matchSchema, entryOf(match, me));
   const { save, saving } = useSaving({ form });
-  const { leave, leaving, question } = useLeaveGuard(form.formState.isDirty);
+  const { leave, leaving, question } = useLeaveGuard(
+    form.formState.isDirty && !(saving && match.unsent),
+  );
   const revision = useRevision('edit', match, me, saving || leaving);
   const sameDay = useSameDayWarning({
     onOpen: id => leave(() => navigation.replace('MatchDetail', { id })),
@@ -28,14 +30,20 @@ const EditMatchScreen = ({ match, me, navigation }) => {
     save(async () => {
       const { id, opponent_id, guest_name } = entry;
       const change = match.unsent
-        ? saveMatch({ entry, revised: true })
+        ? saveMatch({ entry, revised: true, isFormOpen: navigation.isFocused })
         : editMatch({ id, version: match.version, opponent_id, guest_name, ...resultOf(entry) });
       await dispatch(change).unwrap();
       leave();
     });
 
   const submit = form.handleSubmit(entry => {
-    const moved = changedFields(match, entry, ['opponent_id', 'guest_name', 'played_on']).length;
+    const changed = changedFields(match, entry, ENTRY_FIELDS);
+    if (changed.length === 0 && match.declined) {
+      return form.setError('root', {
+        message: 'Nothing has changed, so they would not be asked again.',
+      });
+    }
+    const moved = changed.some(field => ['opponent_id', 'guest_name', 'played_on'].includes(field));
     return moved ? sameDay.beforeSaving(entry, () => store(entry)) : store(entry);
   });
 

@@ -1,7 +1,7 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { useCallback, useEffect, useRef } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
-import { useSelector } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 
 import Frame, { contentStyle } from '../../../components/Frame';
 import IconButton from '../../../components/IconButton';
@@ -12,6 +12,7 @@ import { dotted, formatNumber, matchCount } from '../../../utils/words';
 import { selectProfile } from '../../account/sessionSlice';
 import InboxBell from '../../inbox/components/InboxBell';
 import HeldNotices from '../../outbox/components/HeldNotices';
+import RivalSheet from '../../players/components/RivalSheet';
 import { selectStatistics } from '../../statistics/statisticsSlice';
 import { selectOffline, selectSyncFailed } from '../../sync/connectionSlice';
 import { useRefresh } from '../../sync/useRefresh';
@@ -19,7 +20,7 @@ import Filters from '../components/Filters';
 import MatchCard from '../components/MatchCard';
 import NoMatches from '../components/NoMatches';
 import WaitingForYou from '../components/WaitingForYou';
-import { selectFilteredMatches, selectFilters } from '../filtersSlice';
+import { filtersChanged, selectFilteredMatches, selectFilters } from '../filtersSlice';
 import { selectHistoryComplete } from '../historySlice';
 import { selectTimeline, selectTwins } from '../timeline';
 
@@ -38,6 +39,7 @@ const selectSummary = state => {
 };
 
 const HomeScreen = ({ navigation }) => {
+  const dispatch = useDispatch();
   const { id: me, display_name } = useSelector(selectProfile);
   const summary = useSelector(selectSummary);
   const matches = useSelector(selectFilteredMatches);
@@ -46,6 +48,7 @@ const HomeScreen = ({ navigation }) => {
   const hasMatches = useSelector(state => selectTimeline(state).length > 0);
   const largeText = useLargeText();
   const refreshProps = useRefresh();
+  const [choosingRival, setChoosingRival] = useState(false);
   const list = useRef(null);
   useScrollToTop(list);
 
@@ -56,6 +59,11 @@ const HomeScreen = ({ navigation }) => {
 
   const open = useCallback(id => navigation.navigate('MatchDetail', { id }), [navigation]);
   const filtered = filters.status !== 'all' || Boolean(filters.rival);
+
+  const filterBy = rival => {
+    setChoosingRival(false);
+    dispatch(filtersChanged({ rival }));
+  };
 
   const renderMatch = ({ item, index }) => (
     <View style={styles.item}>
@@ -88,7 +96,7 @@ const HomeScreen = ({ navigation }) => {
           <View style={styles.top}>
             <HeldNotices />
             <WaitingForYou />
-            {hasMatches && <Filters />}
+            {hasMatches && <Filters onChooseRival={() => setChoosingRival(true)} />}
             {filtered && matches.length > 0 && (
               <Text aria-live="polite" kind="detail" tone="muted">
                 {`Showing ${matchCount(matches.length)}`}
@@ -107,6 +115,8 @@ const HomeScreen = ({ navigation }) => {
         onPress={() => navigation.navigate('RecordMatch')}
         style={styles.record}
       />
+      {/* Beside the list and not in it, where the list would take over its scrolling and taps. */}
+      {choosingRival && <RivalSheet onPick={filterBy} onClose={() => setChoosingRival(false)} />}
     </Frame>
   );
 };

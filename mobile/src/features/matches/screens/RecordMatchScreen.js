@@ -25,7 +25,9 @@ const RecordMatchScreen = ({ navigation }) => {
   const lastTried = useRef(null);
 
   const scored = form.watch(['recorder_games', 'opponent_games']).some(Boolean);
-  const { leave, leaving, question } = useLeaveGuard(scored);
+  const { guest_name: named, played_on: dated } = form.formState.dirtyFields;
+  // Once Save is tapped the match is in the outbox, and leaving loses nothing.
+  const { leave, leaving, question } = useLeaveGuard(Boolean(scored || named || dated) && !saving);
   const open = id => leave(() => navigation.replace('MatchDetail', { id }));
   const sameDay = useSameDayWarning({ onOpen: open });
 
@@ -38,7 +40,7 @@ const RecordMatchScreen = ({ navigation }) => {
     save(async () => {
       const revised = lastTried.current === entry.id;
       lastTried.current = entry.id;
-      await dispatch(saveMatch({ entry, revised })).unwrap();
+      await dispatch(saveMatch({ entry, revised, isFormOpen: navigation.isFocused })).unwrap();
       if (entry.opponent_id) dispatch(offerNotifications());
       then(entry);
     }, name);

@@ -11,8 +11,8 @@ import Button from '../../../components/Button';
 import FormText from '../../../components/FormText';
 import { useLeaveGuard } from '../../../components/useLeaveGuard';
 import { useSchemaForm } from '../../../utils/useSchemaForm';
+import { toastShown } from '../../notices/noticesSlice';
 import { useSaving } from '../../notices/useSaving';
-import { sendOutbox } from '../../outbox/outboxThunks';
 import EntryScreen from '../components/EntryScreen';
 import { withMatch } from '../components/withMatch';
 import { entryOf, resultOf } from '../entry';
@@ -37,10 +37,14 @@ const SuggestCorrectionScreen = ({ match, me }) => {
       return form.setError('root', { message: UNCHANGED_CORRECTION_MESSAGE });
     }
     return save(async () => {
-      // The venue may be one that still waits in the outbox.
-      await dispatch(sendOutbox());
       const correction = { id, note, version: match.version, ...resultOf(entry) };
-      await dispatch(suggestCorrection({ matchId: match.id, ...correction })).unwrap();
+      const { corrections } = await dispatch(
+        suggestCorrection({ matchId: match.id, ...correction }),
+      ).unwrap();
+      const stored = corrections.find(each => each.id === id);
+      if (changedFields(stored, correction, [...RESULT_FIELDS, 'note']).length > 0) {
+        dispatch(toastShown('Your first correction had arrived after all, so that one stands.'));
+      }
       leave();
     });
   });

@@ -13,8 +13,8 @@ const HeldActions = ({ match, me }) => {
   const { save, saving } = useSaving();
   const [askingName, setAskingName] = useState(false);
   const { held, opponent } = match;
-  // Sending the same thing again cannot change these answers.
-  if (['already_approved', 'id_taken'].includes(held.code)) return null;
+  // It was deleted on another phone, and its id cannot bring it back.
+  if (held.code === 'id_taken') return null;
 
   const unavailable = held.code === 'opponent_unavailable';
   const keepAsGuest = guest => {

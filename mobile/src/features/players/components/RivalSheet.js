@@ -19,7 +19,7 @@ const RivalSheet = ({ onPick, onClose }) => {
       onClose={onClose}
       data={namedLike(rivals, query)}
       renderItem={({ item }) => <PlayerRow player={item} onPress={() => onPick(item.key)} />}
-      ListEmptyComponent={<ListStatus remote={{}} note="You have played nobody of that name." />}
+      ListEmptyComponent={<ListStatus note="You have played nobody of that name." />}
     />
   );
 };

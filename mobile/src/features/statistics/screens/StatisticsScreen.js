@@ -1,11 +1,11 @@
 import { useDispatch, useSelector } from 'react-redux';
 
 import EmptyState from '../../../components/EmptyState';
-import Placeholders from '../../../components/Placeholders';
 import Screen from '../../../components/Screen';
 import Segments from '../../../components/Segments';
 import Text from '../../../components/Text';
 import { unsentCount } from '../../../utils/words';
+import HistoryLoading from '../../matches/components/HistoryLoading';
 import { filtersChanged } from '../../matches/filtersSlice';
 import { selectHistoryComplete } from '../../matches/historySlice';
 import { selectUnsentCount } from '../../outbox/outboxSlice';
@@ -34,7 +34,7 @@ const StatisticsScreen = ({ navigation }) => {
 
   const content = () => {
     // Totals of half a career would be wrong ones.
-    if (!complete) return <Placeholders />;
+    if (!complete) return <HistoryLoading />;
     if (!hasMatches) {
       return (
         <EmptyState

@@ -56,7 +56,7 @@ const selectStage = state => {
   return selectProfile(state) ? 'player' : 'newcomer';
 };
 
-const RootNavigator = () => {
+const AppStack = () => {
   const navigation = useNavigationContainerRef();
   const stage = useSelector(selectStage);
   const offline = useSelector(selectOffline) && stage !== 'signedOut';
@@ -81,7 +81,9 @@ const RootNavigator = () => {
   useEffect(() => {
     if (!ready || stage !== 'player') return undefined;
     return onNotificationTap(({ matchId: id }) =>
-      id ? navigation.navigate('MatchDetail', { id }) : navigation.navigate('Inbox'),
+      id
+        ? navigation.navigate('MatchDetail', { id }, { pop: true })
+        : navigation.navigate('Inbox', undefined, { pop: true }),
     );
   }, [navigation, ready, stage]);
 
@@ -113,4 +115,4 @@ const RootNavigator = () => {
   );
 };
 
-export default RootNavigator;
+export default AppStack;
