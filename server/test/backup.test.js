@@ -1,20 +1,23 @@
 import assert from 'node:assert/strict';
 import { copyFile, readdir, readFile, stat, writeFile } from 'node:fs/promises';
 import { describe, test } from 'node:test';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { gunzipSync, gzipSync } from 'node:zlib';
 
 import { sql } from 'kysely';
 
 import { backUp } from '../src/backup/back-up.js';
 import { restore } from '../src/backup/restore.js';
-import { TABLES } from '../src/backup/tables.js';
+import { TABLES, takeStock } from '../src/backup/tables.js';
 import { MIGRATIONS } from '../src/db/migrate.js';
+import { usingDatabase } from '../src/db/open.js';
 import { foundClub } from './support/club.js';
 import { failsWith, succeeds } from './support/command.js';
 import { dumpFiles, dumpTables, tableNames } from './support/dump.js';
 import { assertInvariants } from './support/invariants.js';
-import { clientFor, ok } from './support/players.js';
+import { clientFor, ok, signUpPlayer } from './support/players.js';
 import { seedCareer } from './support/seed.js';
+import { startTestServer } from './support/server.js';
 import { createSite } from './support/site.js';
 import { isPostgres, refused, times } from './support/suite.js';
 
@@ -91,6 +94,24 @@ describe('a backup', () => {
       // One approval alert went with the account of the club's leaver.
       assert.deepEqual([tallied, alerted], [approved, approved - 1]);
     });
+  });
+
+  test('does not freeze a server that deletes an account', { skip: isPostgres }, async t => {
+    const server = await startTestServer();
+    t.after(server.close);
+    const leaver = await signUpPlayer(server.url);
+
+    // The reader shares the server's thread, so it can only finish if the server keeps running.
+    const { leaving } = await usingDatabase(server.settings, async db => {
+      await sql`begin`.execute(db);
+      await takeStock(db);
+      const replying = leaver.delete('/account');
+      while ((await leaver.get('/profile')).status === 200);
+      return sleep(200, { leaving: replying });
+    });
+    await ok(leaving);
+    assert.deepEqual(server.logged, []);
+    assert.ok(!(await dumpFiles(server.dataDir)).includes(leaver.email));
   });
 });
 

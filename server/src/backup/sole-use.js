@@ -14,8 +14,6 @@ const inUse = () => new OperatorError('The database is in use. Stop every server
 const aloneOnSqlite = async (db, work) => {
   // Every open connection holds a shared lock on the file, so now no write can begin beside one.
   await sql`pragma locking_mode = exclusive`.execute(db);
-  // What it takes to undo the work may be larger than the memory.
-  await sql`pragma temp_store = file`.execute(db);
   return db
     .transaction()
     .execute(work)
