@@ -51,7 +51,7 @@ describe('venues', () => {
   test('the same name in the same city is a warning, not a refusal', async () => {
     const first = await ann.addVenue({ name: 'Old Mill', city: 'York' });
     await ann.addVenue({ name: 'Old Mill', city: 'Hull' });
-    const twin = { name: 'OLDMILL', city: ' york', country: 'GB' };
+    const twin = { name: 'OLDMILL', city: ' york', country: 'FR' };
 
     const dryRun = await bob.post('/venues', { ...twin, dry_run: true });
     assert.deepEqual([dryRun.status, dryRun.body], [200, { similar: [first] }]);

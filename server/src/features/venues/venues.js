@@ -23,14 +23,13 @@ export const requireVenue = async (db, id, field) => {
   if (!(await findVenueSummary(db, id))) throw invalid(field, 'Choose a venue from the list.');
 };
 
-/** Other venues with the same name in the same city. */
-export const similarVenues = (db, { id, name, city, country }) =>
+/** Other venues with the same name in the same city. A visitor often leaves the country as their own. */
+export const similarVenues = (db, { id, name, city }) =>
   db
     .selectFrom('venues')
     .select(VENUE_FIELDS)
     .where('name_key', '=', fold(name))
     .where('city_key', '=', fold(city))
-    .where('country', '=', country)
     .where('id', '<>', id ?? '')
     .orderBy('id')
     .limit(MAX_SIMILAR)
