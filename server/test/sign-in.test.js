@@ -46,7 +46,7 @@ describe('signing up and in', () => {
   test('passwords and tokens are stored only as hashes', async () => {
     const { id, token } = await signUpPlayer(server.url);
     assert.match((await rowOf('accounts', 'id', id)).password_hash, /^\$argon2id\$/);
-    assert.equal(Buffer.from(token, 'base64url').length, 32);
+    assert.equal(Buffer.from(token.split('.')[1], 'base64url').length, 32);
     const { hash } = await rowOf('tokens', 'player_id', id);
     await refused(clientFor(server.url, hash).get('/profile'), 401, 'unauthorized');
   });

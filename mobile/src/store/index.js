@@ -21,6 +21,8 @@ import { createLane } from '../utils/lane';
 import { createHistoryStorage } from './historyStorage';
 import { createOutboxStorage } from './outboxStorage';
 
+const SIGN_OUT_REASONS = { account_deleted: 'deleted', server_restored: 'restored' };
+
 const clearedAtSignOut = reducers =>
   Object.fromEntries(
     Object.entries(reducers).map(([name, reducer]) => [
@@ -59,8 +61,7 @@ export const createStore = ({ storage = deviceStorage, serverUrl = SERVER_URL } 
     api: createApi({
       baseURL: serverUrl,
       onReachable: reachable => store.dispatch(reachabilityLearnt(reachable)),
-      onUnauthorized: code =>
-        store.dispatch(endSession(code === 'account_deleted' ? 'deleted' : 'expired')),
+      onUnauthorized: code => store.dispatch(endSession(SIGN_OUT_REASONS[code] ?? 'expired')),
     }),
     historyLane: createLane(),
     outboxLane: createLane(),

@@ -2,6 +2,7 @@ const REFUSALS = {
   unreadable: [400, 'The request could not be read.'],
   unauthorized: [401, 'Sign in to continue.'],
   account_deleted: [401, 'This account has been deleted.'],
+  server_restored: [401, 'The server was restored from a backup. Sign in again.'],
   wrong_credentials: [401, 'The e-mail or the password is wrong.'],
   wrong_role: [403, 'Only the other player can do that.'],
   not_found: [404, 'That is no longer available.'],

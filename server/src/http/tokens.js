@@ -2,6 +2,7 @@ import { randomBytes } from 'node:crypto';
 
 import { sql } from 'kysely';
 
+import { readEpoch } from '../db/epoch.js';
 import { preparedRow } from '../db/prepared.js';
 import { DAY, digest, timestamp } from '../db/values.js';
 import { Refusal } from './refusal.js';
@@ -16,8 +17,13 @@ const findToken = preparedRow((db, $) =>
     .where('hash', '=', $.hash),
 );
 
+// A token starts with the epoch that gave it out. If a restore has lost the token, it has also lost
+// what was recorded with it, and the phone has to know before it clears its own copy.
+const isFromAnotherEpoch = (token, epoch) =>
+  /^[0-9a-f]+\./.test(token) && !token.startsWith(`${epoch}.`);
+
 export const issueToken = async (trx, playerId) => {
-  const token = randomBytes(32).toString('base64url');
+  const token = `${await readEpoch(trx)}.${randomBytes(32).toString('base64url')}`;
   await trx
     .insertInto('tokens')
     .values({ hash: digest(token), player_id: playerId, used_at: timestamp() })
@@ -46,7 +52,7 @@ const renewToken = (db, hash) =>
  * has `access: 'open'` (neither) or `access: 'account'` (a token alone).
  */
 export const createAuthenticator =
-  ({ db, log }) =>
+  ({ db, epoch, log }) =>
   async request => {
     const { access } = request.routeOptions.config;
     if (access === 'open') return;
@@ -55,6 +61,7 @@ export const createAuthenticator =
     const hash = bearer && digest(bearer);
     const token = hash && (await findToken(db, { hash }));
     const age = token && Date.now() - Date.parse(token.used_at);
+    if (!token && isFromAnotherEpoch(bearer, epoch)) throw new Refusal('server_restored');
     if (!token || age > LIFETIME) throw new Refusal('unauthorized');
     if (!token.player_id) throw new Refusal('account_deleted');
     if (!token.has_profile && access !== 'account') throw new Refusal('no_profile');

@@ -3,16 +3,27 @@ import { clearNotifications } from '../../services/notifications';
 import { clearSharedFiles, shareFile } from '../../services/sharing';
 import { clearToken, readToken, saveToken } from '../../services/tokenVault';
 import { thunk } from '../../utils/thunk';
-import { historyClaimed } from '../matches/historySlice';
+import { historyClaimed, selectHistory } from '../matches/historySlice';
 import { farewellSet } from '../notices/noticesSlice';
 import { selectUnsentCount } from '../outbox/outboxSlice';
+import { holdLostMatches } from '../outbox/outboxThunks';
 import { fetchProfile } from '../profile/profileThunks';
 import { selectPlayerId, sessionEnded, sessionStarted } from './sessionSlice';
+
+// A phone's clock and the server's can be a time zone apart.
+const CLOCK_SLACK_MS = 24 * 60 * 60 * 1000;
+
+/** A backup that is older than this sign-in has none of these. */
+const selectSinceSignIn = state =>
+  selectHistory(state).filter(
+    ({ created_at }) => Date.parse(created_at) > state.session.startedAt - CLOCK_SLACK_MS,
+  );
 
 export const endSession = thunk('account/leave', async (reason, tools) => {
   const { api, dispatch, getState, flushStorage } = tools;
   const playerId = selectPlayerId(getState());
   api.setToken(null);
+  if (reason === 'restored') await dispatch(holdLostMatches(selectSinceSignIn(getState())));
   dispatch(farewellSet({ reason, unsent: selectUnsentCount(getState()) }));
   dispatch(sessionEnded({ playerId, reason }));
   await Promise.all([flushStorage(), clearNotifications(), clearSharedFiles()]);
@@ -39,7 +50,7 @@ const entering = (type, authenticate) =>
       const profile = await fetchProfile(api);
       await saveToken(`${playerId} ${token}`);
       dispatch(historyClaimed(playerId));
-      dispatch(sessionStarted({ playerId, profile }));
+      dispatch(sessionStarted({ playerId, profile, startedAt: Date.now() }));
     } catch (error) {
       api.setToken(null);
       throw error;

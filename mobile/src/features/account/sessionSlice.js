@@ -2,12 +2,12 @@ import { createAction, createSlice } from '@reduxjs/toolkit';
 
 export const sessionStarted = createAction('session/started');
 
-/** Payload: `{ playerId, reason }`, where the reason is 'signed_out', 'expired' or 'deleted'. */
+/** Payload: `{ playerId, reason }`. A reason is 'signed_out', 'expired', 'restored' or 'deleted'. */
 export const sessionEnded = createAction('session/ended');
 
 const sessionSlice = createSlice({
   name: 'session',
-  initialState: { playerId: null, profile: null },
+  initialState: { playerId: null, profile: null, startedAt: null },
   reducers: {
     profileReceived: (state, { payload }) => {
       // An unchanged profile must not cost a write to storage.

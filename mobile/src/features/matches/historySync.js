@@ -1,8 +1,7 @@
 import { isFrozen } from '../../../../rules/actions';
 import { clearNotifications } from '../../services/notifications';
 import { thunk } from '../../utils/thunk';
-import { selectPlayerId } from '../account/sessionSlice';
-import { holdLostMatches } from '../outbox/outboxThunks';
+import { holdLostMatches, releaseFoundMatches } from '../outbox/outboxThunks';
 import { changesReceived, downloadContinued, downloadStarted, selectHistory } from './historySlice';
 
 /**
@@ -18,10 +17,7 @@ const startAgain = async ({ api, dispatch, getState }) => {
     next = page.next;
   }
   const onServer = new Set(matches.map(({ id }) => id));
-  const playerId = selectPlayerId(getState());
-  const lost = selectHistory(getState()).filter(
-    match => match.recorder_id === playerId && !onServer.has(match.id) && !match.opponent?.deleted,
-  );
+  const lost = selectHistory(getState()).filter(({ id }) => !onServer.has(id));
   await dispatch(holdLostMatches(lost)).unwrap();
   dispatch(downloadStarted({ matches, sync: first.sync, next: null }));
 };
@@ -40,6 +36,7 @@ const catchUp = async tools => {
       // A notification that is still showing may name a player who has now left.
       if (feed.matches.some(isFrozen)) clearNotifications();
       if (!feed.more && getState().history.sync === feed.sync) {
+        if (changed) await dispatch(releaseFoundMatches());
         return { changed, unread: feed.unread };
       }
     }

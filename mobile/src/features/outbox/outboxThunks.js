@@ -1,3 +1,4 @@
+import { isFrozen } from '../../../../rules/actions';
 import { ENTRY_FIELDS } from '../../../../rules/matches';
 import { ApiError } from '../../api/ApiError';
 import { thunk } from '../../utils/thunk';
@@ -123,7 +124,11 @@ export const discardMatch = thunk('outbox/discard', async (id, tools) => {
 /** Keeps matches that a restored server no longer has, until their recorder decides. */
 export const holdLostMatches = thunk('outbox/holdLost', async (matches, tools) => {
   const held = { code: LOST_BY_SERVER, message: 'The server lost this match in a restore.' };
-  const unqueued = matches.filter(({ id }) => !selectItem(tools.getState(), id)).reverse();
+  const state = tools.getState();
+  const unqueued = matches
+    .filter(match => match.recorder_id === selectPlayerId(state) && !isFrozen(match))
+    .filter(({ id }) => !selectItem(state, id))
+    .reverse();
   for (const { opponent } of unqueued) {
     if (opponent) tools.dispatch(nameRemembered(opponent));
   }
@@ -137,6 +142,16 @@ export const holdLostMatches = thunk('outbox/holdLost', async (matches, tools) =
       held,
     })),
   );
+});
+
+/** Lets go of those that the server has after all, perhaps from the player's other phone. */
+export const releaseFoundMatches = thunk('outbox/releaseFound', (_, tools) => {
+  const state = tools.getState();
+  const lost = selectOutbox(state).filter(({ held }) => held?.code === LOST_BY_SERVER);
+  if (lost.length === 0) return;
+  const onServer = new Set(selectHistory(state).map(({ id }) => id));
+  tools.dispatch(itemsRemoved(lost.map(({ id }) => id).filter(id => onServer.has(id))));
+  forgetUnneededNames(tools);
 });
 
 /** Sends held matches again, each behind its venue, which the server may lack as well. */

@@ -16,6 +16,14 @@ const Farewell = () => {
       />
     );
   }
+  if (reason === 'restored') {
+    return (
+      <Notice
+        title="You are signed out"
+        message="The server was restored from a backup. Sign in again, and this phone offers to resend what it lost."
+      />
+    );
+  }
   if (reason !== 'expired' && !unsent) return null;
   const waiting = `${unsentCount(unsent)} will be sent when you next sign in on this phone.`;
   return (
