@@ -10,6 +10,10 @@ const PRAGMAS = [
   // In WAL mode the default does not sync at each commit.
   'synchronous = full',
   'foreign_keys = on',
+  // 8 MB holds the indexes' upper levels; the system's own cache serves the rest.
+  'cache_size = -8000',
+  // Fewer, larger checkpoints copy a busy page once instead of many times.
+  'wal_autocheckpoint = 4000',
 ];
 
 /** Makes Kysely migrate in one transaction, which is also the lock between two processes. */
