@@ -208,5 +208,12 @@ describe('confirming a match', () => {
         [true, false, true],
       );
     });
+
+    test("all of a player's alerts can be read at once, and nobody else's", async () => {
+      const { ann, bob } = await recorded();
+      await Promise.all([ann.record(bob), bob.record(ann)]);
+      assert.equal((await bob.post('/alerts/read')).status, 204);
+      assert.deepEqual([await unread(bob), await unread(ann)], [0, 1]);
+    });
   });
 });
