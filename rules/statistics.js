@@ -1,43 +1,51 @@
 import { monthOf, shiftMonth } from './dates.js';
 import { isDeclinedBy, rivalKey, rivalOf, roleOf, scoreFor } from './matches.js';
 
-const TALLY_OF = { win: 'wins', loss: 'losses', draw: 'draws' };
-
 const emptyRecord = () => ({ played: 0, wins: 0, losses: 0, draws: 0, gamesWon: 0, gamesLost: 0 });
 
-const addScore = (record, { mine, theirs, outcome }) => {
+const addMatch = (record, match, playerId) => {
+  const { mine, theirs, outcome } = scoreFor(roleOf(match, playerId), match);
   record.played += 1;
-  record[TALLY_OF[outcome]] += 1;
   record.gamesWon += mine;
   record.gamesLost += theirs;
+  if (outcome === 'win') record.wins += 1;
+  else if (outcome === 'loss') record.losses += 1;
+  else record.draws += 1;
 };
 
-/** A player's totals, matches per month and head-to-head rows (most played first), in one pass. */
-export const statisticsOf = (matches, playerId, { approvedOnly = false } = {}) => {
+const counted = (matches, playerId, { approvedOnly = false } = {}) =>
+  matches.filter(match =>
+    approvedOnly ? match.status === 'approved' : !isDeclinedBy(match, playerId),
+  );
+
+export const totalsOf = (matches, playerId, options) => {
   const totals = emptyRecord();
+  for (const match of counted(matches, playerId, options)) addMatch(totals, match, playerId);
+  const winPercentage = totals.played ? Math.round((totals.wins * 100) / totals.played) : null;
+  return { ...totals, winPercentage };
+};
+
+/** A player's totals, matches per month, and head-to-head rows with the most played first. */
+export const statisticsOf = (matches, playerId, options) => {
   const perMonth = new Map();
   const perRival = new Map();
 
-  for (const match of matches) {
-    if (isDeclinedBy(match, playerId) || (approvedOnly && match.status !== 'approved')) continue;
-    const score = scoreFor(roleOf(match, playerId), match);
+  for (const match of counted(matches, playerId, options)) {
     const month = monthOf(match.played_on);
+    perMonth.set(month, (perMonth.get(month) ?? 0) + 1);
     const key = rivalKey(match, playerId);
     if (!perRival.has(key)) {
       perRival.set(key, { key, rival: rivalOf(match, playerId), ...emptyRecord() });
     }
-    addScore(totals, score);
-    addScore(perRival.get(key), score);
-    perMonth.set(month, (perMonth.get(month) ?? 0) + 1);
+    addMatch(perRival.get(key), match, playerId);
   }
 
   const months = [...perMonth.keys()].sort();
   return {
-    ...totals,
-    winPercentage: totals.played ? Math.round((totals.wins * 100) / totals.played) : null,
+    ...totalsOf(matches, playerId, options),
     perMonth,
     firstMonth: months[0] ?? null,
-    lastMonth: months[months.length - 1] ?? null,
+    lastMonth: months.at(-1) ?? null,
     headToHead: [...perRival.values()].sort((a, b) => b.played - a.played),
   };
 };

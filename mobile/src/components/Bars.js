@@ -48,7 +48,7 @@ const Bars = ({ title, bars }) => {
             yAxisLabelWidth={0}
             yAxisThickness={0}
             yAxisExtraHeight={0}
-            xAxisColor={palette.line}
+            xAxisThickness={0}
             xAxisLabelsHeight={0}
             hideYAxisText
             hideRules

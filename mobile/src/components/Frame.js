@@ -9,7 +9,8 @@ import OfflineBanner from './OfflineBanner';
 const Frame = ({ children, ...header }) => {
   const focused = useIsFocused();
   return (
-    <View style={styles.frame}>
+    // A browser keeps the screens beneath in the page, where Tab would still reach them.
+    <View inert={!focused} style={styles.frame}>
       {focused && <StatusBar barStyle={header.solid ? 'dark-content' : 'light-content'} />}
       {header.title && <Header {...header} />}
       {focused && <OfflineBanner />}

@@ -7,7 +7,7 @@ import { useAnnouncement } from './useAnnouncement';
 
 /** Something the player should know before going on, and perhaps one `action` about it. */
 const Notice = ({ title, message, tone = 'waiting', action, children }) => {
-  useAnnouncement([title, message].filter(Boolean).join('. '));
+  useAnnouncement([title, message].filter(Boolean).join('\n'));
   return (
     <View style={[styles.notice, { backgroundColor: palette[`${tone}Tint`] }]}>
       {title && (

@@ -16,7 +16,8 @@ const NAMES = countries.getNames('en', { select: 'all' });
 
 const SHORTEST_MISLEADS = { CD: 'DR Congo', GB: 'United Kingdom', TR: 'Türkiye' };
 
-export const countryName = code => SHORTEST_MISLEADS[code] ?? everydayName(NAMES[code]);
+export const countryName = code =>
+  SHORTEST_MISLEADS[code] ?? everydayName(NAMES[code] ?? []) ?? code;
 
 let searchable;
 

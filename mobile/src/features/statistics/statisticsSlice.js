@@ -1,6 +1,6 @@
 import { createSelector, createSlice } from '@reduxjs/toolkit';
 
-import { statisticsOf } from '../../../../rules/statistics';
+import { statisticsOf, totalsOf } from '../../../../rules/statistics';
 import { selectPlayerId } from '../account/sessionSlice';
 import { selectHistory } from '../matches/historySlice';
 
@@ -12,6 +12,8 @@ const statisticsSlice = createSlice({
 
 export const { approvedOnlySet } = statisticsSlice.actions;
 export const selectApprovedOnly = state => state.statistics.approvedOnly;
+
+export const selectTotals = createSelector([selectHistory, selectPlayerId], totalsOf);
 
 export const selectStatistics = createSelector(
   [selectHistory, selectPlayerId, (state, approvedOnly) => approvedOnly],

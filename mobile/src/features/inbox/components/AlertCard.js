@@ -22,13 +22,13 @@ const AlertCard = ({ row, me, onPress }) => {
   const words = row.batch
     ? {
         title: `${rows.length} ${many}`,
-        subtitle: `From ${rivalOf(match, me).display_name}\n${dotted(unread > 0 && `${unread} unread`, settled && 'Answered', when)}`,
+        subtitle: `From ${rivalOf(match, me).display_name}\n${dotted(unread > 0 && `${unread} unread`, settled && 'No longer waiting', when)}`,
         end: row.open ? 'chevron-up' : 'chevron-down',
         'aria-expanded': row.open,
       }
     : {
         title,
-        subtitle: `${describeAlert(alert.kind, match, me)}\n${dotted(unread > 0 && 'Unread', settled && 'Answered', when)}`,
+        subtitle: `${describeAlert(alert.kind, match, me)}\n${dotted(unread > 0 && 'Unread', settled && 'No longer waiting', when)}`,
         end: unread > 0 && 'circle-medium',
       };
   return (

@@ -30,7 +30,12 @@ const EntryScreen = ({ form, notice, hindrance, actions, children, ...screen }) 
       {...screen}
       scrollRef={scroll}
       tray={
-        <Tray sentence={hindrance || entrySentence(entry, me)} problem={errors.root?.message}>
+        <Tray
+          key={entry.id}
+          decisive
+          sentence={hindrance || entrySentence(entry, me)}
+          problem={errors.root?.message}
+        >
           {actions}
         </Tray>
       }

@@ -13,7 +13,7 @@ import { selectProfile } from '../../account/sessionSlice';
 import InboxBell from '../../inbox/components/InboxBell';
 import HeldNotices from '../../outbox/components/HeldNotices';
 import RivalSheet from '../../players/components/RivalSheet';
-import { selectStatistics } from '../../statistics/statisticsSlice';
+import { selectTotals } from '../../statistics/statisticsSlice';
 import { selectOffline, selectSyncFailed } from '../../sync/connectionSlice';
 import { useRefresh } from '../../sync/useRefresh';
 import Filters from '../components/Filters';
@@ -32,7 +32,7 @@ const yearOf = match => match?.played_on.slice(0, 4);
 const givenName = name => name.match(/^\S{3,}/)?.[0] ?? name;
 
 const selectSummary = state => {
-  const { played, wins } = selectStatistics(state, false);
+  const { played, wins } = selectTotals(state);
   if (selectSyncFailed(state) && !selectOffline(state)) return "Couldn't refresh. Trying again…";
   if (!selectHistoryComplete(state)) return played ? `Loading… ${matchCount(played)} so far` : null;
   return played ? dotted(matchCount(played), `${formatNumber(wins)} won`) : null;
@@ -95,7 +95,7 @@ const HomeScreen = ({ navigation }) => {
         ListHeaderComponent={
           <View style={styles.top}>
             <HeldNotices />
-            <WaitingForYou />
+            {!filters.rival && filters.status !== 'waiting' && <WaitingForYou />}
             {hasMatches && <Filters onChooseRival={() => setChoosingRival(true)} />}
             {filtered && matches.length > 0 && (
               <Text aria-live="polite" kind="detail" tone="muted">

@@ -5,6 +5,7 @@ import Button from '../../../components/Button';
 import Card from '../../../components/Card';
 import Tap from '../../../components/Tap';
 import Text from '../../../components/Text';
+import { useTextScale } from '../../../services/textScale';
 import { gap, palette } from '../../../theme';
 import { useLargeText } from '../../../theme/useLargeText';
 import { formatNumber } from '../../../utils/words';
@@ -12,19 +13,22 @@ import { taggedName, withTags } from '../../players/rivals';
 
 const FIRST_ROWS = 8;
 const MORE_ROWS = 50;
+const CELL_WIDTH = 42;
 const COLUMNS = { played: 'played', wins: 'won', losses: 'lost', draws: 'drawn' };
-
-const cells = (textOf, props) =>
-  Object.keys(COLUMNS).map(column => (
-    <Text key={column} align="right" style={styles.cell} {...props}>
-      {textOf(column)}
-    </Text>
-  ));
 
 const HeadToHead = ({ rows, onOpen }) => {
   const largeText = useLargeText();
+  const cellWidth = CELL_WIDTH * useTextScale();
   const [shown, setShown] = useState(FIRST_ROWS);
   const rivals = useMemo(() => withTags(rows.map(({ rival }) => rival)), [rows]);
+
+  const cells = (textOf, props) =>
+    Object.keys(COLUMNS).map(column => (
+      <Text key={column} align="right" style={{ width: cellWidth }} {...props}>
+        {textOf(column)}
+      </Text>
+    ));
+  const clearOfCells = !largeText && { paddingRight: cellWidth * Object.keys(COLUMNS).length };
 
   return (
     <Card title="Head-to-head">
@@ -40,23 +44,26 @@ const HeadToHead = ({ rows, onOpen }) => {
             .map(([column, word]) => `${word} ${formatNumber(row[column])}`)
             .join(', ');
           return (
-            <Tap
-              key={row.key}
-              label={`${name}: ${spelt}`}
-              onPress={() => onOpen(row.key)}
-              style={[styles.row, !largeText && styles.abreast]}
-            >
-              <Text kind="label" style={!largeText && styles.name}>
-                {name}
-              </Text>
-              {largeText ? (
-                <Text kind="detail" tone="muted">
-                  {spelt}
-                </Text>
-              ) : (
-                cells(column => row[column], { kind: 'label' })
+            <View key={row.key}>
+              <Tap
+                label={`${name}: ${spelt}`}
+                onPress={() => onOpen(row.key)}
+                style={[styles.row, clearOfCells]}
+              >
+                <Text kind="label">{name}</Text>
+                {largeText && (
+                  <Text kind="detail" tone="muted">
+                    {spelt}
+                  </Text>
+                )}
+              </Tap>
+              {/* Bare numbers mean nothing read aloud, so they lie over the button and not in it. */}
+              {!largeText && (
+                <View aria-hidden style={[StyleSheet.absoluteFill, styles.cells]}>
+                  {cells(column => row[column], { kind: 'label' })}
+                </View>
               )}
-            </Tap>
+            </View>
           );
         })}
         {rows.length > shown && (
@@ -74,9 +81,12 @@ const HeadToHead = ({ rows, onOpen }) => {
 const styles = StyleSheet.create({
   heads: { flexDirection: 'row', justifyContent: 'flex-end', paddingBottom: gap[4] },
   row: { paddingVertical: gap[8], borderTopWidth: 1, borderTopColor: palette.hairline },
-  abreast: { flexDirection: 'row', alignItems: 'center' },
-  name: { flex: 1 },
-  cell: { minWidth: 42 },
+  cells: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    pointerEvents: 'none',
+  },
 });
 
 export default HeadToHead;

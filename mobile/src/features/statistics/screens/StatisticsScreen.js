@@ -12,7 +12,12 @@ import { selectUnsentCount } from '../../outbox/outboxSlice';
 import HeadToHead from '../components/HeadToHead';
 import MonthlyChart from '../components/MonthlyChart';
 import Totals from '../components/Totals';
-import { approvedOnlySet, selectApprovedOnly, selectStatistics } from '../statisticsSlice';
+import {
+  approvedOnlySet,
+  selectApprovedOnly,
+  selectStatistics,
+  selectTotals,
+} from '../statisticsSlice';
 
 const SCOPES = [
   [false, 'All'],
@@ -23,7 +28,7 @@ const StatisticsScreen = ({ navigation }) => {
   const dispatch = useDispatch();
   const approvedOnly = useSelector(selectApprovedOnly);
   const statistics = useSelector(state => selectStatistics(state, approvedOnly));
-  const hasMatches = useSelector(state => selectStatistics(state, false).played > 0);
+  const hasMatches = useSelector(state => selectTotals(state).played > 0);
   const complete = useSelector(selectHistoryComplete);
   const unsent = useSelector(selectUnsentCount);
 
