@@ -151,7 +151,7 @@ journey('8. a match recorded offline syncs on reconnecting', async scene => {
   const { maya, tom, mayas, toms } = await twoPlayers(scene);
   await tom.approve(await maya.record(tom));
   await mayas.refresh();
-  await listsMatches(mayas, [/Validated/]);
+  await listsMatches(mayas, [/, Validated/]);
 
   await mayas.context.setOffline(true);
   await mayas.sees('Offline');
@@ -230,11 +230,11 @@ journey('11. a deleted account cannot sign in, and shows as "Deleted player"', a
   await mayas.sees('The e-mail or the password is wrong.');
 
   await toms.refresh();
-  const frozen = 'Not Validated, Pending · cannot be confirmed';
+  const frozen = 'Not Validated, .*Pending · cannot be confirmed';
   await listsMatches(
     toms,
     ['lost 1-3 to Deleted player', 'beat Deleted player 3-1'].flatMap(result =>
-      ['Validated', frozen, frozen].map(status => RegExp(`^You ${result}, .*Club, ${status}$`)),
+      ['Validated', frozen, frozen].map(status => RegExp(`^You ${result}, .*2024, ${status}`)),
     ),
   );
   await toms.loses('Waiting for you');

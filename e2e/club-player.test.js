@@ -4,7 +4,7 @@ import assert from 'node:assert/strict';
 
 import { journey } from './support/journey.js';
 import * as moves from './support/moves.js';
-import { holdRequests, loseReply, loseSignal } from './support/network.js';
+import { failRequests, holdRequests, loseReply, loseSignal } from './support/network.js';
 import { alertKindsOf, regulars, scoresOf } from './support/scenes.js';
 import { listsMatches, SAVE_FAILED, showsFigures } from './support/sights.js';
 import { tracesOn } from './support/storage.js';
@@ -15,7 +15,7 @@ const RECORDING = /^POST \/matches$/;
 const atTheClub = async scene => {
   const club = await regulars(scene);
   const phone = await scene.phoneOf(club.maya);
-  await listsMatches(phone, [/Validated/]);
+  await listsMatches(phone, [/, Validated/]);
   return { ...club, phone };
 };
 
@@ -52,8 +52,8 @@ journey('the queue outlasts a restart, a revoked token and another player', asyn
 
   await phone.open();
   await phone.sees('Offline');
-  const queued = [/2-2.*The Cellar, Not synced/, /1-3.*Not synced/, /3-0.*Not synced/];
-  await listsMatches(phone, [...queued, /Validated/]);
+  const queued = [/2-2.*The Cellar.*Not synced/, /1-3.*Not synced/, /3-0.*Not synced/];
+  await listsMatches(phone, [...queued, /, Validated/]);
   await phone.tap('Statistics');
   await phone.sees('Not counted yet: 3 unsent matches.');
   await showsFigures(phone, { 'Matches played': 1 });
@@ -67,7 +67,7 @@ journey('the queue outlasts a restart, a revoked token and another player', asyn
   assert.deepEqual([await scoresOf(priya), await scoresOf(tom)], [[], ['3-1']]);
 
   await moves.signIn(phone, maya);
-  await listsMatches(phone, [...Array(3).fill(/Not Validated/), /Validated/]);
+  await listsMatches(phone, [...Array(3).fill(/Not Validated/), /, Validated/]);
   const matches = await tom.matches();
   assert.deepEqual(await scoresOf(tom), ['2-2', '1-3', '3-0', '3-1']);
   assert.ok(matches.every(match => match.recorder_id === maya.id));
@@ -109,9 +109,9 @@ journey('a refused match stays with its reason, and holds up no other', async sc
 journey('a reply lost after the server committed makes no duplicate', async scene => {
   const { tom, phone, reconnect } = await sentWithoutReply(scene);
   await phone.open();
-  await listsMatches(phone, [/Not synced/, /Validated/]);
+  await listsMatches(phone, [/Not synced/, /, Validated/]);
   await reconnect();
-  await listsMatches(phone, [/3-0.*Not Validated/, /Validated/]);
+  await listsMatches(phone, [/3-0.*Not Validated/, /, Validated/]);
   assert.deepEqual(await scoresOf(tom), ['3-0', '3-1']);
   assert.deepEqual(await alertKindsOf(tom), ['new_result', 'new_result']);
 });
@@ -131,9 +131,10 @@ journey('an edit of a queued match that was approved meanwhile says so', async s
   await tom.approve((await tom.matches())[0]);
   await reconnect();
   await phone.sees(/^Your first version of this match was already approved/);
-  await phone.tap('Discard');
-  await phone.tap('Discard match');
-  await listsMatches(phone, [/3-0.*Club, Validated/, /3-1/]);
+  await phone.tap('Keep the approved version');
+  await showsFigures(phone, { 'Tom Berg': 0 });
+  await moves.goBack(phone);
+  await listsMatches(phone, [/3-0.*, Validated/, /3-1/]);
   assert.deepEqual(await scoresOf(tom), ['3-0', '3-1']);
 });
 
@@ -163,6 +164,31 @@ journey('a server that hangs while the radio is up counts as offline', async sce
   await phone.refresh();
   await phone.sees('Not Validated');
   assert.deepEqual(await scoresOf(tom), ['3-0', '3-1']);
+});
+
+journey('a queued match is tried again by itself after a server error', async scene => {
+  const { tom, phone } = await atTheClub(scene);
+  const reconnect = await loseSignal(phone);
+  await recordAndReturn(phone, { score: [3, 0] });
+  const recover = await failRequests(phone, RECORDING, 503);
+  await Promise.all([phone.page.waitForResponse(reply => reply.status() === 503), reconnect()]);
+  await phone.loses('Offline');
+  await listsMatches(phone, [/Not synced.*Saved on this phone/, /, Validated/]);
+
+  await recover();
+  await listsMatches(phone, [/Not Validated/, /, Validated/]);
+  assert.deepEqual(await scoresOf(tom), ['3-0', '3-1']);
+});
+
+journey('a history that fails to load is not passed off as empty', async scene => {
+  const { maya } = await regulars(scene);
+  const phone = await scene.newPhone();
+  const recover = await failRequests(phone, /^GET \/matches/, 503);
+  await moves.signIn(phone, maya);
+  await phone.sees("Couldn't load your matches");
+  await phone.offers('Try again');
+  await recover();
+  await listsMatches(phone, [/, Validated/]);
 });
 
 journey('offline, the lists are there and answering waits for a connection', async scene => {

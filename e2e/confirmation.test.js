@@ -27,7 +27,7 @@ journey(
   async scene => {
     const { maya, tom } = await regulars(scene);
     const [mayas, toms] = await Promise.all([maya, tom].map(player => scene.phoneOf(player)));
-    await listsMatches(mayas, [/Validated/]);
+    await listsMatches(mayas, [/, Validated/]);
 
     await mayas.tap('Record match');
     await mayas.tap('Tom Berg');
@@ -222,7 +222,7 @@ journey(
     const phones = await Promise.all([maya, tom].map(player => scene.phoneOf(player)));
     const [mayas, toms] = phones;
     for (const phone of phones) {
-      await listsMatches(phone, [/Validated/]);
+      await listsMatches(phone, [/, Validated/]);
       await phone.context.setOffline(true);
     }
     await moves.recordMatch(mayas, { opponent: 'Tom Berg', score: [3, 2] });

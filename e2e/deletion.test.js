@@ -142,7 +142,7 @@ journey("a phone's wipe spares another player's queue", async scene => {
   const { maya, tom } = await regulars(scene);
   const [priya] = await scene.players('Priya Nair');
   const phone = await scene.phoneOf(maya);
-  await listsMatches(phone, [/Validated/]);
+  await listsMatches(phone, [/, Validated/]);
   const reconnect = await loseSignal(phone);
   await moves.recordMatch(phone, { opponent: 'Tom Berg', score: [3, 0] });
   await moves.goBack(phone);

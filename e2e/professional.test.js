@@ -131,7 +131,7 @@ journey('a date from 00:30 at UTC+14 holds, and can be corrected at UTC−11', a
 
   // It is still 30 December there.
   await west.refresh();
-  await moves.openMatch(west, 'You lost 1-3 to Nour El Amir, 1 Jan 2025');
+  await moves.openMatch(west, /^You lost 1-3 to Nour El Amir.* 1 Jan 2025/);
   await moves.suggestCorrection(west, { score: [2, 3] });
   await east.refresh();
   await east.tap('Review correction');
@@ -152,7 +152,7 @@ journey('namesakes can be told apart in the picker and in head-to-head', async s
   await familiar.approve(await nour.record(familiar));
   await familiar.approve(await nour.record(familiar, { played_on: '2024-05-05' }));
   const phone = await scene.phoneOf(nour);
-  await listsMatches(phone, [/Validated/, /Validated/]);
+  await listsMatches(phone, [/, Validated/, /, Validated/]);
   const [familiarName, otherName] = [familiar, other].map(({ id }) => `${name} ${playerTag(id)}`);
 
   await phone.tap('Record match');
@@ -195,6 +195,19 @@ journey('a search folds case, accents, spaces and punctuation, in any script', a
     await phone.type('Search players by name', typed);
     await phone.offers(`${name}, United Kingdom`);
   }
+});
+
+journey('the opponent filter scrolls to the last of 60 opponents', async scene => {
+  const names = Array.from({ length: 60 }, (_, index) => `Rival ${index + 1}`);
+  const [nour, ...opponents] = await scene.players('Nour El Amir', ...names);
+  const venues = [await nour.addVenue()];
+  await seedCareer(scene.server.db, { player: nour, opponents, venues, count: 120 });
+  const phone = await scene.phoneOf(nour);
+  await phone.tap('Filter by opponent');
+  await sheetRows(phone, 'Rival 60').hover();
+  await moves.scrollTo(phone, sheetRows(phone, 'Rival 1,'));
+  await phone.tap(sheetRows(phone, 'Rival 1,'));
+  await listsMatches(phone, [/Rival 1\b/, /Rival 1\b/]);
 });
 
 journey('Settings lists a blocked player and undoes the block', async scene => {

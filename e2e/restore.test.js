@@ -42,7 +42,7 @@ journey(
     await tom.approve(await maya.record(tom, lost));
     for (const phone of [mayas, toms]) {
       await phone.refresh();
-      await listsMatches(phone, [/Cellar, Validated/, /Riverside/]);
+      await listsMatches(phone, [/Cellar.*, Validated/, /Riverside/]);
     }
 
     const reconnect = await loseSignal(mayas);
@@ -56,10 +56,32 @@ journey(
     await listsMatches(toms, [/0-3/, /1-3/]);
 
     await mayas.tap('Send again');
-    await listsMatches(mayas, [/3-0/, /3-2.*The Cellar, Not Validated/, /3-1/]);
+    await listsMatches(mayas, [/3-0/, /3-2.*The Cellar.*Not Validated/, /3-1/]);
     await toms.refresh();
     await toms.offers(/^Maya Lind recorded 2 results/);
     assert.deepEqual(await scoresOf(tom), ['3-0', '3-2', '3-1']);
+  },
+  { start: startOperated },
+);
+
+journey(
+  'a phone that signed in after the backup offers its matches once it signs in again',
+  async ({ server, phoneOf }) => {
+    const maya = await signUpPlayer(server.url, { name: 'Maya Lind' });
+    const tom = await signUpPlayer(server.url, { name: 'Tom Berg' });
+    await server.backUp();
+    await maya.record(tom);
+    const phone = await phoneOf(maya);
+    await listsMatches(phone, [/3-1/]);
+
+    await server.restore();
+    await phone.refresh();
+    await phone.sees(/^The server was restored from a backup/);
+    await moves.signIn(phone, maya);
+    await phone.sees('The server lost 1 match');
+    await phone.tap('Send again');
+    await listsMatches(phone, [/Tom Berg 3-1.*Not Validated/]);
+    assert.deepEqual(await scoresOf(tom), ['3-1']);
   },
   { start: startOperated },
 );

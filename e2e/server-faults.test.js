@@ -40,7 +40,7 @@ const FORMS = {
   },
   'Record match': {
     taps: ['Record match'],
-    chosen: ['Priya Nair', 'I lost 2-3'],
+    chosen: ["Tom O'Rourke", 'I lost 2-3'],
     send: 'Save',
     request: 'POST /matches',
   },

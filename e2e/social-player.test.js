@@ -138,7 +138,7 @@ journey(
     await oldPhone.refresh();
     await oldPhone.sees('You are signed out');
     await moves.signIn(oldPhone, { ...sam, password: NEW_PASSWORD });
-    await listsMatches(oldPhone, [/Club, Validated/]);
+    await listsMatches(oldPhone, [/, Validated/]);
   },
   { start: withMailbox },
 );

@@ -11,6 +11,7 @@ const LARGE_ENOUGH_PX = 30;
 const measure = smallestTarget => {
   const faults = [];
   const texts = [];
+  const covered = [];
   const scope = [...document.querySelectorAll('[role=dialog]')].at(-1) ?? document.body;
   // Tabs that have been visited stay in the page, beneath the one in view.
   const isBeneath = node => node.closest('[aria-hidden=true]:has([role=heading])');
@@ -67,22 +68,30 @@ const measure = smallestTarget => {
   for (const control of elements.filter(node => node.matches(CONTROLS))) {
     control.scrollIntoView({ block: 'center' });
     const { x, y, width, height } = control.getBoundingClientRect();
-    const name = `"${control.ariaLabel}"`;
     if (Math.round(Math.min(width, height)) < smallestTarget) {
-      faults.push(`${name} is only ${width} × ${height}`);
+      faults.push(`"${control.ariaLabel}" is only ${width} × ${height}`);
     }
     const touched = document.elementFromPoint(x + width / 2, y + height / 2);
-    if (!control.ariaDisabled && !control.contains(touched)) faults.push(`${name} is out of reach`);
+    if (!control.ariaDisabled && !control.contains(touched)) covered.push(control.ariaLabel);
   }
   for (const [node, top] of positions) node.scrollTop = top;
-  return { faults, texts };
+  return { faults, texts, covered };
+};
+
+/** Runs in the page. An avatar's initial is a picture, which axe would take for part of a label. */
+const runAxe = async () => {
+  const initials = [...document.querySelectorAll('[role=button] [aria-hidden=true] > *')].filter(
+    node => /^\p{L}$/u.test(node.textContent),
+  );
+  initials.forEach(node => (node.style.visibility = 'hidden'));
+  const results = await window.axe.run({ resultTypes: ['violations'], preload: false });
+  initials.forEach(node => (node.style.visibility = ''));
+  return results;
 };
 
 const axeFaults = async page => {
   if (!(await page.evaluate(() => 'axe' in window))) await page.evaluate(axe.source);
-  const { violations } = await page.evaluate(() =>
-    window.axe.run({ resultTypes: ['violations'], preload: false }),
-  );
+  const { violations } = await page.evaluate(runAxe);
   return violations
     .filter(({ impact }) => ['serious', 'critical'].includes(impact))
     .flatMap(({ id, nodes }) => nodes.map(node => `${id}: ${node.html}`));
@@ -99,7 +108,12 @@ const comeToRest = async ({ page }) => {
 const inspect = async phone => {
   await comeToRest(phone);
   const violations = await axeFaults(phone.page);
-  const { faults, texts } = await phone.page.evaluate(measure, SMALLEST_TARGET);
+  const { faults, texts, covered } = await phone.page.evaluate(measure, SMALLEST_TARGET);
+  // Some buttons are covered for a moment on purpose, against a double tap.
+  for (const name of covered) {
+    const trial = phone.control(name).last().click({ trial: true });
+    await trial.catch(() => faults.push(`"${name}" is out of reach`));
+  }
   return { faults: [...violations, ...faults], texts };
 };
 

@@ -1,8 +1,10 @@
 // What players do, step by step on the screens.
 
+import assert from 'node:assert/strict';
 import { readFile } from 'node:fs/promises';
 
 import { PASSWORD } from '../../server/test/support/players.js';
+import { eventually } from './waiting.js';
 
 export { PASSWORD };
 
@@ -86,6 +88,13 @@ export const stepScore = async (phone, mine, theirs) => {
     }
   }
 };
+
+/** Scrolls the list under the pointer until it has drawn the row. */
+export const scrollTo = (phone, row) =>
+  eventually(async () => {
+    await phone.page.mouse.wheel(0, phone.page.viewportSize().height / 2);
+    assert.equal(await row.count(), 1);
+  });
 
 export const goBack = phone => phone.tap('Back');
 

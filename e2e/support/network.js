@@ -17,6 +17,10 @@ const intercept = async (phone, pattern, handle) => {
 /** Makes requests fail before they reach the server. Returns a way to stop. */
 export const dropRequests = (phone, pattern) => intercept(phone, pattern, route => route.abort());
 
+/** Has a gateway answer requests with this status in the server's place. Returns a way to stop. */
+export const failRequests = (phone, pattern, status) =>
+  intercept(phone, pattern, route => route.fulfill({ status }));
+
 const reconnecting = (phone, stop) => async () => {
   await stop();
   await phone.refresh();
