@@ -41,6 +41,13 @@ for (const release of RELEASES) {
     return site;
   };
 
+  const siteFromBackup = async (t, options) => {
+    const site = await createSite(t, options);
+    copyFileSync(pathOf('deleted-accounts.txt'), site.settings.deletedIdsFile);
+    await restore(site.settings, pathOf('squash.backup'));
+    return site;
+  };
+
   /** The players see what they saw, can sign in, and can play on. */
   const assertWhole = async (t, site, { syncStatus }) => {
     const { savedAt, players } = JSON.parse(unzip('seen.json.gz'));
@@ -72,16 +79,15 @@ for (const release of RELEASES) {
       await assertWhole(t, await siteWithOldFile(t), { syncStatus: 200 });
     });
 
-    test('ends up with the very schema of a new database', async t => {
-      const [old, fresh] = [await siteWithOldFile(t), await createSite(t, SQLITE)];
-      assert.deepEqual(await old.inspect(schemaOf), await fresh.inspect(schemaOf));
+    test('is restored from its backup', async t => {
+      await assertWhole(t, await siteFromBackup(t), { syncStatus: 409 });
     });
 
-    test('is restored from its backup', async t => {
-      const site = await createSite(t);
-      copyFileSync(pathOf('deleted-accounts.txt'), site.settings.deletedIdsFile);
-      await restore(site.settings, pathOf('squash.backup'));
-      await assertWhole(t, site, { syncStatus: 409 });
+    test('ends up with the very schema of a new database, either way', async t => {
+      const fresh = await (await createSite(t, SQLITE)).inspect(schemaOf);
+      for (const site of [await siteWithOldFile(t), await siteFromBackup(t, SQLITE)]) {
+        assert.deepEqual(await site.inspect(schemaOf), fresh);
+      }
     });
   });
 }

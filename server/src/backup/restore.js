@@ -2,6 +2,7 @@ import { existsSync } from 'node:fs';
 
 import { sql } from 'kysely';
 
+import { isSqlite } from '../db/dialect.js';
 import { startNewEpoch } from '../db/epoch.js';
 import { MIGRATIONS } from '../db/migrate.js';
 import { usingDatabase } from '../db/open.js';
@@ -31,6 +32,15 @@ const insertPage = (trx, { table, columns, rows }) =>
   sql`insert into ${sql.id(table)} (${sql.join(columns.map(column => sql.id(column)))})
       values ${sql.join(rows.map(row => sql`(${sql.join(row)})`))}`.execute(trx);
 
+/** SQLite builds an index in one go far faster than it keeps one up through a load. */
+const fill = async (trx, pages) => {
+  const declared = sql`select name, sql from sqlite_schema where type = 'index' and sql is not null`;
+  const indexes = isSqlite(trx) ? (await declared.execute(trx)).rows : [];
+  for (const { name } of indexes) await trx.schema.dropIndex(name).execute();
+  for await (const page of pages) await insertPage(trx, page);
+  for (const index of indexes) await sql.raw(index.sql).execute(trx);
+};
+
 /** Builds the schema that the backup had, fills it and migrates it on. */
 const rebuild = async (trx, migration, pages) => {
   const names = Object.keys(MIGRATIONS);
@@ -42,7 +52,7 @@ const rebuild = async (trx, migration, pages) => {
   }
   for (const name of names) {
     await MIGRATIONS[name].up(trx);
-    if (name === migration) for await (const page of pages) await insertPage(trx, page);
+    if (name === migration) await fill(trx, pages);
   }
 };
 
