@@ -14,6 +14,7 @@ const REACH_GROWTH = 3;
 const WHOLE_GLOBE_M = 2.1 * GLOBE_RADIUS_M;
 const UNPLACED = Math.ceil(WHOLE_GLOBE_M ** 2);
 const INEXACT = 1;
+const AXES = ['x', 'y', 'z'];
 
 const isDistance = value => Number.isInteger(value) && value >= 0 && value <= UNPLACED;
 
@@ -21,9 +22,7 @@ export const VENUE_CURSOR = [isCursorInteger, isDistance, isCursorText, isCursor
 
 const squaredDistance = $ =>
   sql`(${sql.join(
-    ['x', 'y', 'z'].map(
-      axis => sql`(${sql.ref(axis)} - ${$[axis]}) * (${sql.ref(axis)} - ${$[axis]})`,
-    ),
+    AXES.map(axis => sql`(${sql.ref(axis)} - ${$[axis]}) * (${sql.ref(axis)} - ${$[axis]})`),
     sql` + `,
   )})`;
 
@@ -61,9 +60,15 @@ const findMatching = prepared((db, $) => {
   );
 });
 
+// The index can rule out what lies outside this cube without reading a row.
+const isWithinReach = ($, axis) => {
+  const [centre, reach] = [$[axis], sql`cast(${$.reach} as double precision)`];
+  return sql`${sql.ref(axis)} between ${centre} - ${reach} and ${centre} + ${reach}`;
+};
+
 const findWithinReach = prepared((db, $) =>
   inOrder(db, $, sql.lit(INEXACT), squaredDistance($))
-    .where(sql`z between ${$.south} and ${$.north}`)
+    .where(eb => eb.and(AXES.map(axis => isWithinReach($, axis))))
     .where(squaredDistance($), '<=', $.squaredReach),
 );
 
@@ -73,12 +78,7 @@ const findNearest = async (db, values) => {
 
   for (let step = FIRST_REACH_M; ; step *= REACH_GROWTH) {
     const reach = Math.sqrt(values.distance) + step;
-    const rows = await findWithinReach(db, {
-      ...values,
-      south: values.z - reach,
-      north: values.z + reach,
-      squaredReach: reach ** 2,
-    });
+    const rows = await findWithinReach(db, { ...values, reach, squaredReach: reach ** 2 });
     if (rows.length === values.limit) return rows;
     if (reach > WHOLE_GLOBE_M) {
       const rest = { name: '', id: '', limit: values.limit - rows.length };
