@@ -38,7 +38,7 @@ export const TARGET = 48;
 /** Sheets and dialogs stay phone-sized on a tablet or in a desktop browser. */
 export const WIDEST = 480;
 
-export const face = {
+const face = {
   regular: fontFamily('Outfit-Regular'),
   medium: fontFamily('Outfit-Medium'),
   semibold: fontFamily('Outfit-SemiBold'),

@@ -1,7 +1,7 @@
 import { invalid } from './refusal.js';
 
 const DEFAULT_LIMIT = 50;
-export const MAX_LIMIT = 1000;
+const MAX_LIMIT = 1000;
 
 /** Sorts after every stored id, day and timestamp. */
 export const AFTER_ALL_TEXT = '~';

@@ -1,4 +1,4 @@
-import { v4 as uuid } from 'uuid';
+import { v7 as timeOrderedId } from 'uuid';
 
 import { localDay } from '../../../../rules/dates';
 import { RESULT_FIELDS, rivalOf, roleOf } from '../../../../rules/matches';
@@ -20,7 +20,8 @@ export const newEntry = (me, kept) => ({
   guest_name: null,
   played_on: localDay(),
   ...kept,
-  id: uuid(),
+  // The server stores time-ordered ids faster than random ones.
+  id: timeOrderedId(),
   recorder_id: me,
   venue_id: kept.venue?.id ?? null,
   recorder_games: 0,

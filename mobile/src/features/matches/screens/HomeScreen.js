@@ -1,5 +1,5 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
@@ -52,11 +52,6 @@ const HomeScreen = ({ navigation }) => {
   const list = useRef(null);
   useScrollToTop(list);
 
-  // A head-to-head row sets the filter from another tab, wherever this list was left.
-  useEffect(() => {
-    list.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [filters.rival]);
-
   const open = useCallback(id => navigation.navigate('MatchDetail', { id }), [navigation]);
   const filtered = filters.status !== 'all' || Boolean(filters.rival);
 
@@ -85,6 +80,8 @@ const HomeScreen = ({ navigation }) => {
   return (
     <Frame root title={`Hi, ${givenName(display_name)}`} subtitle={summary} action={<InboxBell />}>
       <FlatList
+        // Another opponent is another list: it starts at its top, and with a few rows.
+        key={filters.rival}
         ref={list}
         data={matches}
         renderItem={renderMatch}
