@@ -1,6 +1,9 @@
 import { isIPv6 } from 'node:net';
 
+import { sql } from 'kysely';
+
 import { buildApp } from './app.js';
+import { isSqlite } from './db/dialect.js';
 import { readEpoch } from './db/epoch.js';
 import { openDatabase } from './db/open.js';
 import { startHousekeeping } from './housekeeping.js';
@@ -38,6 +41,8 @@ const stopListening = async app => {
  */
 export const startServer = async (settings, { log = createLog(), extend } = {}) => {
   const db = await openDatabase(settings);
+  // A commit group's savepoints would spill to a file. Commands keep that, for their large sorts.
+  if (isSqlite(db)) await sql`pragma temp_store = memory`.execute(db);
   const mailer = createMailer(settings, log);
   const services = { db, epoch: await readEpoch(db), log, mailer, settings };
   const stopHousekeeping = await startHousekeeping(services);

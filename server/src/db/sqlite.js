@@ -12,8 +12,8 @@ const PRAGMAS = [
   'foreign_keys = on',
   // 8 MB holds the indexes' upper levels; the system's own cache serves the rest.
   'cache_size = -8000',
-  // Fewer, larger checkpoints copy a busy page once instead of many times.
-  'wal_autocheckpoint = 4000',
+  // Fewer, larger checkpoints copy a busy page once instead of many times. This is 64 MB.
+  'wal_autocheckpoint = 16000',
 ];
 
 /** Makes Kysely migrate in one transaction, which is also the lock between two processes. */
