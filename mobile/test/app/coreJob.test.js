@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 
 import { PASSWORD, signUpPlayer } from '../../../server/test/support/players';
 import { comeBack, launch, launchAs, see, tap, type } from '../support/screens';
@@ -158,4 +158,19 @@ test('an edit that would not ask a decliner again says so', async () => {
   await tap('Save');
   await see('Pending · not on the app');
   expect(await ben.matches()).toEqual([]);
+});
+
+test('Statistics draws its chart, and a head-to-head row opens those matches', async () => {
+  const [ana, ben] = await twoPlayers();
+  await ana.record(ben);
+  await ana.record('Uncle Ray', { recorder_games: 1, opponent_games: 1 });
+  await launchAs(ana);
+  await tap('Statistics', 'tab');
+  await see('50%');
+  const chart = screen.getByRole('img', { name: /^Matches per month.*May 2024: 2$/ });
+  fireEvent(chart, 'layout', { nativeEvent: { layout: { width: 320 } } });
+  expect(within(chart).getByText('2')).toBeOnTheScreen();
+
+  await tap('Uncle Ray: played 1, won 0, lost 0, drawn 1');
+  await see('Showing 1 match');
 });

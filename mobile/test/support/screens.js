@@ -1,8 +1,12 @@
 import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 import { setAppState } from '../device';
 
 configure({ asyncUtilTimeout: 15000 });
+
+// Jest's own phone has its text at 200%.
+Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } });
 
 // The app runs on real timers against a real server, so it updates whenever it likes.
 beforeEach(() => {
