@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -9,6 +9,7 @@ import { useModalTurn } from './useModalTurn';
 /** A panel that rises from the bottom, clear of the keyboard, for as long as it is rendered. */
 const Overlay = ({ label, tall, onClose, children }) => {
   const insets = useSafeAreaInsets();
+  const { width, height } = useWindowDimensions();
   if (!useModalTurn()) return null;
   return (
     <Modal
@@ -16,6 +17,8 @@ const Overlay = ({ label, tall, onClose, children }) => {
       aria-label={label}
       animationInTiming={180}
       backdropTransitionInTiming={180}
+      deviceWidth={width}
+      deviceHeight={height}
       backdropOpacity={0.75}
       statusBarTranslucent
       navigationBarTranslucent
