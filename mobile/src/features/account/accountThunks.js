@@ -5,8 +5,8 @@ import { clearToken, readToken, saveToken } from '../../services/tokenVault';
 import { thunk } from '../../utils/thunk';
 import { historyClaimed, selectHistory } from '../matches/historySlice';
 import { farewellSet } from '../notices/noticesSlice';
+import { holdLostMatches } from '../outbox/lostMatches';
 import { selectUnsentCount } from '../outbox/outboxSlice';
-import { holdLostMatches } from '../outbox/outboxThunks';
 import { fetchProfile } from '../profile/profileThunks';
 import { selectPlayerId, sessionEnded, sessionStarted } from './sessionSlice';
 

@@ -1,7 +1,7 @@
 import { isFrozen } from '../../../../rules/actions';
 import { clearNotifications } from '../../services/notifications';
 import { thunk } from '../../utils/thunk';
-import { holdLostMatches, releaseFoundMatches } from '../outbox/outboxThunks';
+import { holdLostMatches, releaseFoundMatches } from '../outbox/lostMatches';
 import { changesReceived, downloadContinued, downloadStarted, selectHistory } from './historySlice';
 
 /**

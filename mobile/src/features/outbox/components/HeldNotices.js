@@ -4,8 +4,9 @@ import { useDispatch, useSelector } from 'react-redux';
 import Notice from '../../../components/Notice';
 import { matchCount } from '../../../utils/words';
 import { useSaving } from '../../notices/useSaving';
+import { LOST_BY_SERVER } from '../lostMatches';
 import { selectOutbox } from '../outboxSlice';
-import { LOST_BY_SERVER, resendMatches } from '../outboxThunks';
+import { resendMatches } from '../outboxThunks';
 
 /** Brings held matches to the top of Home, since their dates may put them far down the list. */
 const HeldNotices = () => {
