@@ -1,3 +1,6 @@
+// These refuse the moment, and not the request: no sign-in, or too many at once.
+const PASSING = [401, 429];
+
 /** A request that did not succeed. `status` is 0 when no answer came. */
 export class ApiError extends Error {
   constructor({ status, code, message, field }) {
@@ -18,6 +21,11 @@ export class ApiError extends Error {
 
   /** Our server judged the request, and would again. A proxy's refusal comes with no code. */
   get final() {
-    return Boolean(this.code) && this.status >= 400 && this.status < 500 && this.status !== 429;
+    return (
+      Boolean(this.code) &&
+      this.status >= 400 &&
+      this.status < 500 &&
+      !PASSING.includes(this.status)
+    );
   }
 }

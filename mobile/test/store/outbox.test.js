@@ -129,6 +129,14 @@ test.each([404, 429, 503])('a %i in the background is retried, but not at once',
   expect(await ben.matches()).toHaveLength(1);
 });
 
+test('a send that leaves while the sign-in is ending is not held as refused', async () => {
+  await saveWithFate('lost');
+  server.signal.clear();
+  phone.dispatch((dispatch, getState, { api }) => api.setToken(null));
+  await phone.catchUp();
+  expect(phone.outbox().map(({ held }) => held)).toEqual([undefined]);
+});
+
 test('signing out keeps the queue, with no names, and nobody else sends it', async () => {
   await saveWithFate('lost');
   await phone.run(signOut());
