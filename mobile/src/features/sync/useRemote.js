@@ -5,7 +5,7 @@ import { selectOffline } from './connectionSlice';
 
 /**
  * Runs a reading thunk whenever its argument changes or the connection returns. `data` is only
- * ever the answer for the current argument; `lastData` is the latest answer to any.
+ * ever the answer for the current argument.
  */
 export const useRemote = (read, argument, { delay = 0, enabled = true } = {}) => {
   const dispatch = useDispatch();
@@ -31,7 +31,6 @@ export const useRemote = (read, argument, { delay = 0, enabled = true } = {}) =>
   const settled = current && answer.attempt === attempt;
   return {
     data: current ? answer.data : null,
-    lastData: answer.data,
     loading: enabled && !offline && !settled,
     failed: settled && answer.failed && !offline,
     offline,

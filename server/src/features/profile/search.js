@@ -1,9 +1,8 @@
 import { sql } from 'kysely';
 
+import { MAX_PLAYERS_FOUND } from '../../../../rules/players.js';
 import { prepared } from '../../db/prepared.js';
 import { matchSides } from '../matches/sides.js';
-
-const MAX_RESULTS = 20;
 
 const findPlayers = prepared((db, $) => {
   const confirmedRivals = db
@@ -32,7 +31,7 @@ const findPlayers = prepared((db, $) => {
       .orderBy(sql`p.name_key like ${$.key} || '%'`, 'desc')
       .orderBy('p.name_key')
       .orderBy('p.id')
-      .limit(sql.lit(MAX_RESULTS))
+      .limit(sql.lit(MAX_PLAYERS_FOUND))
   );
 });
 

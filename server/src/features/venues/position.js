@@ -1,7 +1,9 @@
 // A place as a point in space. The straight line between two such points ranks them as the great
 // circle does, needs only arithmetic that both databases have, and knows no date line.
 
-export const GLOBE_RADIUS_M = 6_371_000;
+import { EARTH_RADIUS_KM } from '../../../../rules/distance.js';
+
+export const GLOBE_RADIUS_M = EARTH_RADIUS_KM * 1000;
 
 const RADIANS_PER_DEGREE = Math.PI / 180;
 

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
 
+import { MAX_PLAYERS_FOUND } from '../../../../../rules/players';
 import { fold } from '../../../../../rules/text';
 import ListStatus from '../../../components/ListStatus';
 import Row from '../../../components/Row';
@@ -12,14 +13,13 @@ import GuestSheet from './GuestSheet';
 import PlayerRow from './PlayerRow';
 
 const TYPING_PAUSE_MS = 250;
-const MOST_SEARCH_RESULTS = 20;
 
 /** Past opponents first, then the rest of what the server found. */
 const combine = (known, found) => {
   if (!found) return known;
   const byId = new Map(found.map(player => [player.id, { ...player, key: player.id }]));
   // Someone missing from a complete answer has gone private, and can no longer be named.
-  const complete = found.length < MOST_SEARCH_RESULTS;
+  const complete = found.length < MAX_PLAYERS_FOUND;
   const familiar = known
     .filter(({ id }) => !id || byId.has(id) || !complete)
     .map(rival => ({ ...rival, ...byId.get(rival.id) }));
