@@ -6,20 +6,7 @@ import hooks from 'eslint-plugin-react-hooks';
 import native from 'eslint-plugin-react-native';
 import globals from 'globals';
 
-const mobile = folder => `./mobile/src/${folder}`;
-
-// Imports run one way: screen → slice → api → route → SQL, all standing on rules.
-const zones = [
-  { target: './rules', from: ['./server', './mobile'] },
-  { target: './server', from: './mobile' },
-  { target: './mobile/src', from: './server' },
-  { target: './server/src/db', from: ['./server/src/features', './server/src/http'] },
-  {
-    target: ['api', 'components', 'services', 'theme', 'utils'].map(mobile),
-    from: ['features', 'navigation', 'store'].map(mobile),
-  },
-  { target: mobile('features/*/{screens,components}/**'), from: mobile('api') },
-];
+import { zones } from './layers.js';
 
 export default [
   { ignores: ['dist/', 'mobile/android/', 'mobile/ios/', 'mobile/vendor/'] },
@@ -39,6 +26,14 @@ export default [
       'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/no-duplicates': 'error',
       'import/no-restricted-paths': ['error', { zones }],
+      'import/order': [
+        'error',
+        {
+          groups: ['builtin', 'external', 'parent', 'sibling', 'index'],
+          alphabetize: { order: 'asc', caseInsensitive: true },
+          named: true,
+        },
+      ],
       'max-lines': ['error', { max: 300, skipBlankLines: true, skipComments: true }],
       'no-shadow': 'error',
       'no-unused-vars': ['error', { ignoreRestSiblings: true }],
@@ -47,7 +42,7 @@ export default [
     },
   },
   {
-    ignores: ['rules/*.js', 'mobile/src/**', 'mobile/web/**'],
+    ignores: ['rules/**/!(*.test).js', 'mobile/src/**', 'mobile/web/**'],
     languageOptions: { globals: globals.node },
   },
   {

@@ -2,10 +2,10 @@
 
 import assert from 'node:assert/strict';
 
+import { listsMatches, sheetRows, showsFigures } from './support/assertions.js';
 import { TODAY } from './support/calendar.js';
 import { journey } from './support/journey.js';
 import * as moves from './support/moves.js';
-import { listsMatches, sheetRows, showsFigures } from './support/sights.js';
 import { eventually } from './support/waiting.js';
 
 const SCORE_MESSAGE = 'Enter a score with at least one game won; 3-3 is not allowed.';

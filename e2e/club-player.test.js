@@ -2,11 +2,11 @@
 
 import assert from 'node:assert/strict';
 
+import { listsMatches, SAVE_FAILED, showsFigures } from './support/assertions.js';
 import { journey } from './support/journey.js';
 import * as moves from './support/moves.js';
 import { failRequests, holdRequests, loseReply, loseSignal } from './support/network.js';
 import { alertKindsOf, regulars, scoresOf } from './support/scenes.js';
-import { listsMatches, SAVE_FAILED, showsFigures } from './support/sights.js';
 import { tracesOn } from './support/storage.js';
 import { eventually } from './support/waiting.js';
 

@@ -3,12 +3,12 @@
 import assert from 'node:assert/strict';
 
 import { ok } from '../server/test/support/players.js';
+import { listsMatches, showsFigures } from './support/assertions.js';
 import { TODAY } from './support/calendar.js';
 import { journey } from './support/journey.js';
 import * as moves from './support/moves.js';
 import { holdRequests, watchWrites } from './support/network.js';
 import { alertKindsOf, regulars, scoresOf } from './support/scenes.js';
-import { listsMatches, showsFigures } from './support/sights.js';
 
 const POLLS = /^GET \/matches\?since/;
 

@@ -3,12 +3,12 @@
 import assert from 'node:assert/strict';
 
 import { clientFor, ok, signUpPlayer } from '../server/test/support/players.js';
+import { labelsOf, listsMatches, sheetRows, showsFigures } from './support/assertions.js';
 import { journey } from './support/journey.js';
 import * as moves from './support/moves.js';
 import { dropRequests, loseReply, loseSignal } from './support/network.js';
 import { notificationsOn, withNotifications } from './support/notifications.js';
 import { regulars, scoresOf } from './support/scenes.js';
-import { labelsOf, listsMatches, sheetRows, showsFigures } from './support/sights.js';
 import { tracesOn } from './support/storage.js';
 import { eventually } from './support/waiting.js';
 

@@ -3,12 +3,18 @@
 import assert from 'node:assert/strict';
 
 import { playerTag } from '../rules/players.js';
-import { seedCareer, seedMatches, seedVenues } from '../server/test/support/seed.js';
 import { ok } from '../server/test/support/players.js';
+import { seedCareer, seedMatches, seedVenues } from '../server/test/support/seed.js';
+import {
+  labelsOf,
+  listsMatches,
+  matchCards,
+  sheetRows,
+  showsFigures,
+} from './support/assertions.js';
 import { journey } from './support/journey.js';
 import * as moves from './support/moves.js';
 import { loseSignal } from './support/network.js';
-import { labelsOf, listsMatches, matchCards, sheetRows, showsFigures } from './support/sights.js';
 import { storedOn } from './support/storage.js';
 import { eventually } from './support/waiting.js';
 

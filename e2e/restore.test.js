@@ -6,11 +6,11 @@ import { join } from 'node:path';
 import { runCommand, spawnServer, succeeds } from '../server/test/support/command.js';
 import { signUpPlayer } from '../server/test/support/players.js';
 import { createStorage } from '../server/test/support/server.js';
+import { listsMatches } from './support/assertions.js';
 import { journey } from './support/journey.js';
 import * as moves from './support/moves.js';
 import { loseSignal } from './support/network.js';
 import { scoresOf } from './support/scenes.js';
-import { listsMatches } from './support/sights.js';
 
 /** The server in a process of its own, with an operator at its command line. */
 const startOperated = async () => {

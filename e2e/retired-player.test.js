@@ -5,10 +5,10 @@ import assert from 'node:assert/strict';
 import { parse } from 'csv-parse/sync';
 
 import { resultAt, seedMatches } from '../server/test/support/seed.js';
+import { showsFigures } from './support/assertions.js';
 import { journey } from './support/journey.js';
 import * as moves from './support/moves.js';
 import { LARGE_TEXT } from './support/phone.js';
-import { showsFigures } from './support/sights.js';
 
 const CLUB = { name: 'Café Royal Courts (closed)', city: 'Besançon' };
 

@@ -5,9 +5,9 @@ import assert from 'node:assert/strict';
 import { FAULTS_PATH } from '../server/stand-in/faults.js';
 import { startStandIn } from '../server/stand-in/stand-in.js';
 import { clientFor, ok } from '../server/test/support/players.js';
+import { SAVE_FAILED } from './support/assertions.js';
 import { journey } from './support/journey.js';
 import * as moves from './support/moves.js';
-import { SAVE_FAILED } from './support/sights.js';
 
 const REFUSALS = [403, 409, 422, 500, 503];
 const SLOW_MS = 2000;

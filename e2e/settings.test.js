@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict';
 
 import { ok } from '../server/test/support/players.js';
+import { listsMatches } from './support/assertions.js';
 import { journey } from './support/journey.js';
 import * as moves from './support/moves.js';
 import { regulars } from './support/scenes.js';
-import { listsMatches } from './support/sights.js';
 
 const atSettings = async scene => {
   const pair = await regulars(scene);

@@ -5,10 +5,10 @@ import assert from 'node:assert/strict';
 import { DAY, MINUTE, timestamp } from '../server/src/db/values.js';
 import { codeIn, startMailbox } from '../server/test/support/mail.js';
 import { startTestServer } from '../server/test/support/server.js';
+import { listsMatches } from './support/assertions.js';
 import { journey } from './support/journey.js';
 import * as moves from './support/moves.js';
 import { regulars } from './support/scenes.js';
-import { listsMatches } from './support/sights.js';
 import { eventually } from './support/waiting.js';
 
 const NEW_PASSWORD = 'a boast and a drop';

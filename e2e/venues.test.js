@@ -2,9 +2,9 @@ import assert from 'node:assert/strict';
 
 import { ok } from '../server/test/support/players.js';
 import { seedVenues } from '../server/test/support/seed.js';
+import { labelsOf, sheetRows } from './support/assertions.js';
 import { journey } from './support/journey.js';
 import * as moves from './support/moves.js';
-import { labelsOf, sheetRows } from './support/sights.js';
 import { eventually } from './support/waiting.js';
 
 // Taveuni, just east of the date line. Its nearest court lies on the other side of it.

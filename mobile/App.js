@@ -4,29 +4,29 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { ThemeProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
-import CrashBoundary from './src/components/CrashBoundary';
-import Toast from './src/features/notices/Toast';
+import ErrorBoundary from './src/components/ErrorBoundary';
+import Toast from './src/features/toasts/components/Toast';
 import AppStack from './src/navigation/AppStack';
 import StoreGate from './src/store/StoreGate';
-import { palette, paperTheme } from './src/theme';
+import { colors, paperTheme } from './src/theme';
 
 const App = () => (
   <GestureHandlerRootView style={styles.root}>
     <SafeAreaProvider>
       <KeyboardProvider>
         <ThemeProvider theme={paperTheme}>
-          <CrashBoundary recovery="Try again">
+          <ErrorBoundary recovery="Try again">
             <StoreGate>
               <AppStack />
               <Toast />
             </StoreGate>
-          </CrashBoundary>
+          </ErrorBoundary>
         </ThemeProvider>
       </KeyboardProvider>
     </SafeAreaProvider>
   </GestureHandlerRootView>
 );
 
-const styles = StyleSheet.create({ root: { flex: 1, backgroundColor: palette.page } });
+const styles = StyleSheet.create({ root: { flex: 1, backgroundColor: colors.page } });
 
 export default App;

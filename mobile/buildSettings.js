@@ -10,4 +10,4 @@ const checkReleaseSettings = () => {
   throw new Error("A release needs SQUASH_SERVER_URL set to the server's https:// address.");
 };
 
-module.exports = { SETTINGS, settingsKey, checkReleaseSettings };
+module.exports = { checkReleaseSettings, SETTINGS, settingsKey };

@@ -110,7 +110,7 @@ const recording = {
   player: busyPlayer,
   stops: {
     HomeScreen: tapping(/^Tom Berg recorded 5 results/),
-    RivalSheet: tapping('Filter by opponent', /^Omar, Not on the app/),
+    OpponentFilterSheet: tapping('Filter by opponent', /^Omar, Not on the app/),
     'HomeScreen, filtered': tapping(/^Tom Berg, /, /^Showing /),
     RecordMatchScreen: tapping(/^Stop filtering/, 'Record match', LONG_NAME, 'I won 3-2', 'Save'),
     OpponentSheet: inOrder(
@@ -125,8 +125,8 @@ const recording = {
       typing('Type a date', '3/9/1985'),
       tapping(/^That can be read two ways/),
     ),
-    'Question, the same match': tapping('Close', 'Save', 'Open that match'),
-    'Question, leaving': tapping('Cancel', 'Back', 'Keep editing'),
+    'ConfirmSheet, the same match': tapping('Close', 'Save', 'Open that match'),
+    'ConfirmSheet, leaving': tapping('Cancel', 'Back', 'Keep editing'),
     'MatchDetailScreen, not synced': inOrder(
       tapping('Keep editing', 'Save'),
       loseSignal,
@@ -141,17 +141,17 @@ const answering = {
   stops: {
     InboxScreen: tapping(/^Inbox, /, /new results to confirm, From Tom/, /^Correction suggested/),
     'MatchDetailScreen, to confirm': tapping(/^New result to confirm.*Maximiliana/, 'Approve'),
-    'Question, declining': tapping("I didn't play this", 'Decline'),
-    'Question, blocking': tapping('Cancel', `Block ${LONG_NAME}`, 'Only block'),
+    'ConfirmSheet, declining': tapping("I didn't play this", 'Decline'),
+    'ConfirmSheet, blocking': tapping('Cancel', `Block ${LONG_NAME}`, 'Only block'),
     SuggestCorrectionScreen: tapping('Cancel', 'Suggest correction', 'Send correction'),
     'MatchDetailScreen, disputed': opening('Disputed'),
     ReviewCorrectionScreen: tapping('Review correction', 'Accept'),
     EditMatchScreen: tapping('Back', 'Edit', 'Edit match'),
-    'Question, deleting': tapping('Back', 'Delete', 'Delete match'),
+    'ConfirmSheet, deleting': tapping('Back', 'Delete', 'Delete match'),
     'MatchDetailScreen, frozen': opening('Deleted player'),
     'MatchDetailScreen, a guest': opening('not on the app'),
     'OpponentSheet, linking': tapping(/^They joined/, /Egypt/),
-    'Question, linking': tapping(/Egypt/, 'Link this match'),
+    'ConfirmSheet, linking': tapping(/Egypt/, 'Link this match'),
   },
 };
 
@@ -164,7 +164,7 @@ const tabs = {
       typing('Name', 'riverside squashclub'),
       typing('City', 'Leeds'),
     ),
-    'Question, a similar venue': tapping('Save venue', 'Save anyway'),
+    'ConfirmSheet, a similar venue': tapping('Save venue', 'Save anyway'),
     StatisticsScreen: tapping('Use the listed venue', 'Statistics', 'Head-to-head'),
     CommunityScreen: tapping('Community', 'Egypt'),
     SettingsScreen: tapping('Settings', 'Delete account'),

@@ -2,7 +2,11 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 
-import { matchSchema, profileSchema, signUpSchema, validate, venueSchema } from '../schemas.js';
+import { signUpSchema } from '../schemas/account.js';
+import { matchSchema } from '../schemas/matches.js';
+import { profileSchema } from '../schemas/profile.js';
+import { validate } from '../schemas/validate.js';
+import { venueSchema } from '../schemas/venues.js';
 import { SCORE_MESSAGE } from '../score.js';
 
 const problemsWith = (schema, input) => {

@@ -3,12 +3,12 @@ import Fastify from 'fastify';
 
 import { readEpoch } from './db/epoch.js';
 import { accountRoutes } from './features/account/routes.js';
+import { blockRoutes } from './features/blocks/routes.js';
 import { communityRoutes } from './features/community/routes.js';
 import { feedbackRoutes } from './features/feedback/routes.js';
 import { inboxRoutes } from './features/inbox/routes.js';
 import { matchRoutes } from './features/matches/routes.js';
 import { profileRoutes } from './features/profile/routes.js';
-import { settingsRoutes } from './features/settings/routes.js';
 import { venueRoutes } from './features/venues/routes.js';
 import { createErrorHandler, notFoundHandler } from './http/errors.js';
 import { acceptJsonBodies, MAX_BODY_BYTES } from './http/input.js';
@@ -23,7 +23,7 @@ const FEATURES = [
   inboxRoutes,
   matchRoutes,
   profileRoutes,
-  settingsRoutes,
+  blockRoutes,
   venueRoutes,
 ];
 

@@ -7,18 +7,18 @@ import { removeExpiredTokens } from './http/tokens.js';
 const INTERVAL = 5 * MINUTE;
 
 /** Finishes deletions that a crash cut short, and forgets what has expired. */
-export const keepHouse = async ({ db, settings, log }) => {
+export const runHousekeeping = async ({ db, settings, log }) => {
   const chores = [finishErasures, removeExpiredAttempts, removeExpiredCodes, removeExpiredTokens];
   for (const chore of chores) {
     await chore(db, settings).catch(error => log(`${chore.name} failed`, error));
   }
 };
 
-/** Keeps house now and then at intervals. Returns the function that stops it. */
+/** Runs now and then at intervals. Returns the function that stops it. */
 export const startHousekeeping = async services => {
-  let round = keepHouse(services);
+  let round = runHousekeeping(services);
   await round;
-  const timer = setInterval(() => (round = round.then(() => keepHouse(services))), INTERVAL);
+  const timer = setInterval(() => (round = round.then(() => runHousekeeping(services))), INTERVAL);
   return async () => {
     clearInterval(timer);
     await round;

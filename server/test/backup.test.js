@@ -8,7 +8,7 @@ import { sql } from 'kysely';
 
 import { backUp } from '../src/backup/back-up.js';
 import { restore } from '../src/backup/restore.js';
-import { TABLES, takeStock } from '../src/backup/tables.js';
+import { countRecords, TABLES } from '../src/backup/tables.js';
 import { MIGRATIONS } from '../src/db/migrate.js';
 import { usingDatabase } from '../src/db/open.js';
 import { foundClub } from './support/club.js';
@@ -104,7 +104,7 @@ describe('a backup', () => {
     // The reader shares the server's thread, so it can only finish if the server keeps running.
     const { leaving } = await usingDatabase(server.settings, async db => {
       await sql`begin`.execute(db);
-      await takeStock(db);
+      await countRecords(db);
       const replying = leaver.delete('/account');
       while ((await leaver.get('/profile')).status === 200);
       return sleep(200, { leaving: replying });

@@ -5,7 +5,7 @@ import { describe, test } from 'node:test';
 import { sql } from 'kysely';
 
 import { digest } from '../src/db/values.js';
-import { FATES } from '../src/features/account/fates.js';
+import { DELETION_RULES } from '../src/features/account/deletion-rules.js';
 import { startServer } from '../src/server.js';
 import { dumpFiles, dumpTables, tableNames } from './support/dump.js';
 import { assertInvariants } from './support/invariants.js';
@@ -51,8 +51,8 @@ describe('deleting an account', () => {
     return { leaver, bob, cy };
   };
 
-  test('every table has a declared fate', async () => {
-    assert.deepEqual(Object.keys(FATES).sort(), await tableNames(server.db));
+  test('every table has a deletion rule', async () => {
+    assert.deepEqual(Object.keys(DELETION_RULES).sort(), await tableNames(server.db));
   });
 
   test('the player is told beforehand what goes and what stays', async () => {
@@ -151,7 +151,7 @@ describe('deleting an account', () => {
   test('a failure midway leaves the account whole, and no id for a restore to delete', async t => {
     const { leaver } = await playerWithEverything('whole');
     const before = await dumpTables(server.db);
-    t.mock.method(FATES, 'profiles', () =>
+    t.mock.method(DELETION_RULES, 'profiles', () =>
       Promise.reject(new Error(`No room for ${leaver.email}`)),
     );
 

@@ -3,7 +3,7 @@ import { describe, test } from 'node:test';
 
 import { timestamp } from '../src/db/values.js';
 import { LIMITS, spendAttempt } from '../src/features/account/attempts.js';
-import { keepHouse } from '../src/housekeeping.js';
+import { runHousekeeping } from '../src/housekeeping.js';
 import { startServer } from '../src/server.js';
 import { codeIn, savedMails } from './support/mail.js';
 import { clientFor, ok, PASSWORD } from './support/players.js';
@@ -120,7 +120,7 @@ describe('rate limits', () => {
       .execute();
     await ok(from('192.0.2.8').post('/auth/reset', { email: stale.email }));
 
-    await keepHouse({ ...server, log: assert.fail });
+    await runHousekeeping({ ...server, log: assert.fail });
     const left = await Promise.all(['attempts', 'reset_codes', 'tokens'].map(rowsOf));
     assert.deepEqual(
       left.map(rows => rows.length),

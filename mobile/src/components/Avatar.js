@@ -1,16 +1,16 @@
 import { StyleSheet, View } from 'react-native';
 
-import { corner, palette } from '../theme';
+import { colors, radius } from '../theme';
 import Icon from './Icon';
 import Text from './Text';
 
 /** A circle with a name's initial or an icon. `empty` is the dashed ring that asks to be filled. */
-const Avatar = ({ name, icon, tone = 'ball', size = 40, ringed, empty }) => (
+const Avatar = ({ name, icon, tone = 'accent', size = 40, ringed, empty }) => (
   <View
     aria-hidden
     style={[
       styles.circle,
-      { width: size, height: size, backgroundColor: palette[`${tone}Tint`] ?? palette.ballSoft },
+      { width: size, height: size, backgroundColor: colors[`${tone}Tint`] ?? colors.accentSoft },
       ringed && styles.ringed,
       empty && styles.empty,
     ]}
@@ -26,9 +26,9 @@ const Avatar = ({ name, icon, tone = 'ball', size = 40, ringed, empty }) => (
 );
 
 const styles = StyleSheet.create({
-  circle: { alignItems: 'center', justifyContent: 'center', borderRadius: corner.round },
-  ringed: { borderWidth: 2, borderColor: palette.ball },
-  empty: { borderStyle: 'dashed', borderColor: palette.muted, backgroundColor: palette.clear },
+  circle: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.round },
+  ringed: { borderWidth: 2, borderColor: colors.accent },
+  empty: { borderStyle: 'dashed', borderColor: colors.muted, backgroundColor: colors.clear },
 });
 
 export default Avatar;

@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 
-import { corner, gap, palette } from '../theme';
+import { colors, radius, spacing } from '../theme';
 import { formatNumber } from '../utils/words';
 import Text from './Text';
 
-/** The same `{ name, value }` as Bars, lying down: readable however many, and however large the text. */
+/** The same `{ name, value }` as ColumnChart, lying down: readable however many, and however large the text. */
 const BarList = ({ bars }) => {
   const longest = Math.max(...bars.map(({ value }) => value), 1);
   return bars.map(({ name, value }) => (
@@ -27,11 +27,11 @@ const BarList = ({ bars }) => {
 };
 
 const styles = StyleSheet.create({
-  item: { gap: gap[4] },
-  words: { flexDirection: 'row', gap: gap[8] },
+  item: { gap: spacing[4] },
+  words: { flexDirection: 'row', gap: spacing[8] },
   name: { flex: 1 },
-  bar: { height: 8, borderRadius: corner.tag, backgroundColor: palette.ballDim },
-  longest: { backgroundColor: palette.ball },
+  bar: { height: 8, borderRadius: radius.tag, backgroundColor: colors.accentDim },
+  longest: { backgroundColor: colors.accent },
 });
 
 export default BarList;

@@ -1,14 +1,20 @@
 import { StyleSheet } from 'react-native';
 
-import { corner, gap, palette } from '../theme';
+import { colors, radius, spacing } from '../theme';
 import Spinner from './Spinner';
-import Tap from './Tap';
 import Text from './Text';
+import Touchable from './Touchable';
 
-const TONES = { primary: 'onBall', outline: 'ink', danger: 'danger', link: 'ball', quiet: 'muted' };
+const TONES = {
+  primary: 'onAccent',
+  outline: 'text',
+  danger: 'danger',
+  link: 'accent',
+  quiet: 'muted',
+};
 
 const Button = ({ label, kind = 'primary', busy = false, onPress, disabled, style }) => (
-  <Tap
+  <Touchable
     label={label}
     aria-busy={busy}
     disabled={disabled}
@@ -24,21 +30,21 @@ const Button = ({ label, kind = 'primary', busy = false, onPress, disabled, styl
     >
       {label}
     </Text>
-  </Tap>
+  </Touchable>
 );
 
 const styles = StyleSheet.create({
   button: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: gap[8],
-    paddingHorizontal: gap[12],
-    paddingVertical: gap[8],
-    borderRadius: corner.card,
+    gap: spacing[8],
+    paddingHorizontal: spacing[12],
+    paddingVertical: spacing[8],
+    borderRadius: radius.card,
   },
-  primary: { minHeight: 52, backgroundColor: palette.ball },
-  outline: { minHeight: 52, borderWidth: 1, borderColor: palette.line },
-  danger: { minHeight: 52, backgroundColor: palette.dangerTint },
+  primary: { minHeight: 52, backgroundColor: colors.accent },
+  outline: { minHeight: 52, borderWidth: 1, borderColor: colors.line },
+  danger: { minHeight: 52, backgroundColor: colors.dangerTint },
   label: { flexShrink: 1 },
 });
 

@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 
-import { corner, gap, palette } from '../theme';
+import { colors, radius, spacing } from '../theme';
 import Text from './Text';
 
 /** A rounded section, with a small capital title and something `aside` of it if wanted. */
-const Card = ({ title, tone = 'ball', aside, style, children, ...props }) => (
+const Card = ({ title, tone = 'accent', aside, style, children, ...props }) => (
   <View style={[cardStyle, styles.card, style]} {...props}>
     {title && (
       <View style={styles.top}>
@@ -20,19 +20,19 @@ const Card = ({ title, tone = 'ball', aside, style, children, ...props }) => (
 
 const styles = StyleSheet.create({
   surface: {
-    padding: gap[16],
-    borderRadius: corner.card,
+    padding: spacing[16],
+    borderRadius: radius.card,
     borderWidth: 1,
-    borderColor: palette.hairline,
-    backgroundColor: palette.card,
+    borderColor: colors.hairline,
+    backgroundColor: colors.card,
   },
-  card: { gap: gap[12] },
+  card: { gap: spacing[12] },
   top: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
-    gap: gap[8],
+    gap: spacing[8],
   },
   title: { flexShrink: 1 },
 });

@@ -21,7 +21,7 @@ const CountryField = ({ form }) => {
         label="Country"
         value={field.value && countryName(field.value)}
         prompt="Choose a country"
-        problem={fieldState.error?.message}
+        error={fieldState.error?.message}
         onPress={() => setQuery('')}
       />
       {query !== null && (

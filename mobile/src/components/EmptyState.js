@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { gap } from '../theme';
+import { spacing } from '../theme';
 import Avatar from './Avatar';
 import Button from './Button';
 import Text from './Text';
@@ -23,12 +23,12 @@ const EmptyState = ({ icon, title, message, action }) => (
 const styles = StyleSheet.create({
   empty: {
     alignItems: 'center',
-    gap: gap[12],
-    paddingHorizontal: gap[8],
-    paddingVertical: gap[32],
+    gap: spacing[12],
+    paddingHorizontal: spacing[8],
+    paddingVertical: spacing[32],
   },
   words: { alignSelf: 'stretch' },
-  action: { maxWidth: '100%', marginTop: gap[8], paddingHorizontal: gap[24] },
+  action: { maxWidth: '100%', marginTop: spacing[8], paddingHorizontal: spacing[24] },
 });
 
 export default EmptyState;

@@ -11,7 +11,7 @@ const FormText = ({ form, name, ...props }) => {
       value={field.value ?? ''}
       onChangeText={field.onChange}
       onBlur={field.onBlur}
-      problem={fieldState.error?.message}
+      error={fieldState.error?.message}
       {...props}
     />
   );

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { gap, palette } from '../theme';
+import { colors, spacing } from '../theme';
 import IconButton from './IconButton';
 import Text from './Text';
 
@@ -10,9 +10,9 @@ import Text from './Text';
 const Header = ({ title, subtitle, root, solid, action }) => {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
-  const tone = solid ? 'onBall' : 'ink';
+  const tone = solid ? 'onAccent' : 'text';
   return (
-    <View style={[styles.header, solid && styles.solid, { paddingTop: insets.top + gap[8] }]}>
+    <View style={[styles.header, solid && styles.solid, { paddingTop: insets.top + spacing[8] }]}>
       {!root && (
         <IconButton
           icon="arrow-left"
@@ -37,10 +37,15 @@ const Header = ({ title, subtitle, root, solid, action }) => {
 };
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', padding: gap[4], paddingBottom: gap[8] },
-  solid: { backgroundColor: palette.ball },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    padding: spacing[4],
+    paddingBottom: spacing[8],
+  },
+  solid: { backgroundColor: colors.accent },
   words: { flex: 1, minHeight: 48, justifyContent: 'center' },
-  indented: { paddingLeft: gap[12] },
+  indented: { paddingLeft: spacing[12] },
 });
 
 export default Header;

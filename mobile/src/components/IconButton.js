@@ -1,13 +1,13 @@
 import { StyleSheet } from 'react-native';
 
 import Icon from './Icon';
-import Tap from './Tap';
+import Touchable from './Touchable';
 
-const IconButton = ({ icon, tone = 'ink', size, style, children, ...props }) => (
-  <Tap style={[styles.button, style]} {...props}>
+const IconButton = ({ icon, tone = 'text', size, style, children, ...props }) => (
+  <Touchable style={[styles.button, style]} {...props}>
     <Icon name={icon} tone={tone} size={size} />
     {children}
-  </Tap>
+  </Touchable>
 );
 
 const styles = StyleSheet.create({ button: { alignItems: 'center' } });

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { gap } from '../theme';
+import { spacing } from '../theme';
 import Button from './Button';
 import Spinner from './Spinner';
 import Text from './Text';
@@ -23,6 +23,6 @@ const ListStatus = ({ remote: { loading, failed, reload } = {}, note }) => {
   );
 };
 
-const styles = StyleSheet.create({ status: { paddingVertical: gap[16] } });
+const styles = StyleSheet.create({ status: { paddingVertical: spacing[16] } });
 
 export default ListStatus;

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { corner, gap, palette } from '../theme';
+import { colors, radius, spacing } from '../theme';
 import Button from './Button';
 import Text from './Text';
 import { useAnnouncement } from './useAnnouncement';
@@ -9,9 +9,9 @@ import { useAnnouncement } from './useAnnouncement';
 const Notice = ({ title, message, tone = 'waiting', action, children }) => {
   useAnnouncement([title, message].filter(Boolean).join('\n'));
   return (
-    <View style={[styles.notice, { backgroundColor: palette[`${tone}Tint`] }]}>
+    <View style={[styles.notice, { backgroundColor: colors[`${tone}Tint`] }]}>
       {title && (
-        <Text kind="strong" tone={tone === 'muted' ? 'ink' : tone}>
+        <Text kind="strong" tone={tone === 'muted' ? 'text' : tone}>
           {title}
         </Text>
       )}
@@ -23,7 +23,7 @@ const Notice = ({ title, message, tone = 'waiting', action, children }) => {
 };
 
 const styles = StyleSheet.create({
-  notice: { gap: gap[8], padding: gap[12], borderRadius: corner.card },
+  notice: { gap: spacing[8], padding: spacing[12], borderRadius: radius.card },
 });
 
 export default Notice;

@@ -1,7 +1,7 @@
 import { createContext, useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { gap, palette } from '../theme';
+import { colors, spacing } from '../theme';
 import Icon from './Icon';
 import Text from './Text';
 
@@ -22,9 +22,9 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: gap[8],
-    padding: gap[4],
-    backgroundColor: palette.waitingTint,
+    gap: spacing[8],
+    padding: spacing[4],
+    backgroundColor: colors.waitingTint,
   },
 });
 

@@ -8,7 +8,7 @@ const Pager = ({ text, unit, onEarlier, onLater }) => (
   <View style={styles.pager}>
     <IconButton
       icon="chevron-left"
-      tone="ball"
+      tone="accent"
       label={`Earlier ${unit}`}
       disabled={!onEarlier}
       onPress={onEarlier}
@@ -18,7 +18,7 @@ const Pager = ({ text, unit, onEarlier, onLater }) => (
     </Text>
     <IconButton
       icon="chevron-right"
-      tone="ball"
+      tone="accent"
       label={`Later ${unit}`}
       disabled={!onLater}
       onPress={onLater}

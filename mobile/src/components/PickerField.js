@@ -1,15 +1,15 @@
 import { Keyboard, StyleSheet, View } from 'react-native';
 
-import { gap, palette } from '../theme';
+import { colors, spacing } from '../theme';
 import { useLargeText } from '../theme/useLargeText';
 import { cardStyle } from './Card';
+import FieldError from './FieldError';
 import Icon from './Icon';
-import Problem from './Problem';
-import Tap from './Tap';
 import Text from './Text';
+import Touchable from './Touchable';
 
 /** A field whose value is chosen in a sheet. */
-const PickerField = ({ icon, label, value, prompt, problem, onPress }) => {
+const PickerField = ({ icon, label, value, prompt, error, onPress }) => {
   const largeText = useLargeText();
   const open = () => {
     Keyboard.dismiss();
@@ -17,38 +17,38 @@ const PickerField = ({ icon, label, value, prompt, problem, onPress }) => {
   };
   return (
     <View style={styles.field}>
-      <Tap
+      <Touchable
         label={`${label}: ${value || prompt}`}
         onPress={open}
-        style={[cardStyle, styles.box, problem && styles.wrong]}
+        style={[cardStyle, styles.box, error && styles.wrong]}
       >
-        {!largeText && <Icon name={icon} tone="ball" />}
+        {!largeText && <Icon name={icon} tone="accent" />}
         <View style={styles.words}>
           <Text kind="caption" tone="muted">
             {label}
           </Text>
-          <Text kind={value ? 'strong' : 'body'} tone={value ? 'ink' : 'muted'}>
+          <Text kind={value ? 'strong' : 'body'} tone={value ? 'text' : 'muted'}>
             {value || prompt}
           </Text>
         </View>
         <Icon name="chevron-down" />
-      </Tap>
-      <Problem message={problem} />
+      </Touchable>
+      <FieldError message={error} />
     </View>
   );
 };
 
 const styles = StyleSheet.create({
-  field: { gap: gap[4] },
+  field: { gap: spacing[4] },
   box: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: gap[12],
-    paddingVertical: gap[8],
+    gap: spacing[12],
+    paddingVertical: spacing[8],
     minHeight: 56,
-    borderColor: palette.line,
+    borderColor: colors.line,
   },
-  wrong: { borderColor: palette.danger },
+  wrong: { borderColor: colors.danger },
   words: { flex: 1 },
 });
 

@@ -1,13 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 
-import { corner, gap, palette } from '../theme';
+import { colors, radius, spacing } from '../theme';
 import Icon from './Icon';
-import Tap from './Tap';
 import Text from './Text';
+import Touchable from './Touchable';
 
 /** One of a row of choices. With `role` 'button' it does something other than choose itself. */
 const Pill = ({ text, label = text, role = 'radio', selected, icon, onPress, style }) => (
-  <Tap
+  <Touchable
     label={label}
     role={role}
     aria-checked={role === 'radio' ? selected : undefined}
@@ -17,35 +17,35 @@ const Pill = ({ text, label = text, role = 'radio', selected, icon, onPress, sty
     <View style={[styles.pill, selected && styles.selected]}>
       <Text
         kind={selected ? 'label' : 'detail'}
-        tone={selected ? 'ball' : 'muted'}
+        tone={selected ? 'accent' : 'muted'}
         style={styles.text}
       >
         {text}
       </Text>
-      {icon && <Icon name={icon} size={16} tone={selected ? 'ball' : 'muted'} />}
+      {icon && <Icon name={icon} size={16} tone={selected ? 'accent' : 'muted'} />}
     </View>
-  </Tap>
+  </Touchable>
 );
 
 const styles = StyleSheet.create({
-  target: { maxWidth: '100%', paddingVertical: gap[4] },
+  target: { maxWidth: '100%', paddingVertical: spacing[4] },
   pill: {
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: gap[4],
+    gap: spacing[4],
     minHeight: 38,
-    paddingHorizontal: gap[12],
-    borderRadius: corner.tray,
+    paddingHorizontal: spacing[12],
+    borderRadius: radius.bar,
     borderWidth: 1,
-    borderColor: palette.line,
+    borderColor: colors.line,
   },
   // The thicker ring marks the choice without its colour.
   selected: {
-    paddingHorizontal: gap[12] - 1,
+    paddingHorizontal: spacing[12] - 1,
     borderWidth: 2,
-    borderColor: palette.ball,
-    backgroundColor: palette.ballFaint,
+    borderColor: colors.accent,
+    backgroundColor: colors.accentFaint,
   },
   text: { flexShrink: 1 },
 });

@@ -1,12 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 
-import { gap } from '../theme';
+import { spacing } from '../theme';
 import { useLargeText } from '../theme/useLargeText';
 import Avatar from './Avatar';
 import Icon from './Icon';
 import Spinner from './Spinner';
-import Tap from './Tap';
 import Text from './Text';
+import Touchable from './Touchable';
 
 /** A line of a list: an icon or initial, a title over a subtitle, and an icon at the `end`. */
 const Row = ({
@@ -23,13 +23,13 @@ const Row = ({
   ...props
 }) => {
   const largeText = useLargeText();
-  const Frame = onPress ? Tap : View;
+  const Container = onPress ? Touchable : View;
   const tapping = onPress && { label: [title, subtitle].filter(Boolean).join(', '), onPress };
   return (
-    <Frame style={[styles.row, style]} {...tapping} {...props}>
+    <Container style={[styles.row, style]} {...tapping} {...props}>
       {(icon || initial) && !largeText && <Avatar icon={icon} name={initial} tone={tone} />}
       <View style={styles.words}>
-        <Text kind="strong" tone={tone === 'danger' ? tone : 'ink'}>
+        <Text kind="strong" tone={tone === 'danger' ? tone : 'text'}>
           {title}
         </Text>
         {subtitle ? (
@@ -39,12 +39,17 @@ const Row = ({
         ) : null}
       </View>
       {busy ? <Spinner label="Working" /> : end && <Icon name={end} tone={endTone} />}
-    </Frame>
+    </Container>
   );
 };
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: gap[12], paddingVertical: gap[8] },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing[12],
+    paddingVertical: spacing[8],
+  },
   words: { flex: 1 },
 });
 

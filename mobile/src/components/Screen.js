@@ -3,27 +3,27 @@ import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTextScale } from '../services/textScale';
-import { gap } from '../theme';
-import Frame, { contentStyle } from './Frame';
+import { spacing } from '../theme';
+import ScreenContainer, { contentStyle } from './ScreenContainer';
 
-const SHORTEST_FOR_A_FIXED_TRAY = 600;
+const SHORTEST_FOR_A_FIXED_BAR = 600;
 
 /**
- * A scrolling screen with a `tray` of actions. The tray stays in view, unless it would crowd out
+ * A scrolling screen with an `actionBar`. The bar stays in view, unless it would crowd out
  * the content or sit under the keyboard (`typed`); then it scrolls at the end.
  */
-const Screen = ({ tray, typed, inTabs, scrollRef, children, ...header }) => {
+const Screen = ({ actionBar, typed, inTabs, scrollRef, children, ...header }) => {
   const insets = useSafeAreaInsets();
-  const roomy = useWindowDimensions().height / useTextScale() >= SHORTEST_FOR_A_FIXED_TRAY;
-  const fixed = Boolean(tray) && roomy && !typed;
-  const clearOfHomeBar = !inTabs && { paddingBottom: insets.bottom + gap[12] };
+  const roomy = useWindowDimensions().height / useTextScale() >= SHORTEST_FOR_A_FIXED_BAR;
+  const fixed = Boolean(actionBar) && roomy && !typed;
+  const clearOfHomeBar = !inTabs && { paddingBottom: insets.bottom + spacing[12] };
   return (
-    <Frame {...header}>
+    <ScreenContainer {...header}>
       <KeyboardAwareScrollView
         ref={scrollRef}
         // A keyboard can then scroll a screen that has no controls.
         tabIndex={0}
-        bottomOffset={gap[32]}
+        bottomOffset={spacing[32]}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[
           contentStyle,
@@ -32,17 +32,17 @@ const Screen = ({ tray, typed, inTabs, scrollRef, children, ...header }) => {
         ]}
       >
         {children}
-        {tray && !fixed ? <View style={styles.atEnd}>{tray}</View> : null}
+        {actionBar && !fixed ? <View style={styles.atEnd}>{actionBar}</View> : null}
       </KeyboardAwareScrollView>
-      {fixed && <View style={[styles.fixed, clearOfHomeBar]}>{tray}</View>}
-    </Frame>
+      {fixed && <View style={[styles.fixed, clearOfHomeBar]}>{actionBar}</View>}
+    </ScreenContainer>
   );
 };
 
 const styles = StyleSheet.create({
-  belowSolid: { paddingTop: gap[16] },
+  belowSolid: { paddingTop: spacing[16] },
   atEnd: { marginTop: 'auto' },
-  fixed: { paddingHorizontal: gap[16] },
+  fixed: { paddingHorizontal: spacing[16] },
 });
 
 export default Screen;

@@ -1,11 +1,11 @@
 import { FlatList, StyleSheet, View } from 'react-native';
 
-import { gap, palette } from '../theme';
+import { colors, spacing } from '../theme';
 import SearchBox from './SearchBox';
 import Sheet from './Sheet';
 
-/** A picker: a search box over a list, and a `lastResort` that stays in reach beneath it. */
-const SearchSheet = ({ title, searchLabel, query, onQuery, lastResort, onClose, ...list }) => (
+/** A picker: a search box over a list, and a `footer` that stays in reach beneath it. */
+const SearchSheet = ({ title, searchLabel, query, onQuery, footer, onClose, ...list }) => (
   <Sheet tall title={title} onClose={onClose}>
     <View style={styles.inset}>
       <SearchBox label={searchLabel} value={query} onChange={onQuery} />
@@ -17,14 +17,14 @@ const SearchSheet = ({ title, searchLabel, query, onQuery, lastResort, onClose, 
       contentContainerStyle={[styles.inset, styles.list]}
       {...list}
     />
-    {lastResort && <View style={[styles.inset, styles.lastResort]}>{lastResort}</View>}
+    {footer && <View style={[styles.inset, styles.footer]}>{footer}</View>}
   </Sheet>
 );
 
 const styles = StyleSheet.create({
-  inset: { paddingHorizontal: gap[16] },
-  list: { paddingVertical: gap[8] },
-  lastResort: { borderTopWidth: 1, borderTopColor: palette.hairline },
+  inset: { paddingHorizontal: spacing[16] },
+  list: { paddingVertical: spacing[8] },
+  footer: { borderTopWidth: 1, borderTopColor: colors.hairline },
 });
 
 export default SearchSheet;

@@ -1,13 +1,13 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { gap } from '../theme';
+import { spacing } from '../theme';
+import BottomModal from './BottomModal';
 import IconButton from './IconButton';
-import Overlay from './Overlay';
 import Text from './Text';
 
 /** A titled bottom sheet. A `tall` one fills the screen and leaves scrolling to its children. */
 const Sheet = ({ title, tall, onClose, children }) => (
-  <Overlay label={title} tall={tall} onClose={onClose}>
+  <BottomModal label={title} tall={tall} onClose={onClose}>
     <View style={styles.top}>
       <Text role="heading" kind="title" style={styles.title}>
         {title}
@@ -21,13 +21,18 @@ const Sheet = ({ title, tall, onClose, children }) => (
         {children}
       </ScrollView>
     )}
-  </Overlay>
+  </BottomModal>
 );
 
 const styles = StyleSheet.create({
-  top: { flexDirection: 'row', alignItems: 'center', paddingLeft: gap[16], paddingRight: gap[4] },
-  title: { flex: 1, paddingVertical: gap[8] },
-  content: { gap: gap[12], paddingHorizontal: gap[16], paddingBottom: gap[8] },
+  top: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: spacing[16],
+    paddingRight: spacing[4],
+  },
+  title: { flex: 1, paddingVertical: spacing[8] },
+  content: { gap: spacing[12], paddingHorizontal: spacing[16], paddingBottom: spacing[8] },
 });
 
 export default Sheet;

@@ -1,9 +1,9 @@
 import { ActivityIndicator } from 'react-native';
 
-import { palette } from '../theme';
+import { colors } from '../theme';
 
-const Spinner = ({ label = 'Loading', tone = 'ball' }) => (
-  <ActivityIndicator role="progressbar" aria-label={label} color={palette[tone]} />
+const Spinner = ({ label = 'Loading', tone = 'accent' }) => (
+  <ActivityIndicator role="progressbar" aria-label={label} color={colors[tone]} />
 );
 
 export default Spinner;

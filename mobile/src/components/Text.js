@@ -1,7 +1,7 @@
-import { Text as NativeText, StyleSheet } from 'react-native';
+import { StyleSheet, Text as NativeText } from 'react-native';
 
 import { FONT_FACTOR } from '../services/textScale';
-import { lettering, palette } from '../theme';
+import { colors, typography } from '../theme';
 
 // Large type grows less than body text, as it does in the phones' own apps.
 const GROWTH_LIMIT = { score: 1.5, brand: 1.25, headline: 1.5, title: 1.65 };
@@ -11,9 +11,9 @@ const limited = (base, limit) => {
   return { fontSize: base.fontSize * shrink, lineHeight: base.lineHeight * shrink };
 };
 
-const Text = ({ kind = 'body', tone = 'ink', align, growthLimit, style, ...props }) => {
+const Text = ({ kind = 'body', tone = 'text', align, growthLimit, style, ...props }) => {
   const limit = growthLimit ?? GROWTH_LIMIT[kind];
-  const base = lettering[kind];
+  const base = typography[kind];
   return (
     <NativeText
       maxFontSizeMultiplier={limit}
@@ -21,7 +21,7 @@ const Text = ({ kind = 'body', tone = 'ink', align, growthLimit, style, ...props
         styles.text,
         base,
         limit && limited(base, limit),
-        { color: palette[tone], textAlign: align },
+        { color: colors[tone], textAlign: align },
         style,
       ]}
       {...props}

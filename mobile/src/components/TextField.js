@@ -2,15 +2,15 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TextInput } from 'react-native-paper';
 
-import { corner, gap, lettering, palette } from '../theme';
+import { colors, radius, spacing, typography } from '../theme';
 import { useLargeText } from '../theme/useLargeText';
+import FieldError from './FieldError';
 import Icon from './Icon';
 import IconButton from './IconButton';
-import Problem from './Problem';
 import Text from './Text';
 
 /** A labelled input. `bare` leaves the label to screen readers; `secret` can be shown on request. */
-const TextField = ({ label, bare, icon, hint, problem, secret, multiline, ...input }) => {
+const TextField = ({ label, bare, icon, hint, error, secret, multiline, ...input }) => {
   const [shown, setShown] = useState(false);
   const largeText = useLargeText();
   const withIcon = Boolean(icon) && !largeText;
@@ -25,13 +25,13 @@ const TextField = ({ label, bare, icon, hint, problem, secret, multiline, ...inp
         <TextInput
           mode="outlined"
           aria-label={label}
-          aria-invalid={Boolean(problem)}
-          error={Boolean(problem)}
+          aria-invalid={Boolean(error)}
+          error={Boolean(error)}
           multiline={multiline}
           secureTextEntry={secret && !shown}
           keyboardAppearance="dark"
           maxFontSizeMultiplier={0}
-          placeholderTextColor={palette.muted}
+          placeholderTextColor={colors.muted}
           outlineStyle={styles.outline}
           style={styles.input}
           contentStyle={[
@@ -57,8 +57,8 @@ const TextField = ({ label, bare, icon, hint, problem, secret, multiline, ...inp
           />
         )}
       </View>
-      <Problem message={problem} />
-      {hint && !problem ? (
+      <FieldError message={error} />
+      {hint && !error ? (
         <Text kind="caption" tone="muted">
           {hint}
         </Text>
@@ -68,16 +68,16 @@ const TextField = ({ label, bare, icon, hint, problem, secret, multiline, ...inp
 };
 
 const styles = StyleSheet.create({
-  field: { gap: gap[4] },
+  field: { gap: spacing[4] },
   box: { justifyContent: 'center' },
-  input: { backgroundColor: palette.raised, fontSize: lettering.body.fontSize },
-  outline: { borderRadius: corner.card },
-  text: { minHeight: 56, fontFamily: lettering.body.fontFamily },
+  input: { backgroundColor: colors.raised, fontSize: typography.body.fontSize },
+  outline: { borderRadius: radius.card },
+  text: { minHeight: 56, fontFamily: typography.body.fontFamily },
   afterIcon: { marginLeft: 30 },
   beforeEye: { marginRight: 36 },
-  lines: { minHeight: 128, paddingTop: gap[12], paddingBottom: gap[12] },
+  lines: { minHeight: 128, paddingTop: spacing[12], paddingBottom: spacing[12] },
   icon: { position: 'absolute', left: 14, pointerEvents: 'none' },
-  eye: { position: 'absolute', right: gap[4] },
+  eye: { position: 'absolute', right: spacing[4] },
 });
 
 export default TextField;

@@ -1,10 +1,10 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 
-import Question from './Question';
+import ConfirmSheet from './ConfirmSheet';
 
 /**
- * Asks before unsaved typing is lost. Render `question`, and leave after a save through
+ * Asks before unsaved typing is lost. Render `confirmSheet`, and leave after a save through
  * `leave(go)`, which lifts the guard before it navigates.
  */
 export const useLeaveGuard = unsaved => {
@@ -19,8 +19,8 @@ export const useLeaveGuard = unsaved => {
 
   const leave = (go = () => navigation.goBack()) => setExit({ go });
   const discard = () => leave(() => navigation.dispatch(blocked));
-  const question = blocked && (
-    <Question
+  const confirmSheet = blocked && (
+    <ConfirmSheet
       title="Leave without saving?"
       message="What you entered here will be lost."
       answers={[{ label: 'Leave', kind: 'danger', onPress: discard }]}
@@ -28,5 +28,5 @@ export const useLeaveGuard = unsaved => {
       onClose={() => setBlocked(null)}
     />
   );
-  return { leave, leaving: Boolean(exit), question };
+  return { leave, leaving: Boolean(exit), confirmSheet };
 };

@@ -2,9 +2,9 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import Icon from '../components/Icon';
-import Tap from '../components/Tap';
 import Text from '../components/Text';
-import { corner, gap, palette } from '../theme';
+import Touchable from '../components/Touchable';
+import { colors, radius, spacing } from '../theme';
 
 const TabBar = ({ state, descriptors, navigation }) => {
   const insets = useSafeAreaInsets();
@@ -12,14 +12,14 @@ const TabBar = ({ state, descriptors, navigation }) => {
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       {state.routes.map(({ key, name }, index) => {
         const active = index === state.index;
-        const tone = active ? 'ball' : 'muted';
+        const tone = active ? 'accent' : 'muted';
         const open = () => {
           // Lists hear this and scroll to their top.
           navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
           navigation.navigate(name);
         };
         return (
-          <Tap
+          <Touchable
             key={key}
             role="tab"
             label={name}
@@ -32,7 +32,7 @@ const TabBar = ({ state, descriptors, navigation }) => {
               {name}
             </Text>
             <View style={[styles.marker, active && styles.active]} />
-          </Tap>
+          </Touchable>
         );
       })}
     </View>
@@ -43,12 +43,18 @@ const styles = StyleSheet.create({
   bar: {
     flexDirection: 'row',
     borderTopWidth: 1,
-    borderTopColor: palette.hairline,
-    backgroundColor: palette.card,
+    borderTopColor: colors.hairline,
+    backgroundColor: colors.card,
   },
-  tab: { flexGrow: 1, alignItems: 'center', gap: 2, paddingTop: gap[8], paddingBottom: gap[4] },
-  marker: { width: 20, height: 3, borderRadius: corner.round },
-  active: { backgroundColor: palette.ball },
+  tab: {
+    flexGrow: 1,
+    alignItems: 'center',
+    gap: 2,
+    paddingTop: spacing[8],
+    paddingBottom: spacing[4],
+  },
+  marker: { width: 20, height: 3, borderRadius: radius.round },
+  active: { backgroundColor: colors.accent },
 });
 
 export default TabBar;

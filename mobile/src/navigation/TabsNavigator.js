@@ -1,7 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
 import CommunityScreen from '../features/community/screens/CommunityScreen';
-import HomeScreen from '../features/matches/screens/HomeScreen';
+import HomeScreen from '../features/home/screens/HomeScreen';
 import SettingsScreen from '../features/settings/screens/SettingsScreen';
 import StatisticsScreen from '../features/statistics/screens/StatisticsScreen';
 import VenuesScreen from '../features/venues/screens/VenuesScreen';

@@ -1,14 +1,14 @@
-import CrashBoundary from '../components/CrashBoundary';
+import ErrorBoundary from '../components/ErrorBoundary';
 
 /** A navigator's `screenLayout`: a crash stays within its screen, and the rest keeps working. */
 export const guardScreen = ({ navigation, children }) => {
   const canGoBack = navigation.canGoBack();
   return (
-    <CrashBoundary
+    <ErrorBoundary
       recovery={canGoBack ? 'Go back' : 'Try again'}
       onRecover={canGoBack ? () => navigation.goBack() : undefined}
     >
       {children}
-    </CrashBoundary>
+    </ErrorBoundary>
   );
 };

@@ -4,5 +4,5 @@ import NetInfo from '@react-native-community/netinfo';
 NetInfo.configure({ reachabilityShouldRun: () => false });
 
 /** Tells the listener whether there is a network, now and at each change. Unknown counts as yes. */
-export const watchRadio = listener =>
+export const watchConnectivity = listener =>
   NetInfo.addEventListener(({ isConnected }) => listener(isConnected !== false));

@@ -2,7 +2,7 @@
 // network. These two events are what every browser fires.
 const EVENTS = ['online', 'offline'];
 
-export const watchRadio = listener => {
+export const watchConnectivity = listener => {
   const report = () => listener(navigator.onLine);
   EVENTS.forEach(event => window.addEventListener(event, report));
   queueMicrotask(report);

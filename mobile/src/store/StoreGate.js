@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { Provider } from 'react-redux';
 
-import { resumeSession } from '../features/account/accountThunks';
+import { resumeSession } from '../data/account/accountThunks';
 import { createStore } from '.';
 
 /** Shows its children once what the phone has stored is back. That needs no network. */

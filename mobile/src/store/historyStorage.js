@@ -1,7 +1,7 @@
 import { v4 as uuid } from 'uuid';
 
-import { byNewest } from '../features/matches/matchOrder';
-import { createLane } from '../utils/lane';
+import { byNewest } from '../data/history/matchOrder';
+import { createMutex } from '../utils/mutex';
 import { packPage, unpackPage } from './historyPage';
 
 const PREFIX = 'history/1/';
@@ -27,7 +27,7 @@ const pagesOf = matches => {
  * lists the keys moves in the same transaction, so the disk always holds one whole moment.
  */
 export const createHistoryStorage = storage => {
-  const lane = createLane();
+  const mutex = createMutex();
   let pages = [];
   let onDisk = {};
   let latest;
@@ -76,7 +76,7 @@ export const createHistoryStorage = storage => {
     },
     setItem: (key, { _persist, ...state }) => {
       latest = state;
-      return lane(write);
+      return mutex(write);
     },
   };
 };

@@ -2,22 +2,23 @@ import { combineReducers, configureStore } from '@reduxjs/toolkit';
 import { persistReducer, persistStore } from 'redux-persist';
 
 import { createApi } from '../api';
-import { endSession } from '../features/account/accountThunks';
-import session, { sessionEnded } from '../features/account/sessionSlice';
+import { endSession } from '../data/account/accountThunks';
+import inbox from '../data/alerts/alertsSlice';
+import connection, { reachabilityLearnt } from '../data/connection/connectionSlice';
+import filters from '../data/filters/filtersSlice';
+import history from '../data/history/historySlice';
+import outbox from '../data/outbox/outboxSlice';
+import players from '../data/players/playersSlice';
+import lastSignOut from '../data/session/lastSignOutSlice';
+import session, { sessionEnded } from '../data/session/sessionSlice';
+import toasts from '../data/toasts/toastsSlice';
+import venues from '../data/venues/venuesSlice';
 import community from '../features/community/communitySlice';
-import inbox from '../features/inbox/inboxSlice';
-import filters from '../features/matches/filtersSlice';
-import history from '../features/matches/historySlice';
-import notices from '../features/notices/noticesSlice';
-import outbox from '../features/outbox/outboxSlice';
-import players from '../features/players/playersSlice';
 import statistics from '../features/statistics/statisticsSlice';
-import connection, { reachabilityLearnt } from '../features/sync/connectionSlice';
-import venues from '../features/venues/venuesSlice';
 import { reportCrash } from '../services/crashReports';
 import { SERVER_URL } from '../services/serverAddress';
 import { storage as deviceStorage } from '../services/storage';
-import { createLane } from '../utils/lane';
+import { createMutex } from '../utils/mutex';
 import { createHistoryStorage } from './historyStorage';
 import { createOutboxStorage } from './outboxStorage';
 
@@ -43,7 +44,8 @@ const createReducer = (storage, outboxStorage) => {
     { key: 'app', storage, whitelist: Object.keys(small) },
     combineReducers({
       ...own,
-      notices,
+      lastSignOut,
+      toasts,
       history: persisted(
         { key: 'history', storage: createHistoryStorage(storage), ...whole },
         own.history,
@@ -63,9 +65,9 @@ export const createStore = ({ storage = deviceStorage, serverUrl = SERVER_URL } 
       onReachable: reachable => store.dispatch(reachabilityLearnt(reachable)),
       onUnauthorized: code => store.dispatch(endSession(SIGN_OUT_REASONS[code] ?? 'expired')),
     }),
-    historyLane: createLane(),
-    outboxLane: createLane(),
-    alertsLane: createLane(),
+    historyMutex: createMutex(),
+    outboxMutex: createMutex(),
+    alertsMutex: createMutex(),
     flushStorage: () => persistor.flush(),
     outboxWritten: () => {
       persistor.flush();

@@ -1,5 +1,5 @@
 import { reportCrash } from '../services/crashReports';
-import { createLane } from '../utils/lane';
+import { createMutex } from '../utils/mutex';
 
 const PREFIX = 'outbox/1/';
 
@@ -8,7 +8,7 @@ const PREFIX = 'outbox/1/';
  * items that it has read or written, so what it could not read is never overwritten.
  */
 export const createOutboxStorage = storage => {
-  const lane = createLane();
+  const mutex = createMutex();
   let onDisk = new Map();
   let lastWrite = Promise.resolve();
 
@@ -35,7 +35,7 @@ export const createOutboxStorage = storage => {
       reads.filter(({ reason }) => reason).forEach(({ reason }) => reportCrash(reason));
       return { items: [...onDisk.values()].sort((a, b) => a.order - b.order) };
     },
-    setItem: (key, { items }) => (lastWrite = lane(() => write(items))),
+    setItem: (key, { items }) => (lastWrite = mutex(() => write(items))),
     /** Rejects if the latest write failed, which redux-persist itself keeps quiet about. */
     written: () => lastWrite,
   };

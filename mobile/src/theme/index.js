@@ -3,19 +3,19 @@ import { configureFonts, MD3DarkTheme } from 'react-native-paper';
 
 import { FONT_FACTOR, fontFamily } from '../services/textScale';
 
-export const palette = {
+export const colors = {
   page: '#000000',
   card: '#111111',
   raised: '#161616',
   sheet: '#1A1A1A',
   hairline: 'rgba(255, 255, 255, 0.08)',
   line: 'rgba(255, 255, 255, 0.15)',
-  ball: '#FFCC00',
-  ballFaint: 'rgba(255, 204, 0, 0.1)',
-  ballSoft: 'rgba(255, 204, 0, 0.2)',
-  ballDim: 'rgba(255, 204, 0, 0.33)',
-  onBall: '#000000',
-  ink: '#FFFFFF',
+  accent: '#FFCC00',
+  accentFaint: 'rgba(255, 204, 0, 0.1)',
+  accentSoft: 'rgba(255, 204, 0, 0.2)',
+  accentDim: 'rgba(255, 204, 0, 0.33)',
+  onAccent: '#000000',
+  text: '#FFFFFF',
   muted: '#A0AAB5',
   mutedTint: 'rgba(160, 170, 181, 0.15)',
   good: '#2ED573',
@@ -28,15 +28,15 @@ export const palette = {
   clear: 'transparent',
 };
 
-export const gap = { 4: 4, 8: 8, 12: 12, 16: 16, 24: 24, 32: 32 };
+export const spacing = { 4: 4, 8: 8, 12: 12, 16: 16, 24: 24, 32: 32 };
 
-export const corner = { tag: 6, control: 10, card: 14, tray: 20, sheet: 28, round: 999 };
+export const radius = { tag: 6, control: 10, card: 14, bar: 20, sheet: 28, round: 999 };
 
 /** The smallest thing a thumb is asked to hit. */
-export const TARGET = 48;
+export const MIN_TOUCH_SIZE = 48;
 
 /** Sheets and dialogs stay phone-sized on a tablet or in a desktop browser. */
-export const WIDEST = 480;
+export const MAX_SHEET_WIDTH = 480;
 
 const face = {
   regular: fontFamily('Outfit-Regular'),
@@ -53,7 +53,7 @@ const style = (size, family, extra) => ({
   ...extra,
 });
 
-export const lettering = {
+export const typography = {
   score: style(40, face.heavy),
   brand: style(32, face.heavy),
   headline: style(24, face.bold),
@@ -72,22 +72,22 @@ export const paperTheme = {
   fonts: configureFonts({ config: { fontFamily: face.regular, fontWeight: 'normal' } }),
   colors: {
     ...MD3DarkTheme.colors,
-    primary: palette.ball,
-    onPrimary: palette.onBall,
-    background: palette.page,
-    surface: palette.card,
-    surfaceVariant: palette.raised,
-    onSurface: palette.ink,
-    onSurfaceVariant: palette.muted,
-    outline: palette.line,
-    outlineVariant: palette.hairline,
-    error: palette.danger,
-    inverseSurface: palette.ink,
-    inverseOnSurface: palette.page,
+    primary: colors.accent,
+    onPrimary: colors.onAccent,
+    background: colors.page,
+    surface: colors.card,
+    surfaceVariant: colors.raised,
+    onSurface: colors.text,
+    onSurfaceVariant: colors.muted,
+    outline: colors.line,
+    outlineVariant: colors.hairline,
+    error: colors.danger,
+    inverseSurface: colors.text,
+    inverseOnSurface: colors.page,
   },
 };
 
 export const navigationTheme = {
   ...DarkTheme,
-  colors: { ...DarkTheme.colors, primary: palette.ball, background: palette.page },
+  colors: { ...DarkTheme.colors, primary: colors.accent, background: colors.page },
 };

@@ -1,5 +1,5 @@
-import { subDays } from 'date-fns/subDays';
 import { enGB } from 'date-fns/locale/en-GB';
+import { subDays } from 'date-fns/subDays';
 
 import { localDay, partsOfDay } from '../../../rules/dates';
 

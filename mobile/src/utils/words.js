@@ -11,4 +11,4 @@ export const listOf = items =>
   items.length < 2 ? items.join('') : `${items.slice(0, -1).join(', ')} and ${items.at(-1)}`;
 
 /** Joins the parts that are there into one line of details. */
-export const dotted = (...parts) => parts.filter(Boolean).join(' · ');
+export const joinDetails = (...parts) => parts.filter(Boolean).join(' · ');

@@ -14,10 +14,10 @@ const changeRadio = isConnected =>
 
 test('follows the radio until unsubscribed, and probes no host', async () => {
   const fetch = jest.spyOn(global, 'fetch').mockRejectedValue(new Error('No request expected'));
-  const { watchRadio } = require('../../src/services/connectivity');
+  const { watchConnectivity } = require('../../src/services/connectivity');
   const heard = [];
 
-  const unsubscribe = watchRadio(connected => heard.push(connected));
+  const unsubscribe = watchConnectivity(connected => heard.push(connected));
   await new Promise(setImmediate);
   expect(heard.at(-1)).toBe(true);
 

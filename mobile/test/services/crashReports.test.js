@@ -6,6 +6,7 @@ import { text } from 'node:stream/consumers';
 // The real SDK with its own transport, sending to a server that keeps what arrives.
 jest.dontMock('@sentry/react-native');
 const Sentry = require('@sentry/react-native');
+
 const {
   noteFailedRequest,
   reportCrash,

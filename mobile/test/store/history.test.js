@@ -2,11 +2,11 @@ import fc from 'fast-check';
 
 import { may } from '../../../rules/actions';
 import { signUpPlayer } from '../../../server/test/support/players';
-import { signOut } from '../../src/features/account/accountThunks';
-import { naming, newEntry } from '../../src/features/matches/entry';
-import { approveMatch, declineMatch, deleteMatch } from '../../src/features/matches/matchThunks';
-import { saveMatch } from '../../src/features/outbox/outboxThunks';
-import { poll, refresh } from '../../src/features/sync/syncThunks';
+import { signOut } from '../../src/data/account/accountThunks';
+import { approveMatch, declineMatch, deleteMatch } from '../../src/data/matches/matchThunks';
+import { saveMatch } from '../../src/data/sending/sendingThunks';
+import { poll, refresh } from '../../src/data/sync/syncThunks';
+import { newEntry, opponentFields } from '../../src/features/recording/entry';
 import { device, resetDevice } from '../device';
 import { openStore } from '../support/phone';
 import { serverForFile } from '../support/server';
@@ -70,7 +70,11 @@ const MOVES = {
   benCorrects: byBen('correct', ({ ben }, match) => ben.correct(match)),
   benRenames: ({ ben }, n) => ben.updateProfile({ display_name: `Ben ${n}` }),
   anaRecords: ({ phone, ana, ben, venue }, n) => {
-    const kept = { venue, played_on: dayOf(n), ...naming({ id: ben.id, display_name: 'Ben' }) };
+    const kept = {
+      venue,
+      played_on: dayOf(n),
+      ...opponentFields({ id: ben.id, display_name: 'Ben' }),
+    };
     return phone.dispatch(saveMatch({ entry: { ...newEntry(ana.id, kept), recorder_games: 3 } }));
   },
   anaApproves: onPhone('approve', approveMatch),
@@ -87,7 +91,9 @@ test("after any moves, renames and broken requests, the phone's history is the s
   const step = fc.record({
     move: fc.constantFrom('benRecords', 'anaRecords', 'sync', 'sync', ...Object.keys(MOVES)),
     n: fc.nat(20),
-    fates: fc.array(fc.constantFrom(null, null, null, 'lost', 'reply_lost', 500), { maxLength: 3 }),
+    faults: fc.array(fc.constantFrom(null, null, null, 'lost', 'reply_lost', 500), {
+      maxLength: 3,
+    }),
   });
   const property = fc.asyncProperty(
     fc.array(step, { minLength: 25, maxLength: 40 }),
@@ -95,8 +101,8 @@ test("after any moves, renames and broken requests, the phone's history is the s
       resetDevice();
       server.signal.clear();
       const world = await meet();
-      for (const { move, n, fates } of steps) {
-        const left = [...fates];
+      for (const { move, n, faults } of steps) {
+        const left = [...faults];
         server.signal.set(() => left.shift());
         await MOVES[move](world, n);
       }

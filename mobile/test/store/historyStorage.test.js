@@ -1,4 +1,4 @@
-import { byNewest } from '../../src/features/matches/matchOrder';
+import { byNewest } from '../../src/data/history/matchOrder';
 import { storage } from '../../src/services/storage';
 import { createHistoryStorage } from '../../src/store/historyStorage';
 import { device } from '../device';

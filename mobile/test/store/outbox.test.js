@@ -1,8 +1,8 @@
 import { signUpPlayer } from '../../../server/test/support/players';
-import { exportRecord, signOut } from '../../src/features/account/accountThunks';
-import { naming, newEntry } from '../../src/features/matches/entry';
-import { discardMatch, saveMatch } from '../../src/features/outbox/outboxThunks';
-import { poll } from '../../src/features/sync/syncThunks';
+import { exportRecord, signOut } from '../../src/data/account/accountThunks';
+import { discardMatch, saveMatch } from '../../src/data/sending/sendingThunks';
+import { poll } from '../../src/data/sync/syncThunks';
+import { newEntry, opponentFields } from '../../src/features/recording/entry';
 import { device } from '../device';
 import { openStore } from '../support/phone';
 import { serverForFile } from '../support/server';
@@ -18,14 +18,17 @@ beforeEach(async () => {
   ben = await signUpPlayer(server.url, { name: 'Ben Oke' });
   phone = await openStore(server.signal.url, ana);
   await phone.catchUp();
-  const kept = { venue: await ana.addVenue(), ...naming({ id: ben.id, display_name: ben.name }) };
+  const kept = {
+    venue: await ana.addVenue(),
+    ...opponentFields({ id: ben.id, display_name: ben.name }),
+  };
   entry = { ...newEntry(ana.id, kept), recorder_games: 3 };
 });
 
 afterEach(() => phone.flush());
 
-const saveWithFate = async fate => {
-  server.signal.set(() => fate);
+const saveWithFault = async fault => {
+  server.signal.set(() => fault);
   await phone.run(saveMatch({ entry }));
 };
 const reconnect = async () => {
@@ -37,8 +40,8 @@ const revise = () =>
 
 test.each(['lost', 'reply_lost', 'portal'])(
   'a send that ends %s stays queued and arrives once',
-  async fate => {
-    await saveWithFate(fate);
+  async fault => {
+    await saveWithFault(fault);
     expect(phone.timeline()).toMatchObject([{ unsent: true }]);
     phone = await openStore(server.signal.url);
     await reconnect();
@@ -49,14 +52,14 @@ test.each(['lost', 'reply_lost', 'portal'])(
 );
 
 test('an edit follows a send that arrived unnoticed', async () => {
-  await saveWithFate('reply_lost');
+  await saveWithFault('reply_lost');
   await revise();
   await reconnect();
   expect(await ben.matches()).toMatchObject([{ opponent_games: 2, version: 2 }]);
 });
 
 test('an edit of a send that was approved meanwhile is held, and changes nothing', async () => {
-  await saveWithFate('reply_lost');
+  await saveWithFault('reply_lost');
   await ben.approve(await ben.match(entry));
   await revise();
   await reconnect();
@@ -66,21 +69,21 @@ test('an edit of a send that was approved meanwhile is held, and changes nothing
 });
 
 test('a repeat never undoes what was changed on the server since', async () => {
-  await saveWithFate('reply_lost');
+  await saveWithFault('reply_lost');
   await ana.edit(await ana.match(entry), { opponent_games: 1 });
   await reconnect();
   expect(await ben.matches()).toMatchObject([{ opponent_games: 1 }]);
 });
 
 test('discarding a send that arrived unnoticed deletes it', async () => {
-  await saveWithFate('reply_lost');
+  await saveWithFault('reply_lost');
   await phone.run(discardMatch(entry.id));
   await reconnect();
   expect([await ben.matches(), phone.timeline(), phone.outbox()]).toEqual([[], [], []]);
 });
 
 test("a proxy's 404 does not pass for the server's word that a discarded match is gone", async () => {
-  await saveWithFate('reply_lost');
+  await saveWithFault('reply_lost');
   await phone.run(discardMatch(entry.id));
   server.signal.set(() => 404);
   await phone.catchUp();
@@ -90,10 +93,10 @@ test("a proxy's 404 does not pass for the server's word that a discarded match i
 
 test('a failed edit leaves the queued match with its own opponent and name', async () => {
   const cas = await signUpPlayer(server.url, { name: 'Cas Wu' });
-  await saveWithFate('lost');
+  await saveWithFault('lost');
   server.signal.set(request => request === 'POST /matches' && 503);
   await phone.catchUp();
-  const edited = { ...entry, ...naming({ id: cas.id, display_name: cas.name }) };
+  const edited = { ...entry, ...opponentFields({ id: cas.id, display_name: cas.name }) };
   await expect(phone.run(saveMatch({ entry: edited, revised: true }))).rejects.toMatchObject({
     status: 503,
   });
@@ -108,7 +111,7 @@ test('a save that fails after its form was left stays queued', async () => {
 });
 
 test('an export is enough to learn that the account is gone, and the queue goes with it', async () => {
-  await saveWithFate('lost');
+  await saveWithFault('lost');
   await ana.delete('/account');
   server.signal.clear();
   await phone.dispatch(exportRecord('csv'));
@@ -117,7 +120,7 @@ test('an export is enough to learn that the account is gone, and the queue goes 
 });
 
 test.each([404, 429, 503])('a %i in the background is retried, but not at once', async status => {
-  await saveWithFate('lost');
+  await saveWithFault('lost');
   let sends = 0;
   server.signal.set(request => request === 'POST /matches' && (sends += 1) && status);
   await phone.catchUp();
@@ -130,7 +133,7 @@ test.each([404, 429, 503])('a %i in the background is retried, but not at once',
 });
 
 test('a send that leaves while the sign-in is ending is not held as refused', async () => {
-  await saveWithFate('lost');
+  await saveWithFault('lost');
   server.signal.clear();
   phone.dispatch((dispatch, getState, { api }) => api.setToken(null));
   await phone.catchUp();
@@ -138,7 +141,7 @@ test('a send that leaves while the sign-in is ending is not held as refused', as
 });
 
 test('signing out keeps the queue, with no names, and nobody else sends it', async () => {
-  await saveWithFate('lost');
+  await saveWithFault('lost');
   await phone.run(signOut());
   expect([...device.storage.values()].join()).not.toMatch(/Ana Roy|Ben Oke/);
 
@@ -155,7 +158,7 @@ test('signing out keeps the queue, with no names, and nobody else sends it', asy
 
 test('an item that cannot be read is left as it is, and hides no other', async () => {
   device.storage.set('outbox/1/damaged', '{"id":');
-  await saveWithFate('lost');
+  await saveWithFault('lost');
   phone = await openStore(server.signal.url);
   await reconnect();
   expect(await ben.matches()).toHaveLength(1);

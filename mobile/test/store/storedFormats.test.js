@@ -1,8 +1,8 @@
 import { rivalOf } from '../../../rules/matches';
-import { selectProfile } from '../../src/features/account/sessionSlice';
-import { selectUnread } from '../../src/features/inbox/inboxSlice';
+import { selectUnread } from '../../src/data/alerts/alertsSlice';
+import { selectProfile } from '../../src/data/session/sessionSlice';
 import { selectApprovedOnly } from '../../src/features/statistics/statisticsSlice';
-import { saveToken } from '../../src/services/tokenVault';
+import { saveToken } from '../../src/services/tokenStorage';
 import { device } from '../device';
 import format1 from '../fixtures/phone-format-1.json';
 import { openStore } from '../support/phone';

@@ -1,8 +1,8 @@
-import { signIn, resumeSession } from '../../src/features/account/accountThunks';
-import { selectHistory } from '../../src/features/matches/historySlice';
-import { selectTimeline } from '../../src/features/matches/timeline';
-import { selectOutbox } from '../../src/features/outbox/outboxSlice';
-import { refresh } from '../../src/features/sync/syncThunks';
+import { resumeSession, signIn } from '../../src/data/account/accountThunks';
+import { selectHistory } from '../../src/data/history/historySlice';
+import { selectOutbox } from '../../src/data/outbox/outboxSlice';
+import { refresh } from '../../src/data/sync/syncThunks';
+import { selectTimeline } from '../../src/data/timeline/timeline';
 import { createStore } from '../../src/store';
 
 /** The app's real store on the device's storage, with no screens. Opening another is a restart. */

@@ -9,7 +9,7 @@ import { timestamp } from '../db/values.js';
 import { gatherDeletedIds } from '../features/account/deleted-ids.js';
 import { explain, OperatorError } from '../operator-error.js';
 import { writeBackupFile } from './file.js';
-import { TABLES, takeStock } from './tables.js';
+import { countRecords, TABLES } from './tables.js';
 
 // A restore inserts a page with one statement, and SQLite takes 32,766 values in one.
 const ROWS_PER_PAGE = 500;
@@ -57,7 +57,7 @@ export const backUp = async (settings, path) => {
     return withSnapshot(db, async snapshot => {
       const header = { migration: Object.keys(MIGRATIONS).at(-1), made_at: timestamp() };
       await writeBackupFile(path, header, pagesOf(snapshot));
-      return takeStock(snapshot);
+      return countRecords(snapshot);
     });
   }).catch(explain('No backup was made'));
 };

@@ -8,12 +8,12 @@ import { MIGRATIONS } from '../db/migrate.js';
 import { usingDatabase } from '../db/open.js';
 import { rewriteDatabase } from '../db/stale-copies.js';
 import { gatherDeletedIds } from '../features/account/deleted-ids.js';
+import { applyDeletionRules } from '../features/account/deletion-rules.js';
 import { finishErasures } from '../features/account/erasures.js';
-import { applyFates } from '../features/account/fates.js';
 import { explain, OperatorError } from '../operator-error.js';
+import { withExclusiveAccess } from './exclusive-access.js';
 import { readBackupFile } from './file.js';
-import { withSoleUse } from './sole-use.js';
-import { TABLES, takeStock } from './tables.js';
+import { countRecords, TABLES } from './tables.js';
 
 const ensureSafeToFill = async (trx, { deletedIdsFile }, replace) => {
   const isEmpty = !(await trx.selectFrom('profiles').select('id').limit(1).executeTakeFirst());
@@ -62,7 +62,7 @@ const deleteAgain = async (trx, ids) => {
     const found = trx.selectFrom('accounts').selectAll().where('id', '=', id);
     const account = await found.executeTakeFirst();
     if (!account) continue;
-    await applyFates(trx, account);
+    await applyDeletionRules(trx, account);
     count += 1;
   }
   return count;
@@ -76,7 +76,7 @@ const load = async (trx, settings, path) => {
     await rebuild(trx, migration, contents);
     await startNewEpoch(trx);
     const deletedAgain = await deleteAgain(trx, deletedIds);
-    return { madeAt, deletedAgain, ...(await takeStock(trx)) };
+    return { madeAt, deletedAgain, ...(await countRecords(trx)) };
   } finally {
     await contents.return();
   }
@@ -88,7 +88,7 @@ const load = async (trx, settings, path) => {
  */
 export const restore = (settings, path, { replace = false } = {}) =>
   usingDatabase(settings, async db => {
-    const restored = await withSoleUse(db, async trx => {
+    const restored = await withExclusiveAccess(db, async trx => {
       await ensureSafeToFill(trx, settings, replace);
       return load(trx, settings, path);
     }).catch(explain('Nothing was restored'));

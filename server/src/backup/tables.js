@@ -24,7 +24,7 @@ const countRows = async (db, table) =>
   (await db.selectFrom(table).select(db.fn.countAll().as('count')).executeTakeFirst()).count;
 
 /** The figures by which an operator can tell that it is the right database. */
-export const takeStock = async db => ({
+export const countRecords = async db => ({
   accounts: await countRows(db, 'accounts'),
   matches: await countRows(db, 'matches'),
 });

@@ -1,9 +1,23 @@
+import fs from 'node:fs/promises';
+import path from 'node:path';
+
 import { DEFAULT_MIGRATION_TABLE, Migrator } from 'kysely';
 
 import { OperatorError } from '../operator-error.js';
-import * as initial from './migrations/001-initial.js';
 
-export const MIGRATIONS = { '001-initial': initial };
+const load = async file => [path.basename(file, '.js'), await import(`./migrations/${file}`)];
+
+const files = await fs.readdir(new URL('migrations', import.meta.url));
+
+/** Every module in `migrations/`, in the order of their numbers. */
+export const MIGRATIONS = Object.fromEntries(
+  await Promise.all(
+    files
+      .filter(file => /^\d+-.+\.js$/.test(file))
+      .sort()
+      .map(load),
+  ),
+);
 
 const isFromNewerRelease = async db => {
   const applied = await db.selectFrom(DEFAULT_MIGRATION_TABLE).select('name').execute();

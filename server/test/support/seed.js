@@ -12,8 +12,8 @@ import { isSqlite } from '../../src/db/dialect.js';
 import { DAY, digest, newId, timestamp } from '../../src/db/values.js';
 import { hashPassword } from '../../src/features/account/passwords.js';
 import { countMatch } from '../../src/features/community/activity.js';
-import { changeMatches, seqOf } from '../../src/features/profile/locks.js';
 import { venueRow } from '../../src/features/venues/venues.js';
+import { seqOf, withPlayersLocked } from '../../src/players/locks.js';
 import { PASSWORD } from './players.js';
 
 const ROWS_PER_STATEMENT = 500;
@@ -113,7 +113,7 @@ const countApproved = async ({ trx, players }, matches) => {
  */
 export const seedMatches = (db, entries) => {
   const playerIds = entries.flatMap(entry => [entry.recorder_id, entry.opponent_id]);
-  return changeMatches(
+  return withPlayersLocked(
     db,
     playerIds[0],
     () => playerIds,

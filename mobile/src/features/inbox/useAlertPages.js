@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { selectInbox } from './inboxSlice';
-import { loadOlderAlerts } from './inboxThunks';
+import { selectInbox } from '../../data/alerts/alertsSlice';
+import { loadOlderAlerts } from '../../data/alerts/alertThunks';
 
 /** The newest alerts, which the phone stores, followed by older ones for as long as Inbox is open. */
 export const useAlertPages = () => {

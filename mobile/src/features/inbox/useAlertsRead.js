@@ -2,9 +2,9 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { selectOffline } from '../sync/connectionSlice';
-import { selectInbox } from './inboxSlice';
-import { readAlertsOf } from './inboxThunks';
+import { selectInbox } from '../../data/alerts/alertsSlice';
+import { readAlertsOf } from '../../data/alerts/alertThunks';
+import { selectOffline } from '../../data/connection/connectionSlice';
 
 /** Marks a match's alerts read while it is on screen, those that arrive meanwhile included. */
 export const useAlertsRead = ({ id, unsent }) => {

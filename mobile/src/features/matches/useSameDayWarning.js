@@ -3,15 +3,16 @@ import { useStore } from 'react-redux';
 
 import { awaitedPlayer } from '../../../../rules/actions';
 import { rivalOf, roleOf } from '../../../../rules/matches';
-import Question from '../../components/Question';
+import ConfirmSheet from '../../components/ConfirmSheet';
+import { selectPlayerId } from '../../data/session/sessionSlice';
+import { selectTimeline } from '../../data/timeline/timeline';
+import { sameDayMatches } from '../../data/timeline/twins';
 import { formatDay } from '../../utils/days';
-import { selectPlayerId } from '../account/sessionSlice';
-import { resultPhrase } from './matchWords';
-import { sameDayMatches, selectTimeline } from './timeline';
+import { resultPhrase } from '../../utils/matchText';
 
 /**
  * Both players often record the same match, and rematches happen too, so the app asks and never
- * merges. Each `before…` runs `proceed` at once when there is nothing to ask. Render `question`.
+ * merges. Each `before…` runs `proceed` at once when there is nothing to ask. Render `confirmSheet`.
  */
 export const useSameDayWarning = ({ onOpen } = {}) => {
   const store = useStore();
@@ -49,6 +50,6 @@ export const useSameDayWarning = ({ onOpen } = {}) => {
     }),
   );
 
-  const question = asking && <Question {...asking} onClose={() => setAsking(null)} />;
-  return { beforeSaving, beforeValidating, question };
+  const confirmSheet = asking && <ConfirmSheet {...asking} onClose={() => setAsking(null)} />;
+  return { beforeSaving, beforeValidating, confirmSheet };
 };

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 
 import Notice from '../../components/Notice';
+import { differences, standingOf } from '../../utils/matchText';
 import Changes from './components/Changes';
-import { differences, standingOf } from './matchWords';
 
 // An unsent match that reaches the server becomes its first version, unchanged.
 const versionOf = match => match.version ?? 1;

@@ -1,8 +1,8 @@
 import { createSelector, createSlice } from '@reduxjs/toolkit';
 
 import { statisticsOf, totalsOf } from '../../../../rules/statistics';
-import { selectPlayerId } from '../account/sessionSlice';
-import { selectHistory } from '../matches/historySlice';
+import { selectHistory } from '../../data/history/historySlice';
+import { selectPlayerId } from '../../data/session/sessionSlice';
 
 const statisticsSlice = createSlice({
   name: 'statistics',

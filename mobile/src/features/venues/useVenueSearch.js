@@ -3,9 +3,9 @@ import { useCallback, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { fold } from '../../../../rules/text';
+import { useRemote } from '../../data/requests/useRemote';
+import { searchVenues, selectKnownVenues } from '../../data/venues/venuesSlice';
 import { locate } from '../../services/location';
-import { useRemote } from '../sync/useRemote';
-import { searchVenues, selectKnownVenues } from './venuesSlice';
 
 const TYPING_PAUSE_MS = 250;
 

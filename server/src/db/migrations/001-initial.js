@@ -1,4 +1,4 @@
-// A released migration never changes: add another, and list it in ../migrate.js.
+// A released migration never changes: add another, with the next number.
 
 import { randomBytes } from 'node:crypto';
 

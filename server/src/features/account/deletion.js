@@ -1,10 +1,10 @@
 import { sql } from 'kysely';
 
+import { withPlayersLocked } from '../../players/locks.js';
 import { playedBy, rivalIdsOf } from '../matches/sides.js';
-import { changeMatches } from '../profile/locks.js';
 import { requireAccount } from './accounts.js';
+import { applyDeletionRules, hasDeletedRival, hasNoteBy } from './deletion-rules.js';
 import { finishErasures } from './erasures.js';
-import { applyFates, hasDeletedRival, hasNoteBy } from './fates.js';
 
 /** The player's account, with counts of what deleting it would erase and keep. */
 export const previewDeletion = async (db, playerId) => {
@@ -41,11 +41,11 @@ export const previewDeletion = async (db, playerId) => {
  * gone even if that second step fails, so such a failure is logged and left to housekeeping.
  */
 export const deleteAccount = async ({ db, settings, log }, playerId) => {
-  await changeMatches(
+  await withPlayersLocked(
     db,
     playerId,
     trx => rivalIdsOf(trx, playerId),
-    async ({ trx }) => applyFates(trx, await requireAccount(trx, playerId)),
+    async ({ trx }) => applyDeletionRules(trx, await requireAccount(trx, playerId)),
   );
   await finishErasures(db, settings).catch(error => log('finishErasures failed', error));
 };

@@ -5,11 +5,11 @@ import { stringify } from 'csv-stringify/sync';
 
 import { rivalOf, roleOf, scoreFor, statusLabel } from '../../../../rules/matches.js';
 import { timestamp } from '../../db/values.js';
+import { listBlocked } from '../../players/blocks.js';
 import { feedbackOf } from '../feedback/feedback.js';
 import { alertPage } from '../inbox/alerts.js';
 import { historyPage } from '../matches/history.js';
 import { findProfile } from '../profile/profiles.js';
-import { listBlocked } from '../settings/blocks.js';
 import { selectVenuesAddedBy } from '../venues/venues.js';
 import { requireAccount } from './accounts.js';
 

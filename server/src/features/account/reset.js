@@ -5,7 +5,7 @@ import { sql } from 'kysely';
 import { digest, MINUTE, timestamp } from '../../db/values.js';
 import { Refusal, whenRefused } from '../../http/refusal.js';
 import { issueToken, revokeTokensOf } from '../../http/tokens.js';
-import { changeAccount } from '../profile/locks.js';
+import { withAccountLocked } from '../../players/locks.js';
 import { findAccountByEmail, setPasswordHash } from './accounts.js';
 import { clearAttempts, spendAttempt } from './attempts.js';
 import { hashPassword } from './passwords.js';
@@ -34,7 +34,7 @@ const mailCode = async (services, email) => {
   if (!account) return;
 
   const code = String(randomInt(10 ** CODE_DIGITS)).padStart(CODE_DIGITS, '0');
-  await changeAccount(services.db, account.id, async trx => {
+  await withAccountLocked(services.db, account.id, async trx => {
     await trx
       .insertInto('reset_codes')
       .values({
@@ -86,7 +86,7 @@ export const completeReset = async (services, { email, code, password }, network
   };
   const signedIn =
     account &&
-    (await changeAccount(services.db, account.id, reset).catch(
+    (await withAccountLocked(services.db, account.id, reset).catch(
       whenRefused('account_deleted', nothing),
     ));
   if (!signedIn) throw new Refusal('bad_code', { field: 'code' });

@@ -5,12 +5,12 @@ import {
   resetSchema,
   signInSchema,
   signUpSchema,
-  validate,
-} from '../../../../rules/schemas.js';
+} from '../../../../rules/schemas/account.js';
+import { validate } from '../../../../rules/schemas/validate.js';
 import { networkOf, perHour } from '../../http/limits.js';
 import { invalid } from '../../http/refusal.js';
 import { revokeToken } from '../../http/tokens.js';
-import { changeAccount } from '../profile/locks.js';
+import { withAccountLocked } from '../../players/locks.js';
 import { deleteAccount, previewDeletion } from './deletion.js';
 import { EXPORTS } from './export.js';
 import { completeReset, requestReset } from './reset.js';
@@ -40,7 +40,7 @@ export const accountRoutes = (app, services) => {
   });
 
   app.post('/auth/signout', beforeProfile, async ({ player }, reply) => {
-    await changeAccount(db, player.id, trx => revokeToken(trx, player.tokenHash));
+    await withAccountLocked(db, player.id, trx => revokeToken(trx, player.tokenHash));
     return reply.code(204).send();
   });
 

@@ -1,6 +1,6 @@
 import { Refusal, whenRefused } from '../../http/refusal.js';
 import { issueToken } from '../../http/tokens.js';
-import { changeAccount } from '../profile/locks.js';
+import { withAccountLocked } from '../../players/locks.js';
 import { findAccountByEmail, insertAccount, requireAccount } from './accounts.js';
 import { refundAttempt, spendAttempt } from './attempts.js';
 import { hashPassword, isPasswordRight } from './passwords.js';
@@ -20,7 +20,7 @@ export const signIn = async (services, { email, password }, network) => {
     throw new Refusal('wrong_credentials');
   }
 
-  return changeAccount(services.db, account.id, async trx => {
+  return withAccountLocked(services.db, account.id, async trx => {
     // A reset that came between the check and the lock has signed every device out, this one too.
     const { password_hash } = await requireAccount(trx, account.id);
     if (password_hash !== account.password_hash) throw new Refusal('wrong_credentials');

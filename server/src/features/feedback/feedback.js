@@ -1,9 +1,9 @@
 import { newId, timestamp } from '../../db/values.js';
-import { changeAccount } from '../profile/locks.js';
+import { withAccountLocked } from '../../players/locks.js';
 
 export const saveFeedback = async (db, playerId, { category, message }) => {
   const feedback = { id: newId(), category, message, created_at: timestamp() };
-  await changeAccount(db, playerId, trx =>
+  await withAccountLocked(db, playerId, trx =>
     trx
       .insertInto('feedback')
       .values({ ...feedback, user_id: playerId })

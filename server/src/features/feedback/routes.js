@@ -1,4 +1,5 @@
-import { feedbackSchema, validate } from '../../../../rules/schemas.js';
+import { feedbackSchema } from '../../../../rules/schemas/feedback.js';
+import { validate } from '../../../../rules/schemas/validate.js';
 import { perHour } from '../../http/limits.js';
 import { saveFeedback } from './feedback.js';
 

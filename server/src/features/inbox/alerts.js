@@ -3,8 +3,8 @@ import { sql } from 'kysely';
 import { prepared, preparedRow, rowLimit, slotsFor } from '../../db/prepared.js';
 import { newId, timestamp } from '../../db/values.js';
 import { cutPage, isCursorInteger, isCursorText, MAX_INTEGER } from '../../http/paging.js';
-import { seqOf } from '../profile/locks.js';
-import { hasBlocked } from '../settings/blocks.js';
+import { hasBlocked } from '../../players/blocks.js';
+import { seqOf } from '../../players/locks.js';
 
 export const ALERT_CURSOR = [isCursorInteger, isCursorText];
 

@@ -1,7 +1,7 @@
 import { pathId } from '../../http/input.js';
 import { cursorFor, pageRequest } from '../../http/paging.js';
 import { Refusal } from '../../http/refusal.js';
-import { changeAccount } from '../profile/locks.js';
+import { withAccountLocked } from '../../players/locks.js';
 import { ALERT_CURSOR, alertPage, countUnread, markAlertRead, markAllRead } from './alerts.js';
 
 export const inboxRoutes = (app, { db }) => {
@@ -11,13 +11,15 @@ export const inboxRoutes = (app, { db }) => {
   });
 
   app.post('/alerts/read', async ({ player }, reply) => {
-    await changeAccount(db, player.id, trx => markAllRead(trx, player.id));
+    await withAccountLocked(db, player.id, trx => markAllRead(trx, player.id));
     return reply.code(204).send();
   });
 
   app.post('/alerts/:id/read', async (request, reply) => {
     const [playerId, alertId] = [request.player.id, pathId(request)];
-    const isFound = await changeAccount(db, playerId, trx => markAlertRead(trx, playerId, alertId));
+    const isFound = await withAccountLocked(db, playerId, trx =>
+      markAlertRead(trx, playerId, alertId),
+    );
     if (!isFound) throw new Refusal('not_found');
     return reply.code(204).send();
   });

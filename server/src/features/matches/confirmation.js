@@ -3,7 +3,7 @@
 
 import { ACTIONS } from '../../../../rules/actions.js';
 import { changedFields, openCorrectionOf, RESULT_FIELDS } from '../../../../rules/matches.js';
-import { UNCHANGED_CORRECTION_MESSAGE } from '../../../../rules/schemas.js';
+import { UNCHANGED_CORRECTION_MESSAGE } from '../../../../rules/schemas/matches.js';
 import { invalid, Refusal } from '../../http/refusal.js';
 import { countMatch } from '../community/activity.js';
 import { markMatchRead, raiseAlert } from '../inbox/alerts.js';
@@ -12,7 +12,7 @@ import {
   dropOpenCorrection,
   findCorrection,
   insertCorrection,
-  storeVerdict,
+  storeReview,
 } from './corrections.js';
 import {
   actOnMatch,
@@ -108,7 +108,7 @@ export const reviewCorrection = async (db, actorId, correctionId, action) => {
     if (correction.state !== 'open') throw new Refusal('stale_version');
     requireAllowed(action, match, actorId);
 
-    await storeVerdict(change.trx, correctionId, state);
+    await storeReview(change.trx, correctionId, state);
     await apply(change, match, correction);
     await raiseAlert(change, match.opponent_id, match.id, alert);
   });

@@ -36,7 +36,7 @@ const setOn = (trx, id, values) =>
   trx.updateTable('corrections').set(values).where('id', '=', id).execute();
 
 /** Stores the recorder's verdict, 'accepted' or 'rejected'. */
-export const storeVerdict = (trx, id, state) => setOn(trx, id, { state, reviewed: 1 });
+export const storeReview = (trx, id, state) => setOn(trx, id, { state, reviewed: 1 });
 
 /** Closes the open correction, if any, because another action has overtaken it. */
 export const dropOpenCorrection = async (trx, match) => {

@@ -1,8 +1,8 @@
 import { obstacleTo } from '../../../../rules/actions.js';
 import { roleOf } from '../../../../rules/matches.js';
 import { invalid, Refusal } from '../../http/refusal.js';
-import { changeMatches } from '../profile/locks.js';
-import { hasBlocked } from '../settings/blocks.js';
+import { hasBlocked } from '../../players/blocks.js';
+import { withPlayersLocked } from '../../players/locks.js';
 import { findMatch, findMatchPlayers } from './store.js';
 
 export const noSuchMatch = () =>
@@ -28,7 +28,7 @@ export const playerIdsOf = async (db, matchId, actorId) => {
  * Returns the match as it then stands.
  */
 export const actOnMatch = (db, { actorId, matchId, newcomerId }, work) =>
-  changeMatches(
+  withPlayersLocked(
     db,
     actorId,
     async trx => [...(await playerIdsOf(trx, matchId, actorId)), newcomerId],

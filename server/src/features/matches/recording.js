@@ -2,11 +2,12 @@
 
 import { isId } from '../../../../rules/fields.js';
 import { changedFields, ENTRY_FIELDS } from '../../../../rules/matches.js';
-import { matchSchema, validate } from '../../../../rules/schemas.js';
+import { matchSchema } from '../../../../rules/schemas/matches.js';
+import { validate } from '../../../../rules/schemas/validate.js';
 import { newId } from '../../db/values.js';
 import { Refusal } from '../../http/refusal.js';
+import { withPlayersLocked } from '../../players/locks.js';
 import { markMatchRead, raiseAlert, removeAlerts, removeUnreadResult } from '../inbox/alerts.js';
-import { changeMatches } from '../profile/locks.js';
 import { requireVenue } from '../venues/venues.js';
 import { dropOpenCorrection, removeCorrections } from './corrections.js';
 import {
@@ -38,7 +39,7 @@ const isRecordedAlready = async ({ trx, actorId }, id) => {
 
 /** Returns `{ match, isNew }`. Repeating an id returns the stored match, whatever else is sent. */
 export const recordMatch = (db, actorId, entry) =>
-  changeMatches(
+  withPlayersLocked(
     db,
     actorId,
     () => [entry.opponent_id],
@@ -100,7 +101,7 @@ export const editMatch = (db, actorId, matchId, version, edit) => {
 
 /** Gives the actor's guest matches to a player who has joined: all of them, or none. */
 export const linkMatches = (db, actorId, opponentId, matchIds) =>
-  changeMatches(
+  withPlayersLocked(
     db,
     actorId,
     () => [opponentId],
@@ -124,7 +125,7 @@ export const linkMatches = (db, actorId, opponentId, matchIds) =>
   );
 
 export const deleteMatch = (db, actorId, matchId) =>
-  changeMatches(
+  withPlayersLocked(
     db,
     actorId,
     trx => playerIdsOf(trx, matchId, actorId),

@@ -1,14 +1,10 @@
-import {
-  correctionSchema,
-  linkSchema,
-  matchSchema,
-  validate,
-  versionSchema,
-} from '../../../../rules/schemas.js';
+import { linkSchema } from '../../../../rules/schemas/guests.js';
+import { correctionSchema, matchSchema, versionSchema } from '../../../../rules/schemas/matches.js';
+import { validate } from '../../../../rules/schemas/validate.js';
 import { pathId } from '../../http/input.js';
 import { cursorFor, pageRequest } from '../../http/paging.js';
+import { withAccountLocked } from '../../players/locks.js';
 import { countUnread, markMatchRead } from '../inbox/alerts.js';
-import { changeAccount } from '../profile/locks.js';
 import {
   approveMatch,
   declineMatch,
@@ -91,7 +87,7 @@ export const matchRoutes = (app, { db, epoch }) => {
   app.post('/matches/:id/read', async (request, reply) => {
     const playerId = request.player.id;
     const match = await requireMatch(db, pathId(request), playerId);
-    await changeAccount(db, playerId, trx => markMatchRead(trx, playerId, match.id));
+    await withAccountLocked(db, playerId, trx => markMatchRead(trx, playerId, match.id));
     return reply.code(204).send();
   });
 };

@@ -1,10 +1,10 @@
-// Reading and writing one match. Each write takes the `change` that `changeMatches` hands out, and
+// Reading and writing one match. Each write takes the `change` that `withPlayersLocked` hands out, and
 // numbers the match for both players' feeds.
 
 import { ENTRY_FIELDS } from '../../../../rules/matches.js';
 import { prepared, preparedRow, slotsFor } from '../../db/prepared.js';
 import { timestamp } from '../../db/values.js';
-import { seqOf } from '../profile/locks.js';
+import { seqOf } from '../../players/locks.js';
 import { selectMatchJson } from './match-json.js';
 
 const CHANGING_COLUMNS = [

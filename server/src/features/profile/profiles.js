@@ -1,9 +1,9 @@
 import { DEFAULT_VISIBILITY } from '../../../../rules/players.js';
 import { fold } from '../../../../rules/text.js';
 import { timestamp } from '../../db/values.js';
+import { withPlayersLocked } from '../../players/locks.js';
 import { announceMatchesOf, rivalIdsOf } from '../matches/sides.js';
 import { findVenueSummary, requireVenue } from '../venues/venues.js';
-import { changeMatches } from './locks.js';
 
 const findProfileRow = (db, playerId) =>
   db
@@ -28,7 +28,7 @@ export const saveProfile = (db, playerId, values) => {
   const findRivalsToTell = async trx =>
     isRename(await findProfileRow(trx, playerId)) ? rivalIdsOf(trx, playerId) : [];
 
-  return changeMatches(db, playerId, findRivalsToTell, async ({ trx }) => {
+  return withPlayersLocked(db, playerId, findRivalsToTell, async ({ trx }) => {
     if (values.home_venue_id) await requireVenue(trx, values.home_venue_id, 'home_venue_id');
     const stored = await findProfileRow(trx, playerId);
     await trx

@@ -1,4 +1,5 @@
-import { profileSchema, validate } from '../../../../rules/schemas.js';
+import { profileSchema } from '../../../../rules/schemas/profile.js';
+import { validate } from '../../../../rules/schemas/validate.js';
 import { searchKey } from '../../http/input.js';
 import { perHour } from '../../http/limits.js';
 import { Refusal } from '../../http/refusal.js';

@@ -1,4 +1,5 @@
-import { positionSchema, validate, venueSchema } from '../../../../rules/schemas.js';
+import { validate } from '../../../../rules/schemas/validate.js';
+import { positionSchema, venueSchema } from '../../../../rules/schemas/venues.js';
 import { searchKey } from '../../http/input.js';
 import { perHour } from '../../http/limits.js';
 import { cursorFor, pageRequest } from '../../http/paging.js';

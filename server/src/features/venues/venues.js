@@ -2,7 +2,7 @@ import { fold } from '../../../../rules/text.js';
 import { preparedRow } from '../../db/prepared.js';
 import { newId, timestamp } from '../../db/values.js';
 import { invalid, Refusal } from '../../http/refusal.js';
-import { changeAccount } from '../profile/locks.js';
+import { withAccountLocked } from '../../players/locks.js';
 import { pointOf } from './position.js';
 
 /** A venue as a match or a profile shows it. */
@@ -54,7 +54,7 @@ export const venueRow = ({ id, name, city, country, lat = null, lng = null }, cr
 
 /** Returns `{ venue, isNew }`. Repeating one's own id returns the stored venue. */
 export const addVenue = (db, playerId, values) =>
-  changeAccount(db, playerId, async trx => {
+  withAccountLocked(db, playerId, async trx => {
     const row = venueRow(values, playerId);
     const added = await trx
       .insertInto('venues')

@@ -2,13 +2,13 @@ import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
 import Button from '../../../components/Button';
-import Problem from '../../../components/Problem';
+import FieldError from '../../../components/FieldError';
 import Sheet from '../../../components/Sheet';
 import Text from '../../../components/Text';
 import TextField from '../../../components/TextField';
-import { SAVE_FAILED, useSaving } from '../../notices/useSaving';
-import { selectOffline } from '../../sync/connectionSlice';
-import { deleteAccount } from '../accountThunks';
+import { deleteAccount } from '../../../data/account/accountThunks';
+import { selectOffline } from '../../../data/connection/connectionSlice';
+import { SAVE_FAILED, useSaving } from '../../../data/requests/useSaving';
 
 const WORD = 'DELETE';
 
@@ -44,7 +44,7 @@ const ConfirmDeletion = ({ onClose }) => {
         autoComplete="off"
         autoCorrect={false}
       />
-      <Problem message={problem} />
+      <FieldError message={problem} />
       <Button
         kind="danger"
         label="Delete for good"

@@ -1,9 +1,9 @@
 import { useDispatch, useSelector } from 'react-redux';
 
 import Row from '../../../components/Row';
-import { useSaving } from '../../notices/useSaving';
-import { selectOffline } from '../../sync/connectionSlice';
-import { exportRecord } from '../accountThunks';
+import { exportRecord } from '../../../data/account/accountThunks';
+import { selectOffline } from '../../../data/connection/connectionSlice';
+import { useSaving } from '../../../data/requests/useSaving';
 
 const FORMATS = [
   ['csv', 'table', 'Export matches (CSV)', 'Opens in a spreadsheet'],

@@ -1,16 +1,16 @@
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
 
+import ActionBar from '../../../components/ActionBar';
 import Button from '../../../components/Button';
 import Card from '../../../components/Card';
 import ListStatus from '../../../components/ListStatus';
 import Notice from '../../../components/Notice';
 import Screen from '../../../components/Screen';
-import Tray from '../../../components/Tray';
+import { loadAccountSummary } from '../../../data/account/accountThunks';
+import { selectUnsentCount } from '../../../data/outbox/outboxSlice';
+import { useRemote } from '../../../data/requests/useRemote';
 import { unsentCount } from '../../../utils/words';
-import { selectUnsentCount } from '../../outbox/outboxSlice';
-import { useRemote } from '../../sync/useRemote';
-import { loadAccountSummary } from '../accountThunks';
 import ConfirmDeletion from '../components/ConfirmDeletion';
 import DeletionSummary from '../components/DeletionSummary';
 import ExportRows from '../components/ExportRows';
@@ -23,15 +23,15 @@ const DeleteAccountScreen = () => {
   return (
     <Screen
       title="Delete account"
-      tray={
-        <Tray sentence={remote.offline && 'Deleting your account needs a connection.'}>
+      actionBar={
+        <ActionBar sentence={remote.offline && 'Deleting your account needs a connection.'}>
           <Button
             kind="danger"
             label="Delete my account"
             disabled={remote.offline || !remote.data}
             onPress={() => setConfirming(true)}
           />
-        </Tray>
+        </ActionBar>
       }
     >
       {unsent > 0 && (

@@ -1,17 +1,17 @@
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 
-import { resetRequestSchema, resetSchema } from '../../../../../rules/schemas';
+import { resetRequestSchema, resetSchema } from '../../../../../rules/schemas/account';
 import Button from '../../../components/Button';
+import FieldError from '../../../components/FieldError';
 import FormText from '../../../components/FormText';
 import Notice from '../../../components/Notice';
-import Problem from '../../../components/Problem';
 import Screen from '../../../components/Screen';
 import Text from '../../../components/Text';
+import { requestResetCode, resetPassword } from '../../../data/account/accountThunks';
+import { useSaving } from '../../../data/requests/useSaving';
+import { toastShown } from '../../../data/toasts/toastsSlice';
 import { useSchemaForm } from '../../../utils/useSchemaForm';
-import { toastShown } from '../../notices/noticesSlice';
-import { useSaving } from '../../notices/useSaving';
-import { requestResetCode, resetPassword } from '../accountThunks';
 import EmailField from '../components/EmailField';
 import PasswordField from '../components/PasswordField';
 
@@ -64,7 +64,7 @@ const ResetPasswordScreen = () => {
           <PasswordField isNew form={form} label="New password" onSubmitEditing={reset} />
         </>
       )}
-      <Problem message={form.formState.errors.root?.message} />
+      <FieldError message={form.formState.errors.root?.message} />
       {hasCode && (
         <Button label="Set password and sign in" busy={saving === 'reset'} onPress={reset} />
       )}

@@ -3,23 +3,23 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { signInSchema, signUpSchema } from '../../../../../rules/schemas';
+import { signInSchema, signUpSchema } from '../../../../../rules/schemas/account';
 import Button from '../../../components/Button';
 import Card from '../../../components/Card';
-import Mark from '../../../components/Mark';
+import FieldError from '../../../components/FieldError';
+import Logo from '../../../components/Logo';
 import Notice from '../../../components/Notice';
-import Problem from '../../../components/Problem';
 import Screen from '../../../components/Screen';
-import Segments from '../../../components/Segments';
+import SegmentedControl from '../../../components/SegmentedControl';
 import Text from '../../../components/Text';
-import { corner, gap } from '../../../theme';
+import { signIn, signUp } from '../../../data/account/accountThunks';
+import { useSaving } from '../../../data/requests/useSaving';
+import { selectLastSignOut } from '../../../data/session/lastSignOutSlice';
+import { radius, spacing } from '../../../theme';
 import { useSchemaForm } from '../../../utils/useSchemaForm';
-import { selectFarewell } from '../../notices/noticesSlice';
-import { useSaving } from '../../notices/useSaving';
-import { signIn, signUp } from '../accountThunks';
 import EmailField from '../components/EmailField';
-import Farewell from '../components/Farewell';
 import PasswordField from '../components/PasswordField';
+import SignOutNotice from '../components/SignOutNotice';
 
 const MODES = [
   [false, 'Sign in'],
@@ -29,7 +29,7 @@ const MODES = [
 const SignInScreen = ({ navigation, route }) => {
   const dispatch = useDispatch();
   const insets = useSafeAreaInsets();
-  const justLeft = useSelector(selectFarewell);
+  const justLeft = useSelector(selectLastSignOut);
   const [isNew, setIsNew] = useState(false);
   const form = useSchemaForm(isNew ? signUpSchema : signInSchema, { email: '', password: '' });
   const { save, saving } = useSaving({ form });
@@ -44,11 +44,11 @@ const SignInScreen = ({ navigation, route }) => {
 
   return (
     <Screen>
-      <View style={[styles.brand, { paddingTop: insets.top + gap[32] }]}>
-        <Mark />
+      <View style={[styles.brand, { paddingTop: insets.top + spacing[32] }]}>
+        <Logo />
         <Text role="heading" kind="brand" align="center">
           {'Squash '}
-          <Text kind="brand" tone="ball">
+          <Text kind="brand" tone="accent">
             Match Record
           </Text>
         </Text>
@@ -56,19 +56,24 @@ const SignInScreen = ({ navigation, route }) => {
           Every match, agreed by both players
         </Text>
       </View>
-      <Farewell />
+      <SignOutNotice />
       {route.params?.toDelete && !justLeft && (
         <Notice tone="muted" message="Sign in to delete your account." />
       )}
       <Card role="form" style={styles.card}>
-        <Segments label="Sign in or sign up" options={MODES} value={isNew} onChange={switchTo} />
+        <SegmentedControl
+          label="Sign in or sign up"
+          options={MODES}
+          value={isNew}
+          onChange={switchTo}
+        />
         <EmailField
           form={form}
           enterKeyHint="next"
           onSubmitEditing={() => form.setFocus('password')}
         />
         <PasswordField form={form} isNew={isNew} onSubmitEditing={submit} />
-        <Problem message={form.formState.errors.root?.message} />
+        <FieldError message={form.formState.errors.root?.message} />
         <Button
           label={isNew ? 'Create account' : 'Sign in'}
           busy={Boolean(saving)}
@@ -88,8 +93,8 @@ const SignInScreen = ({ navigation, route }) => {
 };
 
 const styles = StyleSheet.create({
-  brand: { alignItems: 'center', gap: gap[8], paddingBottom: gap[16] },
-  card: { borderRadius: corner.sheet },
+  brand: { alignItems: 'center', gap: spacing[8], paddingBottom: spacing[16] },
+  card: { borderRadius: radius.sheet },
 });
 
 export default SignInScreen;

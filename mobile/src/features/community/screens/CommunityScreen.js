@@ -5,18 +5,18 @@ import { useSelector } from 'react-redux';
 import { PUBLISHING_THRESHOLD } from '../../../../../rules/community';
 import { localDay, monthOf, shiftMonth } from '../../../../../rules/dates';
 import BarList from '../../../components/BarList';
-import Bars from '../../../components/Bars';
 import Card from '../../../components/Card';
+import ColumnChart from '../../../components/ColumnChart';
 import EmptyState from '../../../components/EmptyState';
 import ListStatus from '../../../components/ListStatus';
 import Pager from '../../../components/Pager';
 import Screen from '../../../components/Screen';
-import Segments from '../../../components/Segments';
+import SegmentedControl from '../../../components/SegmentedControl';
 import Text from '../../../components/Text';
+import { useRemote } from '../../../data/requests/useRemote';
 import { useLargeText } from '../../../theme/useLargeText';
 import { countryName } from '../../../utils/countries';
 import { formatMonth } from '../../../utils/days';
-import { useRemote } from '../../sync/useRemote';
 import { loadActivity, selectActivity } from '../communitySlice';
 
 const TITLE = 'Approved matches per country';
@@ -51,7 +51,7 @@ const CommunityScreen = () => {
 
   return (
     <Screen root inTabs title="Community stats">
-      <Segments label="Period" options={UNITS} value={unit} onChange={setUnit} />
+      <SegmentedControl label="Period" options={UNITS} value={unit} onChange={setUnit} />
       <Pager
         text={unit === 'month' ? formatMonth(month) : period}
         unit={unit}
@@ -60,7 +60,7 @@ const CommunityScreen = () => {
       />
       {bars?.length > 0 && (
         <Card title={TITLE}>
-          {!largeText && <Bars title={TITLE} bars={bars.slice(0, COUNTRIES_CHARTED)} />}
+          {!largeText && <ColumnChart title={TITLE} bars={bars.slice(0, COUNTRIES_CHARTED)} />}
           <BarList bars={bars} />
           <Text kind="caption" tone="muted">
             {THRESHOLD_NOTE}

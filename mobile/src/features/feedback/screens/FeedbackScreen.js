@@ -1,16 +1,16 @@
 import { useDispatch } from 'react-redux';
 
-import { FEEDBACK_CATEGORIES, feedbackSchema } from '../../../../../rules/schemas';
+import { FEEDBACK_CATEGORIES, feedbackSchema } from '../../../../../rules/schemas/feedback';
+import ActionBar from '../../../components/ActionBar';
 import Button from '../../../components/Button';
 import FormText from '../../../components/FormText';
 import Pill from '../../../components/Pill';
 import PillRow from '../../../components/PillRow';
 import Screen from '../../../components/Screen';
-import Tray from '../../../components/Tray';
 import { useLeaveGuard } from '../../../components/useLeaveGuard';
+import { useSaving } from '../../../data/requests/useSaving';
+import { toastShown } from '../../../data/toasts/toastsSlice';
 import { useSchemaForm } from '../../../utils/useSchemaForm';
-import { toastShown } from '../../notices/noticesSlice';
-import { useSaving } from '../../notices/useSaving';
 import { sendFeedback } from '../feedbackThunks';
 
 const FeedbackScreen = () => {
@@ -18,7 +18,7 @@ const FeedbackScreen = () => {
   const form = useSchemaForm(feedbackSchema, { category: FEEDBACK_CATEGORIES[0], message: '' });
   const { save, saving } = useSaving({ form });
   const [chosen, message] = form.watch(['category', 'message']);
-  const { leave, question } = useLeaveGuard(Boolean(message));
+  const { leave, confirmSheet } = useLeaveGuard(Boolean(message));
 
   const submit = form.handleSubmit(values =>
     save(async () => {
@@ -32,10 +32,10 @@ const FeedbackScreen = () => {
     <Screen
       typed
       title="Feedback"
-      tray={
-        <Tray problem={form.formState.errors.root?.message}>
+      actionBar={
+        <ActionBar error={form.formState.errors.root?.message}>
           <Button label="Send feedback" busy={Boolean(saving)} onPress={submit} />
-        </Tray>
+        </ActionBar>
       }
     >
       <PillRow title="Category">
@@ -55,7 +55,7 @@ const FeedbackScreen = () => {
         label="Message"
         hint="10 to 2,000 characters."
       />
-      {question}
+      {confirmSheet}
     </Screen>
   );
 };

@@ -4,10 +4,10 @@ import { awaitedPlayer } from '../../../../../rules/actions';
 import { rivalOf } from '../../../../../rules/matches';
 import { cardStyle } from '../../../components/Card';
 import Row from '../../../components/Row';
-import { gap, palette } from '../../../theme';
+import { ALERT_KINDS, describeAlert } from '../../../data/alerts/alertText';
+import { colors, spacing } from '../../../theme';
 import { dayOfMoment, formatNearDay } from '../../../utils/days';
-import { dotted } from '../../../utils/words';
-import { ALERT_KINDS, describeAlert } from '../alertWords';
+import { joinDetails } from '../../../utils/words';
 
 /** One row of `alertRows`. */
 const AlertCard = ({ row, me, onPress }) => {
@@ -22,21 +22,21 @@ const AlertCard = ({ row, me, onPress }) => {
   const words = row.batch
     ? {
         title: `${rows.length} ${many}`,
-        subtitle: `From ${rivalOf(match, me).display_name}\n${dotted(unread > 0 && `${unread} unread`, settled && 'No longer waiting', when)}`,
+        subtitle: `From ${rivalOf(match, me).display_name}\n${joinDetails(unread > 0 && `${unread} unread`, settled && 'No longer waiting', when)}`,
         end: row.open ? 'chevron-up' : 'chevron-down',
         'aria-expanded': row.open,
       }
     : {
         title,
-        subtitle: `${describeAlert(alert.kind, match, me)}\n${dotted(unread > 0 && 'Unread', settled && 'No longer waiting', when)}`,
+        subtitle: `${describeAlert(alert.kind, match, me)}\n${joinDetails(unread > 0 && 'Unread', settled && 'No longer waiting', when)}`,
         end: unread > 0 && 'circle-medium',
       };
   return (
     <Row
       {...words}
       icon={icon}
-      tone={unread ? 'ball' : 'muted'}
-      endTone={unread ? 'ball' : 'muted'}
+      tone={unread ? 'accent' : 'muted'}
+      endTone={unread ? 'accent' : 'muted'}
       onPress={onPress}
       style={[cardStyle, styles.card, unread > 0 && styles.unread]}
     />
@@ -44,8 +44,8 @@ const AlertCard = ({ row, me, onPress }) => {
 };
 
 const styles = StyleSheet.create({
-  card: { marginBottom: gap[8], paddingHorizontal: gap[12], paddingVertical: gap[12] },
-  unread: { borderColor: palette.ball },
+  card: { marginBottom: spacing[8], paddingHorizontal: spacing[12], paddingVertical: spacing[12] },
+  unread: { borderColor: colors.accent },
 });
 
 export default AlertCard;

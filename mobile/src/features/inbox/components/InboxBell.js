@@ -4,8 +4,8 @@ import { useSelector } from 'react-redux';
 
 import IconButton from '../../../components/IconButton';
 import Text from '../../../components/Text';
-import { corner, gap, palette } from '../../../theme';
-import { selectUnread } from '../inboxSlice';
+import { selectUnread } from '../../../data/alerts/alertsSlice';
+import { colors, radius, spacing } from '../../../theme';
 
 const LARGEST_SHOWN = 99;
 
@@ -32,16 +32,16 @@ const InboxBell = () => {
 };
 
 const styles = StyleSheet.create({
-  bell: { marginRight: gap[4] },
+  bell: { marginRight: spacing[4] },
   badge: {
     position: 'absolute',
     top: 2,
     right: 2,
     minWidth: 18,
-    paddingHorizontal: gap[4],
+    paddingHorizontal: spacing[4],
     paddingVertical: 1,
-    borderRadius: corner.round,
-    backgroundColor: palette.badge,
+    borderRadius: radius.round,
+    backgroundColor: colors.badge,
   },
 });
 

@@ -5,18 +5,18 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import Button from '../../../components/Button';
 import EmptyState from '../../../components/EmptyState';
-import Frame, { contentStyle } from '../../../components/Frame';
-import Placeholders from '../../../components/Placeholders';
-import { gap } from '../../../theme';
-import { selectPlayerId } from '../../account/sessionSlice';
-import { selectTimeline } from '../../matches/timeline';
-import { useSaving } from '../../notices/useSaving';
-import { selectOffline, selectStuck } from '../../sync/connectionSlice';
-import { poll } from '../../sync/syncThunks';
-import { useRefresh } from '../../sync/useRefresh';
+import ListSkeleton from '../../../components/ListSkeleton';
+import ScreenContainer, { contentStyle } from '../../../components/ScreenContainer';
+import { readAllAlerts } from '../../../data/alerts/alertThunks';
+import { selectOffline, selectStuck } from '../../../data/connection/connectionSlice';
+import { useSaving } from '../../../data/requests/useSaving';
+import { selectPlayerId } from '../../../data/session/sessionSlice';
+import { poll } from '../../../data/sync/syncThunks';
+import { useRefresh } from '../../../data/sync/useRefresh';
+import { selectTimeline } from '../../../data/timeline/timeline';
+import { spacing } from '../../../theme';
 import { alertRows } from '../alertRows';
 import AlertCard from '../components/AlertCard';
-import { readAllAlerts } from '../inboxThunks';
 import { useAlertPages } from '../useAlertPages';
 
 const InboxScreen = ({ navigation }) => {
@@ -51,7 +51,7 @@ const InboxScreen = ({ navigation }) => {
         />
       );
     }
-    if (!stuck) return <Placeholders />;
+    if (!stuck) return <ListSkeleton />;
     return (
       <EmptyState
         icon="cloud-off-outline"
@@ -62,7 +62,7 @@ const InboxScreen = ({ navigation }) => {
   };
 
   return (
-    <Frame title="Inbox">
+    <ScreenContainer title="Inbox">
       <FlatList
         data={alertRows(alerts, matches, me, opened)}
         renderItem={({ item }) => <AlertCard row={item} me={me} onPress={() => press(item)} />}
@@ -70,7 +70,7 @@ const InboxScreen = ({ navigation }) => {
         contentContainerStyle={[
           contentStyle,
           styles.content,
-          { paddingBottom: insets.bottom + gap[16] },
+          { paddingBottom: insets.bottom + spacing[16] },
         ]}
         ListHeaderComponent={
           unread > 1 && (
@@ -97,7 +97,7 @@ const InboxScreen = ({ navigation }) => {
         }
         {...refreshProps}
       />
-    </Frame>
+    </ScreenContainer>
   );
 };
 

@@ -5,7 +5,7 @@ const Changes = ({ changes, verb }) =>
   changes.map(({ label, from, to }) => (
     <Text key={label} kind="detail" tone="muted">
       {`${label} was ${from}. `}
-      <Text kind="label" tone="ball">
+      <Text kind="label" tone="accent">
         {`${verb}: ${to}.`}
       </Text>
     </Text>

@@ -1,14 +1,14 @@
 import { useDispatch, useSelector } from 'react-redux';
 
 import EmptyState from '../../../components/EmptyState';
-import Placeholders from '../../../components/Placeholders';
-import { selectStuck } from '../../sync/connectionSlice';
-import { refresh } from '../../sync/syncThunks';
+import ListSkeleton from '../../../components/ListSkeleton';
+import { selectStuck } from '../../../data/connection/connectionSlice';
+import { refresh } from '../../../data/sync/syncThunks';
 
 /** Stands in for whatever needs the whole history, until its first download is over. */
 const HistoryLoading = () => {
   const dispatch = useDispatch();
-  if (!useSelector(selectStuck)) return <Placeholders />;
+  if (!useSelector(selectStuck)) return <ListSkeleton />;
   return (
     <EmptyState
       icon="cloud-off-outline"

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { statusLabel } from '../../../../../rules/matches';
 import Text from '../../../components/Text';
-import { corner, gap, palette } from '../../../theme';
+import { colors, radius, spacing } from '../../../theme';
 
 export const chipLabel = match => (match.unsent ? 'Not synced' : statusLabel(match.status));
 
@@ -12,7 +12,7 @@ const toneOf = match => {
 };
 
 const StatusChip = ({ match }) => (
-  <View style={[styles.chip, { backgroundColor: palette[`${toneOf(match)}Tint`] }]}>
+  <View style={[styles.chip, { backgroundColor: colors[`${toneOf(match)}Tint`] }]}>
     <Text kind="caption" tone={toneOf(match)}>
       {chipLabel(match)}
     </Text>
@@ -22,9 +22,9 @@ const StatusChip = ({ match }) => (
 const styles = StyleSheet.create({
   chip: {
     alignSelf: 'flex-start',
-    paddingHorizontal: gap[8],
-    paddingVertical: gap[4],
-    borderRadius: corner.round,
+    paddingHorizontal: spacing[8],
+    paddingVertical: spacing[4],
+    borderRadius: radius.round,
   },
 });
 

@@ -2,9 +2,9 @@ import { useSelector } from 'react-redux';
 
 import EmptyState from '../../../components/EmptyState';
 import Screen from '../../../components/Screen';
-import { selectPlayerId } from '../../account/sessionSlice';
-import { selectHistoryComplete } from '../historySlice';
-import { selectMatch } from '../timeline';
+import { selectHistoryComplete } from '../../../data/history/historySlice';
+import { selectPlayerId } from '../../../data/session/sessionSlice';
+import { selectMatch } from '../../../data/timeline/timeline';
 import HistoryLoading from './HistoryLoading';
 
 /** Hands a screen the match that its route names, or shows why there is none. */

@@ -2,10 +2,10 @@ import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 
 import Button from '../../../components/Button';
-import { entryOf, naming } from '../../matches/entry';
-import { useSaving } from '../../notices/useSaving';
+import { useSaving } from '../../../data/requests/useSaving';
+import { resendMatches, saveMatch } from '../../../data/sending/sendingThunks';
 import GuestSheet from '../../players/components/GuestSheet';
-import { resendMatches, saveMatch } from '../outboxThunks';
+import { entryOf, opponentFields } from '../../recording/entry';
 
 /** The ways on for a queued match that the server refused or lost. */
 const HeldActions = ({ match, me }) => {
@@ -19,7 +19,7 @@ const HeldActions = ({ match, me }) => {
   const unavailable = held.code === 'opponent_unavailable';
   const keepAsGuest = guest => {
     setAskingName(false);
-    const entry = { ...entryOf(match, me), ...naming(guest) };
+    const entry = { ...entryOf(match, me), ...opponentFields(guest) };
     save(() => dispatch(saveMatch({ entry, revised: true })).unwrap(), 'keep');
   };
 

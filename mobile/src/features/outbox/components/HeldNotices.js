@@ -2,11 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useDispatch, useSelector } from 'react-redux';
 
 import Notice from '../../../components/Notice';
+import { selectOutbox } from '../../../data/outbox/outboxSlice';
+import { useSaving } from '../../../data/requests/useSaving';
+import { LOST_BY_SERVER } from '../../../data/sending/lostMatches';
+import { resendMatches } from '../../../data/sending/sendingThunks';
 import { matchCount } from '../../../utils/words';
-import { useSaving } from '../../notices/useSaving';
-import { LOST_BY_SERVER } from '../lostMatches';
-import { selectOutbox } from '../outboxSlice';
-import { resendMatches } from '../outboxThunks';
 
 /** Brings held matches to the top of Home, since their dates may put them far down the list. */
 const HeldNotices = () => {

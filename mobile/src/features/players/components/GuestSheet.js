@@ -1,4 +1,4 @@
-import { guestSchema } from '../../../../../rules/schemas';
+import { guestSchema } from '../../../../../rules/schemas/guests';
 import Button from '../../../components/Button';
 import FormText from '../../../components/FormText';
 import Sheet from '../../../components/Sheet';

@@ -6,9 +6,9 @@ import { fold } from '../../../../../rules/text';
 import ListStatus from '../../../components/ListStatus';
 import Row from '../../../components/Row';
 import SearchSheet from '../../../components/SearchSheet';
-import { useRemote } from '../../sync/useRemote';
-import { searchPlayers } from '../playerThunks';
-import { namedLike, selectPickableRivals, withTags } from '../rivals';
+import { searchPlayers } from '../../../data/players/playerThunks';
+import { useRemote } from '../../../data/requests/useRemote';
+import { namedLike, selectPickableRivals, withTags } from '../../../data/timeline/rivals';
 import GuestSheet from './GuestSheet';
 import PlayerRow from './PlayerRow';
 
@@ -61,7 +61,7 @@ const OpponentSheet = ({ title = 'Opponent', startWith = '', playersOnly, onPick
           note={noteFor({ searching, offline: remote.offline, count: players.length })}
         />
       }
-      lastResort={
+      footer={
         !playersOnly && (
           <Row
             icon="account-plus-outline"

@@ -1,14 +1,14 @@
 import Row from '../../../components/Row';
+import { taggedName } from '../../../data/timeline/rivals';
 import { countryName } from '../../../utils/countries';
-import { dotted, matchCount } from '../../../utils/words';
-import { taggedName } from '../rivals';
+import { joinDetails, matchCount } from '../../../utils/words';
 
 /** A player, with whatever is known that tells them from a namesake. */
 const PlayerRow = ({ player, onPress }) => (
   <Row
     initial={player.display_name}
     title={taggedName(player)}
-    subtitle={dotted(
+    subtitle={joinDetails(
       !player.id && 'Not on the app',
       player.country && countryName(player.country),
       player.region,

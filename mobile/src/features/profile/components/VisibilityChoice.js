@@ -22,7 +22,7 @@ const VisibilityChoice = ({ value, saving, onChange }) => (
         title={title}
         subtitle={subtitle}
         end={choice === value ? 'radiobox-marked' : 'radiobox-blank'}
-        endTone={choice === value ? 'ball' : 'muted'}
+        endTone={choice === value ? 'accent' : 'muted'}
         busy={saving === choice}
         onPress={() => onChange(choice)}
       />

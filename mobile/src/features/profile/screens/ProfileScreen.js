@@ -1,21 +1,21 @@
 import { useDispatch, useSelector } from 'react-redux';
 
 import { DEFAULT_VISIBILITY } from '../../../../../rules/players';
-import { profileSchema } from '../../../../../rules/schemas';
+import { profileSchema } from '../../../../../rules/schemas/profile';
+import ActionBar from '../../../components/ActionBar';
 import Button from '../../../components/Button';
 import Card from '../../../components/Card';
 import CountryField from '../../../components/CountryField';
 import FormText from '../../../components/FormText';
 import Screen from '../../../components/Screen';
-import Tray from '../../../components/Tray';
 import { useLeaveGuard } from '../../../components/useLeaveGuard';
+import { signOut } from '../../../data/account/accountThunks';
+import { saveProfile } from '../../../data/profile/profileThunks';
+import { useSaving } from '../../../data/requests/useSaving';
+import { selectProfile } from '../../../data/session/sessionSlice';
 import { useSchemaForm } from '../../../utils/useSchemaForm';
-import { signOut } from '../../account/accountThunks';
-import { selectProfile } from '../../account/sessionSlice';
-import { useSaving } from '../../notices/useSaving';
 import VenueField from '../../venues/components/VenueField';
 import VisibilityChoice from '../components/VisibilityChoice';
-import { saveProfile } from '../profileThunks';
 
 /** Profile setup for a newcomer, and the same form for editing later. */
 const ProfileScreen = ({ navigation, route }) => {
@@ -32,7 +32,7 @@ const ProfileScreen = ({ navigation, route }) => {
   });
   const { errors, isDirty } = form.formState;
   const { save, saving } = useSaving({ form });
-  const { leave, question } = useLeaveGuard(isDirty && !settingUp);
+  const { leave, confirmSheet } = useLeaveGuard(isDirty && !settingUp);
   const [homeVenue, country, visibility] = form.watch(['home_venue', 'country', 'visibility']);
 
   const set = (name, value) => form.setValue(name, value, { shouldDirty: true });
@@ -53,8 +53,8 @@ const ProfileScreen = ({ navigation, route }) => {
       typed
       root={settingUp}
       title={settingUp ? 'Set up your profile' : 'Edit profile'}
-      tray={
-        <Tray problem={errors.root?.message}>
+      actionBar={
+        <ActionBar error={errors.root?.message}>
           <Button label="Save profile" busy={Boolean(saving)} onPress={submit} />
           {settingUp && (
             <>
@@ -66,7 +66,7 @@ const ProfileScreen = ({ navigation, route }) => {
               />
             </>
           )}
-        </Tray>
+        </ActionBar>
       }
     >
       <FormText
@@ -84,7 +84,7 @@ const ProfileScreen = ({ navigation, route }) => {
         label="Home venue (optional)"
         venue={homeVenue}
         country={country}
-        problem={errors.home_venue_id?.message}
+        error={errors.home_venue_id?.message}
         onChange={setHomeVenue}
       />
       {homeVenue && (
@@ -93,7 +93,7 @@ const ProfileScreen = ({ navigation, route }) => {
       <Card title="Visibility">
         <VisibilityChoice value={visibility} onChange={choice => set('visibility', choice)} />
       </Card>
-      {question}
+      {confirmSheet}
     </Screen>
   );
 };

@@ -2,21 +2,21 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import { playerTag } from '../../../../../rules/players';
 import Card, { cardStyle } from '../../../components/Card';
-import Fact from '../../../components/Fact';
+import DetailRow from '../../../components/DetailRow';
 import Row from '../../../components/Row';
 import Screen from '../../../components/Screen';
 import Text from '../../../components/Text';
+import { signOut } from '../../../data/account/accountThunks';
+import { selectUnsentCount } from '../../../data/outbox/outboxSlice';
+import { selectBlockedIds } from '../../../data/players/playersSlice';
+import { saveProfile } from '../../../data/profile/profileThunks';
+import { useSaving } from '../../../data/requests/useSaving';
+import { selectProfile } from '../../../data/session/sessionSlice';
+import { toastShown } from '../../../data/toasts/toastsSlice';
 import { countryName } from '../../../utils/countries';
-import { countOf, dotted, unsentCount } from '../../../utils/words';
-import { signOut } from '../../account/accountThunks';
+import { countOf, joinDetails, unsentCount } from '../../../utils/words';
 import ExportRows from '../../account/components/ExportRows';
-import { selectProfile } from '../../account/sessionSlice';
-import { toastShown } from '../../notices/noticesSlice';
-import { useSaving } from '../../notices/useSaving';
-import { selectUnsentCount } from '../../outbox/outboxSlice';
-import { selectBlockedIds } from '../../players/playersSlice';
 import VisibilityChoice from '../../profile/components/VisibilityChoice';
-import { saveProfile } from '../../profile/profileThunks';
 
 const SettingsScreen = ({ navigation }) => {
   const dispatch = useDispatch();
@@ -37,7 +37,7 @@ const SettingsScreen = ({ navigation }) => {
       <Row
         initial={profile.display_name}
         title={profile.display_name}
-        subtitle={dotted(countryName(profile.country), profile.region, 'Edit profile')}
+        subtitle={joinDetails(countryName(profile.country), profile.region, 'Edit profile')}
         style={cardStyle}
         {...to('EditProfile')}
       />
@@ -71,8 +71,8 @@ const SettingsScreen = ({ navigation }) => {
         />
       </Card>
       <Card title="Account">
-        <Fact label="E-mail" value={profile.email} />
-        <Fact label="Your tag, among namesakes" value={playerTag(profile.id)} />
+        <DetailRow label="E-mail" value={profile.email} />
+        <DetailRow label="Your tag, among namesakes" value={playerTag(profile.id)} />
         <Row
           icon="logout"
           title="Sign out"

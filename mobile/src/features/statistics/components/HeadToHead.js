@@ -3,13 +3,13 @@ import { StyleSheet, View } from 'react-native';
 
 import Button from '../../../components/Button';
 import Card from '../../../components/Card';
-import Tap from '../../../components/Tap';
 import Text from '../../../components/Text';
+import Touchable from '../../../components/Touchable';
+import { taggedName, withTags } from '../../../data/timeline/rivals';
 import { useTextScale } from '../../../services/textScale';
-import { gap, palette } from '../../../theme';
+import { colors, spacing } from '../../../theme';
 import { useLargeText } from '../../../theme/useLargeText';
 import { formatNumber } from '../../../utils/words';
-import { taggedName, withTags } from '../../players/rivals';
 
 const FIRST_ROWS = 8;
 const MORE_ROWS = 50;
@@ -45,7 +45,7 @@ const HeadToHead = ({ rows, onOpen }) => {
             .join(', ');
           return (
             <View key={row.key}>
-              <Tap
+              <Touchable
                 label={`${name}: ${spelt}`}
                 onPress={() => onOpen(row.key)}
                 style={[styles.row, clearOfCells]}
@@ -56,7 +56,7 @@ const HeadToHead = ({ rows, onOpen }) => {
                     {spelt}
                   </Text>
                 )}
-              </Tap>
+              </Touchable>
               {/* Bare numbers mean nothing read aloud, so they lie over the button and not in it. */}
               {!largeText && (
                 <View aria-hidden style={[StyleSheet.absoluteFill, styles.cells]}>
@@ -79,8 +79,8 @@ const HeadToHead = ({ rows, onOpen }) => {
 };
 
 const styles = StyleSheet.create({
-  heads: { flexDirection: 'row', justifyContent: 'flex-end', paddingBottom: gap[4] },
-  row: { paddingVertical: gap[8], borderTopWidth: 1, borderTopColor: palette.hairline },
+  heads: { flexDirection: 'row', justifyContent: 'flex-end', paddingBottom: spacing[4] },
+  row: { paddingVertical: spacing[8], borderTopWidth: 1, borderTopColor: colors.hairline },
   cells: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -3,8 +3,8 @@ import { useState } from 'react';
 import { shiftMonth } from '../../../../../rules/dates';
 import { twelveMonths } from '../../../../../rules/statistics';
 import BarList from '../../../components/BarList';
-import Bars from '../../../components/Bars';
 import Card from '../../../components/Card';
+import ColumnChart from '../../../components/ColumnChart';
 import Pager from '../../../components/Pager';
 import Text from '../../../components/Text';
 import { useLargeText } from '../../../theme/useLargeText';
@@ -33,7 +33,7 @@ const MonthlyChart = ({ statistics: { perMonth, firstMonth, lastMonth } }) => {
         onEarlier={from > firstMonth ? () => setYearsBack(yearsBack + 1) : undefined}
         onLater={yearsBack > 0 ? () => setYearsBack(yearsBack - 1) : undefined}
       />
-      {largeText ? <BarList bars={bars} /> : <Bars title={TITLE} bars={bars} />}
+      {largeText ? <BarList bars={bars} /> : <ColumnChart title={TITLE} bars={bars} />}
       <Text kind="detail" tone="muted" align="center">
         {`${matchCount(total)} in these twelve months`}
       </Text>

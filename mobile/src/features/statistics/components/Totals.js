@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { cardStyle } from '../../../components/Card';
 import Text from '../../../components/Text';
-import { gap } from '../../../theme';
+import { spacing } from '../../../theme';
 import { useLargeText } from '../../../theme/useLargeText';
 import { formatNumber } from '../../../utils/words';
 
@@ -30,7 +30,7 @@ const Totals = ({
               aria-label={`${label}: ${value}`}
               style={[cardStyle, styles.tile, !largeText && styles.share]}
             >
-              <Text kind="headline" tone={label === 'Win percentage' ? 'ball' : 'ink'}>
+              <Text kind="headline" tone={label === 'Win percentage' ? 'accent' : 'text'}>
                 {formatNumber(value)}
               </Text>
               <Text kind="caption" tone="muted">
@@ -45,9 +45,9 @@ const Totals = ({
 };
 
 const styles = StyleSheet.create({
-  rows: { gap: gap[8] },
+  rows: { gap: spacing[8] },
   abreast: { flexDirection: 'row' },
-  tile: { paddingHorizontal: gap[12], paddingVertical: gap[8] },
+  tile: { paddingHorizontal: spacing[12], paddingVertical: spacing[8] },
   share: { flex: 1 },
 });
 

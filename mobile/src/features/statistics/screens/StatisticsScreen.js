@@ -2,13 +2,13 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import EmptyState from '../../../components/EmptyState';
 import Screen from '../../../components/Screen';
-import Segments from '../../../components/Segments';
+import SegmentedControl from '../../../components/SegmentedControl';
 import Text from '../../../components/Text';
+import { filtersChanged } from '../../../data/filters/filtersSlice';
+import { selectHistoryComplete } from '../../../data/history/historySlice';
+import { selectUnsentCount } from '../../../data/outbox/outboxSlice';
 import { unsentCount } from '../../../utils/words';
 import HistoryLoading from '../../matches/components/HistoryLoading';
-import { filtersChanged } from '../../matches/filtersSlice';
-import { selectHistoryComplete } from '../../matches/historySlice';
-import { selectUnsentCount } from '../../outbox/outboxSlice';
 import HeadToHead from '../components/HeadToHead';
 import MonthlyChart from '../components/MonthlyChart';
 import Totals from '../components/Totals';
@@ -51,7 +51,7 @@ const StatisticsScreen = ({ navigation }) => {
     }
     return (
       <>
-        <Segments
+        <SegmentedControl
           label="Matches counted"
           options={SCOPES}
           value={approvedOnly}

@@ -3,12 +3,12 @@ import { useEffect, useId, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
 import PickerField from '../../../components/PickerField';
-import { venueLabel } from '../../matches/matchWords';
-import { briefVenue, selectChosenVenue, venueChosen } from '../venuesSlice';
+import { briefVenue, selectChosenVenue, venueChosen } from '../../../data/venues/venuesSlice';
+import { venueLabel } from '../../../utils/matchText';
 import VenueSheet from './VenueSheet';
 
 /** Chooses a venue, going by way of Add venue when it is not listed. */
-const VenueField = ({ label, venue, country, problem, onChange }) => {
+const VenueField = ({ label, venue, country, error, onChange }) => {
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const field = useId();
@@ -37,7 +37,7 @@ const VenueField = ({ label, venue, country, problem, onChange }) => {
         label={label}
         value={venue && venueLabel(venue)}
         prompt="Choose a venue"
-        problem={problem}
+        error={error}
         onPress={() => setOpen(true)}
       />
       {open && (

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import Button from '../../../components/Button';
 import Text from '../../../components/Text';
-import { gap } from '../../../theme';
+import { spacing } from '../../../theme';
 
 /** Says how the venues are sorted, and offers distance. Location is asked for only on that tap. */
 const VenueOrder = ({ search: { venues, remote, position, locating, askForPosition } }) => {
@@ -36,7 +36,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
-    minHeight: gap[32],
+    minHeight: spacing[32],
   },
   words: { flexShrink: 1 },
 });

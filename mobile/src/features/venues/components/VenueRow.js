@@ -1,6 +1,6 @@
 import Row from '../../../components/Row';
 import { countryName } from '../../../utils/countries';
-import { dotted, formatNumber } from '../../../utils/words';
+import { formatNumber, joinDetails } from '../../../utils/words';
 
 const formatDistance = km => `${km < 10 ? km.toFixed(1) : formatNumber(Math.round(km))} km`;
 
@@ -8,7 +8,7 @@ const VenueRow = ({ venue: { name, city, country, distance_km }, onPress }) => (
   <Row
     icon="map-marker"
     title={name}
-    subtitle={dotted(
+    subtitle={joinDetails(
       `${city}, ${countryName(country)}`,
       Number.isFinite(distance_km) && formatDistance(distance_km),
     )}

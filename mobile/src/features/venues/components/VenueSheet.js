@@ -6,8 +6,8 @@ import Pill from '../../../components/Pill';
 import PillRow from '../../../components/PillRow';
 import Row from '../../../components/Row';
 import SearchSheet from '../../../components/SearchSheet';
+import { selectPlayedVenues } from '../../../data/venues/venuesSlice';
 import { useVenueSearch } from '../useVenueSearch';
-import { selectPlayedVenues } from '../venuesSlice';
 import VenueOrder from './VenueOrder';
 import VenueRow from './VenueRow';
 
@@ -51,7 +51,7 @@ const VenueSheet = ({ title, chosenId, onPick, onAdd, onClose }) => {
       ListFooterComponent={
         <ListStatus remote={search.remote} note={search.venues.length === 0 && nothing} />
       }
-      lastResort={
+      footer={
         <Row
           icon="map-marker-plus"
           title="Venue not listed"

@@ -2,22 +2,22 @@ import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { v4 as uuid } from 'uuid';
 
-import { venueSchema } from '../../../../../rules/schemas';
+import { venueSchema } from '../../../../../rules/schemas/venues';
+import ActionBar from '../../../components/ActionBar';
 import Button from '../../../components/Button';
+import ConfirmSheet from '../../../components/ConfirmSheet';
 import CountryField from '../../../components/CountryField';
 import FormText from '../../../components/FormText';
-import Question from '../../../components/Question';
 import Screen from '../../../components/Screen';
-import Tray from '../../../components/Tray';
 import { useLeaveGuard } from '../../../components/useLeaveGuard';
+import { useSaving } from '../../../data/requests/useSaving';
+import { saveVenue } from '../../../data/sending/sendingThunks';
+import { selectProfile } from '../../../data/session/sessionSlice';
+import { toastShown } from '../../../data/toasts/toastsSlice';
+import { briefVenue, findSimilarVenues, venueChosen } from '../../../data/venues/venuesSlice';
+import { venueLabel } from '../../../utils/matchText';
 import { useSchemaForm } from '../../../utils/useSchemaForm';
-import { selectProfile } from '../../account/sessionSlice';
-import { venueLabel } from '../../matches/matchWords';
-import { toastShown } from '../../notices/noticesSlice';
-import { useSaving } from '../../notices/useSaving';
-import { saveVenue } from '../../outbox/outboxThunks';
-import HereNow from '../components/HereNow';
-import { briefVenue, findSimilarVenues, venueChosen } from '../venuesSlice';
+import VenueLocationToggle from '../components/VenueLocationToggle';
 
 const SIMILAR_SHOWN = 3;
 
@@ -32,7 +32,7 @@ const AddVenueScreen = ({ route: { params: { field, name = '', country } = {} } 
     lng: null,
   });
   const { save, saving } = useSaving({ form });
-  const { leave, question } = useLeaveGuard(form.formState.isDirty);
+  const { leave, confirmSheet } = useLeaveGuard(form.formState.isDirty);
   const [warning, setWarning] = useState(null);
 
   const finish = venue => {
@@ -58,13 +58,13 @@ const AddVenueScreen = ({ route: { params: { field, name = '', country } = {} } 
     <Screen
       typed
       title="Add venue"
-      tray={
-        <Tray
+      actionBar={
+        <ActionBar
           sentence="Every player will be able to find this venue."
-          problem={form.formState.errors.root?.message}
+          error={form.formState.errors.root?.message}
         >
           <Button label="Save venue" busy={Boolean(saving)} onPress={submit} />
-        </Tray>
+        </ActionBar>
       }
     >
       <FormText
@@ -78,9 +78,9 @@ const AddVenueScreen = ({ route: { params: { field, name = '', country } = {} } 
       />
       <FormText form={form} name="city" label="City" autoCapitalize="words" autoComplete="off" />
       <CountryField form={form} />
-      <HereNow form={form} />
+      <VenueLocationToggle form={form} />
       {warning && (
-        <Question
+        <ConfirmSheet
           title="A similar venue is already listed"
           message={`${warning.similar.map(venueLabel).join('; ')}. Add yours only if it is another place.`}
           answers={[
@@ -94,7 +94,7 @@ const AddVenueScreen = ({ route: { params: { field, name = '', country } = {} } 
           onClose={() => setWarning(null)}
         />
       )}
-      {question}
+      {confirmSheet}
     </Screen>
   );
 };

@@ -3,11 +3,11 @@ import { useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import EmptyState from '../../../components/EmptyState';
-import Frame from '../../../components/Frame';
 import IconButton from '../../../components/IconButton';
 import ListStatus from '../../../components/ListStatus';
+import ScreenContainer from '../../../components/ScreenContainer';
 import SearchBox from '../../../components/SearchBox';
-import { gap } from '../../../theme';
+import { spacing } from '../../../theme';
 import VenueOrder from '../components/VenueOrder';
 import VenueRow from '../components/VenueRow';
 import { useVenueSearch } from '../useVenueSearch';
@@ -20,10 +20,10 @@ const VenuesScreen = ({ navigation }) => {
   const add = () => navigation.navigate('AddVenue', { name: query });
 
   return (
-    <Frame
+    <ScreenContainer
       root
       title="Venues"
-      action={<IconButton icon="plus" size={28} tone="ball" label="Add venue" onPress={add} />}
+      action={<IconButton icon="plus" size={28} tone="accent" label="Add venue" onPress={add} />}
     >
       <View style={styles.inset}>
         <SearchBox label="Search by name or city" value={query} onChange={setQuery} />
@@ -54,10 +54,12 @@ const VenuesScreen = ({ navigation }) => {
         }
         ListFooterComponent={<ListStatus remote={remote} />}
       />
-    </Frame>
+    </ScreenContainer>
   );
 };
 
-const styles = StyleSheet.create({ inset: { paddingHorizontal: gap[16], paddingTop: gap[4] } });
+const styles = StyleSheet.create({
+  inset: { paddingHorizontal: spacing[16], paddingTop: spacing[4] },
+});
 
 export default VenuesScreen;

@@ -1,0 +1,1 @@
+export const aggregate = client => ({ get: period => client.get('/aggregate', { period }) });

@@ -1,0 +1,4 @@
+export const corrections = client => ({
+  accept: id => client.post(`/corrections/${id}/accept`),
+  reject: id => client.post(`/corrections/${id}/reject`),
+});

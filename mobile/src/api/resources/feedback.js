@@ -1,0 +1,1 @@
+export const feedback = client => ({ send: body => client.post('/feedback', body) });

@@ -1,0 +1,3 @@
+export const guests = client => ({
+  link: body => client.post('/matches/link', body),
+});

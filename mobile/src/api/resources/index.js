@@ -1,0 +1,12 @@
+export { account } from './account';
+export { aggregate } from './aggregate';
+export { alerts } from './alerts';
+export { auth } from './auth';
+export { corrections } from './corrections';
+export { feedback } from './feedback';
+export { guests } from './guests';
+export { history } from './history';
+export { matches } from './matches';
+export { players } from './players';
+export { profile } from './profile';
+export { venues } from './venues';

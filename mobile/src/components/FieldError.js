@@ -1,0 +1,27 @@
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../theme';
+import Icon from './Icon';
+import Text from './Text';
+import { useAnnouncement } from './useAnnouncement';
+
+/** What is wrong with a field, beside it. */
+const FieldError = ({ message }) => {
+  useAnnouncement(message);
+  if (!message) return null;
+  return (
+    <View style={styles.error}>
+      <Icon name="alert-circle-outline" tone="danger" size={18} />
+      <Text kind="detail" tone="danger" style={styles.text}>
+        {message}
+      </Text>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  error: { flexDirection: 'row', gap: spacing[4] },
+  text: { flex: 1 },
+});
+
+export default FieldError;

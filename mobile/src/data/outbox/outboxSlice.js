@@ -1,0 +1,41 @@
+import { createSelector, createSlice } from '@reduxjs/toolkit';
+
+import { selectPlayerId, sessionEnded } from '../session/sessionSlice';
+
+/**
+ * What waits to be sent, for every player who has used this phone. An item is
+ * `{ id, owner, kind, order, queued_at, body, venue?, revised?, held? }`: its kind is 'match',
+ * 'venue' or 'deletion', and `held` is the reason it waits for its player instead of for a signal.
+ */
+const outboxSlice = createSlice({
+  name: 'outbox',
+  initialState: { items: [] },
+  reducers: {
+    itemsReplaced: (state, { payload: { ids, items } }) => {
+      const replaced = new Set(ids);
+      const others = state.items.filter(({ id }) => !replaced.has(id));
+      state.items = [...others, ...items].sort((a, b) => a.order - b.order);
+    },
+  },
+  extraReducers: builder =>
+    builder.addCase(sessionEnded, (state, { payload: { playerId, reason } }) => {
+      if (reason === 'deleted') state.items = state.items.filter(item => item.owner !== playerId);
+    }),
+});
+
+const { itemsReplaced } = outboxSlice.actions;
+
+export const itemsPut = items => itemsReplaced({ ids: items.map(({ id }) => id), items });
+export const itemsRemoved = ids => itemsReplaced({ ids, items: [] });
+
+export const selectOutbox = createSelector(
+  [state => state.outbox.items, selectPlayerId],
+  (items, playerId) => items.filter(({ owner }) => owner === playerId),
+);
+
+export const selectItem = (state, id) => selectOutbox(state).find(item => item.id === id);
+
+export const selectUnsentCount = state =>
+  selectOutbox(state).filter(({ kind }) => kind === 'match').length;
+
+export default outboxSlice.reducer;

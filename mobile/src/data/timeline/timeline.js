@@ -1,0 +1,55 @@
+import { createSelector } from '@reduxjs/toolkit';
+
+import { awaitedPlayer } from '../../../../rules/actions';
+import { rivalKey, rivalOf } from '../../../../rules/matches';
+import { selectHistory } from '../history/historySlice';
+import { withMatches } from '../history/matchOrder';
+import { selectOutbox } from '../outbox/outboxSlice';
+import { selectUnsentNames } from '../players/playersSlice';
+import { selectPlayerId, selectProfile } from '../session/sessionSlice';
+
+const opponentOf = ({ body: { opponent_id } }, history, names, me) => {
+  if (!opponent_id) return null;
+  const earlier = history.find(match => rivalKey(match, me) === opponent_id);
+  if (earlier) return rivalOf(earlier, me);
+  const name = names[opponent_id];
+  return { id: opponent_id, display_name: name ?? 'Your opponent', deleted: false, unnamed: !name };
+};
+
+/**
+ * The history with the outbox laid over it: what the player sees. A queued match takes the shape
+ * of any other, with `unsent` set, and stands in for the server's copy until it is delivered.
+ */
+export const selectTimeline = createSelector(
+  [selectHistory, selectOutbox, selectUnsentNames, selectProfile],
+  (history, outbox, names, profile) => {
+    if (outbox.length === 0 || !profile) return history;
+    const { id: me, display_name } = profile;
+    const queued = new Set(outbox.map(({ id }) => id));
+    const unsent = outbox
+      .filter(({ kind }) => kind === 'match')
+      .map(item => ({
+        ...item.body,
+        recorder_id: me,
+        recorder: { id: me, display_name, deleted: false },
+        opponent: opponentOf(item, history, names, me),
+        venue: item.venue,
+        status: 'pending',
+        declined: false,
+        corrections: [],
+        created_at: item.queued_at,
+        unsent: true,
+        held: item.held,
+      }));
+    return withMatches(
+      history.filter(({ id }) => !queued.has(id)),
+      unsent,
+    );
+  },
+);
+
+export const selectMatch = (state, id) => selectTimeline(state).find(match => match.id === id);
+
+export const selectWaiting = createSelector([selectTimeline, selectPlayerId], (matches, me) =>
+  matches.filter(match => awaitedPlayer(match) === me),
+);

@@ -1,0 +1,34 @@
+import { useSelector } from 'react-redux';
+
+import Notice from '../../../components/Notice';
+import { selectLastSignOut } from '../../../data/session/lastSignOutSlice';
+import { unsentCount } from '../../../utils/words';
+
+/** Says how the last sign-in ended, and what became of anything unsent. */
+const SignOutNotice = () => {
+  const { reason, unsent } = useSelector(selectLastSignOut) ?? {};
+  if (reason === 'deleted') {
+    return (
+      <Notice
+        tone="good"
+        title="Your account has been deleted"
+        message="Nothing of it is left on this phone."
+      />
+    );
+  }
+  if (reason === 'restored') {
+    return (
+      <Notice
+        title="You are signed out"
+        message="The server was restored from a backup. Sign in again, and this phone offers to resend what it lost."
+      />
+    );
+  }
+  if (reason !== 'expired' && !unsent) return null;
+  const waiting = `${unsentCount(unsent)} will be sent when you next sign in on this phone.`;
+  return (
+    <Notice title="You are signed out" message={unsent ? waiting : 'Sign in again to carry on.'} />
+  );
+};
+
+export default SignOutNotice;

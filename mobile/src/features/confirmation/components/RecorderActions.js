@@ -1,0 +1,94 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+
+import { may } from '../../../../../rules/actions';
+import ActionBar from '../../../components/ActionBar';
+import Button from '../../../components/Button';
+import ConfirmSheet from '../../../components/ConfirmSheet';
+import { selectOffline } from '../../../data/connection/connectionSlice';
+import { deleteMatch } from '../../../data/matches/matchThunks';
+import { useSaving } from '../../../data/requests/useSaving';
+import { discardMatch } from '../../../data/sending/sendingThunks';
+import { spacing } from '../../../theme';
+import LinkGuest from '../../guests/components/LinkGuest';
+import HeldActions from '../../outbox/components/HeldActions';
+import NextWaiting from './NextWaiting';
+
+/** What the recorder can do about a match that is not yet validated, sent or not. */
+const RecorderActions = ({ match, me }) => {
+  const dispatch = useDispatch();
+  const navigation = useNavigation();
+  const { id, unsent } = match;
+  const cutOff = useSelector(selectOffline) && !unsent;
+  const { save, saving } = useSaving();
+  const [removing, setRemoving] = useState(false);
+
+  const verb = unsent ? 'Discard' : 'Delete';
+  const remove = () =>
+    save(async () => {
+      await dispatch(unsent ? discardMatch(id) : deleteMatch({ id })).unwrap();
+      navigation.goBack();
+    });
+  const justRejected = match.status === 'pending' && match.corrections.at(-1)?.state === 'rejected';
+
+  if (match.held?.code === 'already_approved') {
+    return (
+      <ActionBar>
+        <Button
+          label="Keep the approved version"
+          onPress={() => save(() => dispatch(discardMatch(id)).unwrap())}
+        />
+      </ActionBar>
+    );
+  }
+
+  return (
+    <ActionBar sentence={cutOff && 'Changing a sent match needs a connection.'}>
+      {may('accept', match, me) && (
+        <Button
+          label="Review correction"
+          onPress={() => navigation.navigate('ReviewCorrection', { id })}
+        />
+      )}
+      {justRejected && <NextWaiting match={match} me={me} />}
+      {match.held && <HeldActions match={match} me={me} />}
+      {!match.opponent_id && !unsent && <LinkGuest match={match} me={me} disabled={cutOff} />}
+      <View style={styles.pair}>
+        {(unsent || may('edit', match, me)) && (
+          <Button
+            kind="outline"
+            label="Edit"
+            disabled={cutOff}
+            onPress={() => navigation.navigate('EditMatch', { id })}
+            style={styles.half}
+          />
+        )}
+        <Button
+          kind="danger"
+          label={verb}
+          busy={Boolean(saving)}
+          disabled={cutOff}
+          onPress={() => setRemoving(true)}
+          style={styles.half}
+        />
+      </View>
+      {removing && (
+        <ConfirmSheet
+          title={`${verb} this match?`}
+          message={`It leaves your record${match.opponent_id ? " and your opponent's" : ''}. This cannot be undone.`}
+          answers={[{ label: `${verb} match`, kind: 'danger', onPress: remove }]}
+          onClose={() => setRemoving(false)}
+        />
+      )}
+    </ActionBar>
+  );
+};
+
+const styles = StyleSheet.create({
+  pair: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing[8] },
+  half: { flexGrow: 1, minWidth: '45%' },
+});
+
+export default RecorderActions;

@@ -1,0 +1,85 @@
+import { useDispatch, useSelector } from 'react-redux';
+
+import { may } from '../../../../../rules/actions';
+import { rivalOf } from '../../../../../rules/matches';
+import ActionBar from '../../../components/ActionBar';
+import Card from '../../../components/Card';
+import DetailRow from '../../../components/DetailRow';
+import IconButton from '../../../components/IconButton';
+import Screen from '../../../components/Screen';
+import { useSaving } from '../../../data/requests/useSaving';
+import { selectWaiting } from '../../../data/timeline/timeline';
+import { toastShown } from '../../../data/toasts/toastsSlice';
+import { shareText } from '../../../services/sharing';
+import { useLargeText } from '../../../theme/useLargeText';
+import { formatWeekday } from '../../../utils/days';
+import { sidesOf, venueLabel } from '../../../utils/matchText';
+import BlockPlayer from '../../blocks/components/BlockPlayer';
+import { shareMessage } from '../../guests/shareMessage';
+import { useAlertsRead } from '../../inbox/useAlertsRead';
+import { withMatch } from '../../matches/components/withMatch';
+import { useSeenVersion } from '../../matches/useSeenVersion';
+import CorrectionHistory from '../components/CorrectionHistory';
+import MatchNotices from '../components/MatchNotices';
+import NextWaiting from '../components/NextWaiting';
+import OpponentActions from '../components/OpponentActions';
+import RecorderActions from '../components/RecorderActions';
+import ResultCard from '../components/ResultCard';
+
+const LONGEST_TITLE = 44;
+
+const MatchDetailScreen = ({ match, me }) => {
+  const dispatch = useDispatch();
+  const largeText = useLargeText();
+  const othersWaiting = useSelector(selectWaiting).length > 0;
+  const { save } = useSaving({ failure: "Couldn't share — try again" });
+  const changeNotice = useSeenVersion(match, me, { resultOnly: true });
+  const unseenChange = may('approve', match, me) && changeNotice;
+  useAlertsRead(match);
+
+  const share = () =>
+    save(async () => {
+      if ((await shareText(shareMessage(match, me))) === 'copied') {
+        dispatch(toastShown('Copied. Paste it into a message.'));
+      }
+    });
+
+  const actions = () => {
+    if (unseenChange) return null;
+    if (may('delete', match, me)) return <RecorderActions match={match} me={me} />;
+    if (may('decline', match, me)) return <OpponentActions match={match} me={me} />;
+    return (
+      othersWaiting && (
+        <ActionBar>
+          <NextWaiting match={match} me={me} />
+        </ActionBar>
+      )
+    );
+  };
+
+  const rival = rivalOf(match, me);
+  const names = sidesOf(match, match)
+    .map(({ name }) => name)
+    .join(' vs ');
+  return (
+    <Screen
+      solid
+      title={largeText || names.length > LONGEST_TITLE ? 'Match' : names}
+      action={<IconButton icon="share-variant" label="Share" tone="onAccent" onPress={share} />}
+      actionBar={actions()}
+    >
+      {unseenChange}
+      <ResultCard match={match} me={me} />
+      <MatchNotices match={match} me={me} />
+      <Card title="Details">
+        <DetailRow label="Date" value={formatWeekday(match.played_on)} />
+        <DetailRow label="Venue" value={venueLabel(match.venue)} />
+        <DetailRow label="Recorded by" value={match.recorder.display_name} />
+      </Card>
+      {match.opponent_id && !match.unsent && <CorrectionHistory match={match} me={me} />}
+      {rival.id && !rival.deleted && !match.unsent && <BlockPlayer player={rival} />}
+    </Screen>
+  );
+};
+
+export default withMatch(MatchDetailScreen);

@@ -1,0 +1,79 @@
+import { useDispatch } from 'react-redux';
+import { v4 as uuid } from 'uuid';
+
+import { changedFields, RESULT_FIELDS } from '../../../../../rules/matches';
+import {
+  correctionSchema,
+  MAX_NOTE_LENGTH,
+  UNCHANGED_CORRECTION_MESSAGE,
+} from '../../../../../rules/schemas/matches';
+import Button from '../../../components/Button';
+import FormText from '../../../components/FormText';
+import { useLeaveGuard } from '../../../components/useLeaveGuard';
+import { suggestCorrection } from '../../../data/matches/matchThunks';
+import { useSaving } from '../../../data/requests/useSaving';
+import { toastShown } from '../../../data/toasts/toastsSlice';
+import { useSchemaForm } from '../../../utils/useSchemaForm';
+import { withMatch } from '../../matches/components/withMatch';
+import EntryScreen from '../../recording/components/EntryScreen';
+import { entryOf, resultOf } from '../../recording/entry';
+import { useEditGuard } from '../../recording/useEditGuard';
+
+const SuggestCorrectionScreen = ({ match, me }) => {
+  const dispatch = useDispatch();
+  // The id is the correction's own, so that a retry suggests nothing twice.
+  const form = useSchemaForm(correctionSchema, {
+    ...entryOf(match, me),
+    id: uuid(),
+    version: match.version,
+    note: '',
+  });
+  const { save, saving } = useSaving({ form });
+  const { leave, leaving, confirmSheet } = useLeaveGuard(form.formState.isDirty);
+  const editGuard = useEditGuard('correct', match, me, saving || leaving);
+
+  const submit = form.handleSubmit(({ id, note, ...entry }) => {
+    if (changedFields(match, entry, RESULT_FIELDS).length === 0) {
+      return form.setError('root', { message: UNCHANGED_CORRECTION_MESSAGE });
+    }
+    return save(async () => {
+      const correction = { id, note, version: match.version, ...resultOf(entry) };
+      const { corrections } = await dispatch(
+        suggestCorrection({ matchId: match.id, ...correction }),
+      ).unwrap();
+      const stored = corrections.find(each => each.id === id);
+      if (changedFields(stored, correction, [...RESULT_FIELDS, 'note']).length > 0) {
+        dispatch(toastShown('Your first correction had arrived after all, so that one stands.'));
+      }
+      leave();
+    });
+  });
+
+  return (
+    <EntryScreen
+      typed
+      title="Suggest correction"
+      form={form}
+      {...editGuard}
+      actions={
+        <Button
+          label="Send correction"
+          busy={Boolean(saving)}
+          disabled={Boolean(editGuard.disabledReason)}
+          onPress={submit}
+        />
+      }
+    >
+      <FormText
+        multiline
+        form={form}
+        name="note"
+        label="Note (optional)"
+        hint={`Up to ${MAX_NOTE_LENGTH} characters.`}
+      />
+      {confirmSheet}
+    </EntryScreen>
+  );
+};
+
+export default withMatch(SuggestCorrectionScreen);

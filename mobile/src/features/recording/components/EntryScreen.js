@@ -1,0 +1,50 @@
+import { useEffect, useRef } from 'react';
+import { useFormState, useWatch } from 'react-hook-form';
+import { useSelector } from 'react-redux';
+
+import { roleOf } from '../../../../../rules/matches';
+import ActionBar from '../../../components/ActionBar';
+import Screen from '../../../components/Screen';
+import { selectPlayerId } from '../../../data/session/sessionSlice';
+import { entrySentence } from '../entry';
+import ResultFields from './ResultFields';
+
+/** The layout that recording, editing and correcting share. `disabledReason` is why it cannot be saved. */
+const EntryScreen = ({ form, notice, disabledReason, actions, children, ...screen }) => {
+  const me = useSelector(selectPlayerId);
+  const entry = useWatch({ control: form.control });
+  const { errors, submitCount } = useFormState({ control: form.control });
+  const scroll = useRef(null);
+
+  // With large text, Save is a long way below the score: bring back what needs the player next.
+  const needsTheTop = Boolean(errors.score ?? errors.opponent_id ?? notice);
+  useEffect(() => {
+    if (needsTheTop) scroll.current?.scrollTo({ y: 0 });
+  }, [needsTheTop, submitCount]);
+  useEffect(() => {
+    scroll.current?.scrollTo({ y: 0, animated: false });
+  }, [entry.id]);
+
+  return (
+    <Screen
+      {...screen}
+      scrollRef={scroll}
+      actionBar={
+        <ActionBar
+          key={entry.id}
+          decisive
+          sentence={disabledReason || entrySentence(entry, me)}
+          error={errors.root?.message}
+        >
+          {actions}
+        </ActionBar>
+      }
+    >
+      {notice}
+      <ResultFields form={form} role={roleOf(entry, me)} />
+      {children}
+    </Screen>
+  );
+};
+
+export default EntryScreen;

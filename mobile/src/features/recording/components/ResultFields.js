@@ -1,0 +1,134 @@
+import { useState } from 'react';
+import { useFormState, useWatch } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+
+import { recorderFirst, rivalKey, scoreFor } from '../../../../../rules/matches';
+import { isValidScore, SCORE_MESSAGE } from '../../../../../rules/score';
+import FieldError from '../../../components/FieldError';
+import PickerField from '../../../components/PickerField';
+import Pill from '../../../components/Pill';
+import PillRow from '../../../components/PillRow';
+import Text from '../../../components/Text';
+import { selectPlayerId } from '../../../data/session/sessionSlice';
+import { selectPickableRivals, taggedName } from '../../../data/timeline/rivals';
+import { useLargeText } from '../../../theme/useLargeText';
+import { formatNearDay } from '../../../utils/days';
+import OpponentSheet from '../../players/components/OpponentSheet';
+import VenueField from '../../venues/components/VenueField';
+import { opponentFields } from '../entry';
+import DateSheet from './DateSheet';
+import Matchup from './Matchup';
+
+const RECENT_RIVALS = 3;
+
+const USUAL_SCORES = [
+  [3, 0],
+  [3, 1],
+  [3, 2],
+  [2, 3],
+  [1, 3],
+  [0, 3],
+];
+
+/**
+ * The four inputs of a match, from the side of whoever holds the phone. The form itself stays
+ * recorder-first, as the server is. Only a recorder chooses the opponent.
+ */
+const ResultFields = ({ form, role }) => {
+  const values = useWatch({ control: form.control });
+  const { errors } = useFormState({ control: form.control });
+  const me = useSelector(selectPlayerId);
+  const recent = useSelector(selectPickableRivals).slice(0, RECENT_RIVALS);
+  const largeText = useLargeText();
+  const [sheet, setSheet] = useState(null);
+
+  const set = (changes, ...alsoSolved) => {
+    for (const [name, value] of Object.entries(changes)) {
+      form.setValue(name, value, { shouldDirty: true });
+    }
+    form.clearErrors([...Object.keys(changes), ...alsoSolved, 'root']);
+    setSheet(null);
+  };
+  const score = scoreFor(role, values);
+  const setScore = next => set(recorderFirst(role, next), 'score');
+  // 0-0 is where every entry starts, so it is called wrong only on Save.
+  const impossible = score.mine > 0 && !isValidScore(score.mine, score.theirs);
+  const chosenKey = values.rival && rivalKey(values, me);
+  const choosing = role === 'recorder';
+
+  return (
+    <>
+      <Matchup
+        rival={values.rival}
+        score={score}
+        onScore={setScore}
+        onPickRival={choosing ? () => setSheet('rival') : undefined}
+      />
+      <FieldError message={(errors.opponent_id ?? errors.guest_name)?.message} />
+      <FieldError message={impossible ? SCORE_MESSAGE : errors.score?.message} />
+      <View>
+        <Text kind="detail" tone="muted">
+          Games won, not points. Yours first.
+        </Text>
+        <PillRow label="Usual scores">
+          {USUAL_SCORES.map(([mine, theirs]) => (
+            <Pill
+              key={`${mine}-${theirs}`}
+              text={`${mine}-${theirs}`}
+              label={`I ${mine > theirs ? 'won' : 'lost'} ${mine}-${theirs}`}
+              selected={score.mine === mine && score.theirs === theirs}
+              onPress={() => setScore({ mine, theirs })}
+              style={[styles.shortcut, largeText && styles.threeAbreast]}
+            />
+          ))}
+        </PillRow>
+      </View>
+      {choosing && recent.length > 0 && (
+        <PillRow title="Recent opponents">
+          {recent.map(rival => (
+            <Pill
+              key={rival.key}
+              text={taggedName(rival)}
+              selected={rival.key === chosenKey}
+              onPress={() => set(opponentFields(rival))}
+            />
+          ))}
+        </PillRow>
+      )}
+      <VenueField
+        label="Venue"
+        venue={values.venue}
+        error={errors.venue_id?.message}
+        onChange={venue => set({ venue, venue_id: venue.id })}
+      />
+      <PickerField
+        icon="calendar"
+        label="Date"
+        value={formatNearDay(values.played_on)}
+        error={errors.played_on?.message}
+        onPress={() => setSheet('date')}
+      />
+      {sheet === 'rival' && (
+        <OpponentSheet
+          onPick={rival => set(opponentFields(rival))}
+          onClose={() => setSheet(null)}
+        />
+      )}
+      {sheet === 'date' && (
+        <DateSheet
+          day={values.played_on}
+          onPick={played_on => set({ played_on })}
+          onClose={() => setSheet(null)}
+        />
+      )}
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  shortcut: { flexGrow: 1 },
+  threeAbreast: { flexBasis: '30%' },
+});
+
+export default ResultFields;

@@ -1,0 +1,17 @@
+import { object } from 'yup';
+
+import * as fields from '../fields.js';
+import { across, clientId, isGiven } from './common.js';
+
+export const positionSchema = object({
+  lat: fields.coordinate('Latitude', 90),
+  lng: fields.coordinate('Longitude', 180),
+}).test(across('lat', 'Give both coordinates or neither.', v => isGiven(v.lat) === isGiven(v.lng)));
+
+export const venueSchema = positionSchema.shape({
+  id: clientId,
+  name: fields.placeName('Name', 3, 80),
+  city: fields.placeName('City', 1, 80),
+  country: fields.country,
+  dry_run: fields.flag('dry_run'),
+});

@@ -1,0 +1,66 @@
+// Every write for a player goes through one of the two transactions here. Each starts by locking
+// the profiles that it touches, in id order. That one step puts racing actions in a line, keeps a
+// write from slipping past an account's deletion, and numbers each player's changes in the order in
+// which they commit.
+
+import { sql } from 'kysely';
+
+import { preparedRow } from '../db/prepared.js';
+import { Refusal } from '../http/refusal.js';
+
+const MAX_TRIES = 20;
+
+class PlayersChanged extends Error {}
+
+// An UPDATE is the one row lock that both databases have.
+const lockProfile = preparedRow((db, $) =>
+  db
+    .updateTable('profiles')
+    .set({ seq: sql`seq + ${$.step}` })
+    .where('id', '=', $.id)
+    .where('deleted', '=', 0)
+    .returning(['seq', 'visibility', 'country']),
+);
+
+const lockPlayers = async (trx, actorId, ids, step) => {
+  const players = new Map();
+  for (const id of [...ids].sort()) {
+    const profile = await lockProfile(trx, { id, step });
+    if (profile) players.set(id, profile);
+  }
+  if (!players.has(actorId)) throw new Refusal('account_deleted');
+  return players;
+};
+
+/** Runs `work(trx)` for a write that changes nobody's matches. */
+export const withAccountLocked = (db, actorId, work) =>
+  db.transaction().execute(async trx => {
+    await lockPlayers(trx, actorId, [actorId], 0);
+    return work(trx);
+  });
+
+/**
+ * Runs `work({ trx, actorId, players })` for a write that may change matches of the actor and of
+ * the players whose ids `findOthers(trx)` returns. `players` maps the id of each one who is not
+ * deleted to their `{ seq, visibility, country }`, with `seq` already raised for this change.
+ */
+export const withPlayersLocked = async (db, actorId, findOthers, work) => {
+  const attempt = async trx => {
+    const ids = new Set([actorId, ...(await findOthers(trx))].filter(Boolean));
+    const players = await lockPlayers(trx, actorId, ids, 1);
+    // Someone may have joined while we waited, and locking them out of order could deadlock.
+    if ((await findOthers(trx)).some(id => id && !ids.has(id))) throw new PlayersChanged();
+    return work({ trx, actorId, players });
+  };
+
+  for (let tries = 1; ; tries += 1) {
+    try {
+      return await db.transaction().execute(attempt);
+    } catch (error) {
+      if (!(error instanceof PlayersChanged) || tries === MAX_TRIES) throw error;
+    }
+  }
+};
+
+/** A deleted player has no feed, and so no number. */
+export const seqOf = ({ players }, playerId) => players.get(playerId)?.seq ?? 0;
