@@ -20,6 +20,7 @@ import { SERVER_URL } from '../services/serverAddress';
 import { storage as deviceStorage } from '../services/storage';
 import { createMutex } from '../utils/mutex';
 import { createHistoryStorage } from './historyStorage';
+import { migrate } from './migrate';
 import { createOutboxStorage } from './outboxStorage';
 
 const SIGN_OUT_REASONS = { account_deleted: 'deleted', server_restored: 'restored' };
@@ -84,8 +85,10 @@ export const createStore = ({ storage = deviceStorage, serverUrl = SERVER_URL } 
   });
 
   let persistor;
-  const opened = new Promise(resolve => {
-    persistor = persistStore(store, null, resolve);
-  });
+  const rehydrate = () =>
+    new Promise(resolve => {
+      persistor = persistStore(store, null, resolve);
+    });
+  const opened = migrate(storage).then(rehydrate);
   return { store, opened, flush: extraArgument.flushStorage };
 };
