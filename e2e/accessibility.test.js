@@ -10,7 +10,13 @@ import { audit } from './support/audit.js';
 import { journey } from './support/journey.js';
 import { submitSignIn } from './support/moves.js';
 import { LARGE_TEXT } from './support/phone.js';
-import { WALKS } from './support/walks.js';
+
+// A walk has `stops`, and may have a `player(scene)` to sign in as first. A stop's name begins with
+// the component that it shows, and its step leads there from the stop before.
+const WALKS = {};
+for (const file of await readdir(new URL('walks', import.meta.url))) {
+  WALKS[basename(file, '.js')] = (await import(`./walks/${file}`)).default;
+}
 
 // Tall enough to show most of a screen, and too short to change its layout at 200%.
 const PICTURE_HEIGHT = 1190;
@@ -25,7 +31,7 @@ const savePicture = async ({ page }, name) => {
 };
 
 for (const [walk, { player, stops }] of Object.entries(WALKS)) {
-  journey(`every screen is accessible ${walk}`, async scene => {
+  journey(`every screen is accessible: ${walk}`, async scene => {
     const phones = [await scene.newPhone(), await scene.newPhone(LARGE_TEXT)];
     const account = await player?.(scene);
     if (account) await Promise.all(phones.map(phone => submitSignIn(phone, account)));
