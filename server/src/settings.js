@@ -64,6 +64,22 @@ const smtpOf = ({ SMTP_URL, MAIL_FROM }) => {
   return { url: SMTP_URL, from: MAIL_FROM };
 };
 
+/** Without a closing slash, so that a path can follow. The app's own address means the same. */
+const publicUrlOf = ({ PUBLIC_URL }) => {
+  if (!PUBLIC_URL) return null;
+  const expected = 'PUBLIC_URL must be an address such as https://squash.example.org.';
+  ensure(hasScheme(PUBLIC_URL, ['http:', 'https:']), expected);
+  const { origin, pathname, username, password, search, hash } = new URL(PUBLIC_URL);
+  ensure(!(username || password || search || hash), expected);
+  return origin + pathname.replace(/(\/app)?\/*$/, '');
+};
+
+const reminderDelayMsOf = ({ REMINDER_DELAY }) => {
+  const seconds = REMINDER_DELAY || '900';
+  ensure(/^\d{1,8}(\.\d+)?$/.test(seconds), 'REMINDER_DELAY must be a number of seconds.');
+  return Math.round(seconds * 1000);
+};
+
 /** Where the data is: all that a command needs when it does not listen. */
 export const readStorageSettings = env => {
   const dataDir = resolve(env.DATA_DIR || envPaths('squash-match-record', { suffix: '' }).data);
@@ -102,6 +118,9 @@ export const readSettings = env => {
     tls,
     trustProxy,
     smtp: smtpOf(env),
+    publicUrl: publicUrlOf(env),
+    reminderDelayMs: reminderDelayMsOf(env),
+    contact: env.CONTACT?.trim() || null,
     rateLimits: rateLimits === 'on',
     appDir: APP_DIR,
   };
