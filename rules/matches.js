@@ -1,5 +1,5 @@
+import { guestKey } from './guests.js';
 import { outcomeOf } from './score.js';
-import { fold } from './text.js';
 
 /** What a correction can change. */
 export const RESULT_FIELDS = ['venue_id', 'played_on', 'recorder_games', 'opponent_games'];
@@ -30,15 +30,15 @@ export const recorderFirst = (role, { mine, theirs }) =>
     ? { recorder_games: mine, opponent_games: theirs }
     : { recorder_games: theirs, opponent_games: mine };
 
-// A long career repeats a few guests' names thousands of times, and folding is slow.
+// A long career repeats a few guests' names thousands of times, and normalising is slow.
 const guestKeys = new WeakMap();
 
-/** One value per person played: a player's id, or a guest's folded name. */
+/** One value per person played: a player's id, or a guest's key. */
 export const rivalKey = (match, playerId) => {
   if (match.opponent_id) {
     return match.recorder_id === playerId ? match.opponent_id : match.recorder_id;
   }
-  if (!guestKeys.has(match)) guestKeys.set(match, `guest:${fold(match.guest_name)}`);
+  if (!guestKeys.has(match)) guestKeys.set(match, `guest:${guestKey(match.guest_name)}`);
   return guestKeys.get(match);
 };
 

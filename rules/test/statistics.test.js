@@ -54,11 +54,11 @@ test('namesakes stay apart, and a guest’s spellings come together', () => {
     match(me, tom, '3-0'),
     match(me, player('other', 'tom'), '3-0'),
     match(me, null, '3-0', { guest_name: 'René' }),
-    match(me, null, '0-3', { guest_name: 'rene' }),
+    match(me, null, '0-3', { guest_name: 'RENÉ' }),
   ];
   const rows = statisticsOf(matches, 'me').headToHead.map(({ key, played }) => [key, played]);
   assert.deepEqual(rows, [
-    ['guest:rene', 2],
+    ['guest:rené', 2],
     ['tom', 1],
     ['other', 1],
   ]);
