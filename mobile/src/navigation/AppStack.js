@@ -8,48 +8,13 @@ import { useAnnouncement } from '../components/useAnnouncement';
 import { selectOffline } from '../data/connection/connectionSlice';
 import { selectPlayerId, selectProfile } from '../data/session/sessionSlice';
 import { useSyncLoop } from '../data/sync/useSyncLoop';
-import DeleteAccountScreen from '../features/account/screens/DeleteAccountScreen';
-import ResetPasswordScreen from '../features/account/screens/ResetPasswordScreen';
-import SignInScreen from '../features/account/screens/SignInScreen';
-import BlockedScreen from '../features/blocks/screens/BlockedScreen';
-import MatchDetailScreen from '../features/confirmation/screens/MatchDetailScreen';
-import ReviewCorrectionScreen from '../features/confirmation/screens/ReviewCorrectionScreen';
-import SuggestCorrectionScreen from '../features/confirmation/screens/SuggestCorrectionScreen';
-import FeedbackScreen from '../features/feedback/screens/FeedbackScreen';
-import InboxScreen from '../features/inbox/screens/InboxScreen';
-import ProfileScreen from '../features/profile/screens/ProfileScreen';
-import EditMatchScreen from '../features/recording/screens/EditMatchScreen';
-import RecordMatchScreen from '../features/recording/screens/RecordMatchScreen';
-import PrivacyScreen from '../features/settings/screens/PrivacyScreen';
-import AddVenueScreen from '../features/venues/screens/AddVenueScreen';
 import { onNotificationTap } from '../services/notifications';
 import { navigationTheme } from '../theme';
 import { guardScreen } from './guardScreen';
 import { linkingFrom, openedToDelete } from './linking';
-import TabsNavigator from './TabsNavigator';
+import { screensOf } from './screens';
 
 const Stack = createNativeStackNavigator();
-
-const ANY_ACCOUNT = { AddVenue: AddVenueScreen, DeleteAccount: DeleteAccountScreen };
-
-/** The screens of each stage of a sign-in. The first is where the stage begins. */
-const STAGES = {
-  signedOut: { SignIn: SignInScreen, ResetPassword: ResetPasswordScreen },
-  newcomer: { ProfileSetup: ProfileScreen, ...ANY_ACCOUNT },
-  player: {
-    Tabs: TabsNavigator,
-    RecordMatch: RecordMatchScreen,
-    MatchDetail: MatchDetailScreen,
-    EditMatch: EditMatchScreen,
-    SuggestCorrection: SuggestCorrectionScreen,
-    ReviewCorrection: ReviewCorrectionScreen,
-    Inbox: InboxScreen,
-    EditProfile: ProfileScreen,
-    Blocked: BlockedScreen,
-    Feedback: FeedbackScreen,
-    ...ANY_ACCOUNT,
-  },
-};
 
 const selectStage = state => {
   if (!selectPlayerId(state)) return 'signedOut';
@@ -60,7 +25,7 @@ const AppStack = () => {
   const navigation = useNavigationContainerRef();
   const stage = useSelector(selectStage);
   const offline = useSelector(selectOffline) && stage !== 'signedOut';
-  const [linking] = useState(() => linkingFrom(Object.keys(STAGES[stage])[0]));
+  const [linking] = useState(() => linkingFrom(screensOf(stage)[0].name));
   const [ready, setReady] = useState(false);
   // The link for deleting an account leads through sign-in, and then on to its screen.
   const [cameToDelete, setCameToDelete] = useState(openedToDelete() && stage === 'signedOut');
@@ -98,11 +63,11 @@ const AppStack = () => {
       >
         <Stack.Navigator screenLayout={guardScreen} screenOptions={{ headerShown: false }}>
           <Stack.Group navigationKey={stage}>
-            {Object.entries({ ...STAGES[stage], Privacy: PrivacyScreen }).map(([name, screen]) => (
+            {screensOf(stage).map(({ name, component }) => (
               <Stack.Screen
                 key={name}
                 name={name}
-                component={screen}
+                component={component}
                 // Another match is another screen, with nothing carried over from the last.
                 getId={({ params }) => params?.id}
                 initialParams={name === 'SignIn' && cameToDelete ? { toDelete: true } : undefined}

@@ -1,4 +1,5 @@
 import { LINKING, openedAt } from '../services/links';
+import { SCREENS } from './screens';
 
 const DELETE_ACCOUNT = 'delete-account';
 
@@ -9,6 +10,7 @@ export const linkingFrom = firstScreen => ({
     path: LINKING.path,
     initialRouteName: firstScreen,
     screens: {
+      ...Object.fromEntries(SCREENS.map(({ name, path }) => [name, path])),
       Tabs: {
         path: '',
         screens: {
@@ -19,21 +21,6 @@ export const linkingFrom = firstScreen => ({
           Settings: 'settings',
         },
       },
-      SignIn: 'sign-in',
-      ResetPassword: 'reset-password',
-      ProfileSetup: 'welcome',
-      EditProfile: 'profile',
-      RecordMatch: 'record',
-      MatchDetail: 'match/:id',
-      EditMatch: 'match/:id/edit',
-      SuggestCorrection: 'match/:id/correct',
-      ReviewCorrection: 'match/:id/review',
-      Inbox: 'inbox',
-      AddVenue: 'add-venue',
-      Blocked: 'blocked',
-      Feedback: 'feedback',
-      Privacy: 'privacy',
-      DeleteAccount: DELETE_ACCOUNT,
     },
   },
 });

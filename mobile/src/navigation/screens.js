@@ -1,0 +1,50 @@
+import DeleteAccountScreen from '../features/account/screens/DeleteAccountScreen';
+import ResetPasswordScreen from '../features/account/screens/ResetPasswordScreen';
+import SignInScreen from '../features/account/screens/SignInScreen';
+import BlockedScreen from '../features/blocks/screens/BlockedScreen';
+import MatchDetailScreen from '../features/confirmation/screens/MatchDetailScreen';
+import ReviewCorrectionScreen from '../features/confirmation/screens/ReviewCorrectionScreen';
+import SuggestCorrectionScreen from '../features/confirmation/screens/SuggestCorrectionScreen';
+import FeedbackScreen from '../features/feedback/screens/FeedbackScreen';
+import InboxScreen from '../features/inbox/screens/InboxScreen';
+import ProfileScreen from '../features/profile/screens/ProfileScreen';
+import EditMatchScreen from '../features/recording/screens/EditMatchScreen';
+import RecordMatchScreen from '../features/recording/screens/RecordMatchScreen';
+import PrivacyScreen from '../features/settings/screens/PrivacyScreen';
+import AddVenueScreen from '../features/venues/screens/AddVenueScreen';
+import TabsNavigator from './TabsNavigator';
+
+// The stages of a sign-in at which a screen can be shown. A newcomer has no profile yet.
+const SIGNED_OUT = ['signedOut'];
+const NEWCOMER = ['newcomer'];
+const PLAYER = ['player'];
+const SIGNED_IN = [...NEWCOMER, ...PLAYER];
+const ANYONE = [...SIGNED_OUT, ...SIGNED_IN];
+
+const screen = (name, stages, path, component) => ({ name, stages, path, component });
+
+/** Every screen of the stack. A stage begins at the first of its screens. */
+export const SCREENS = [
+  screen('SignIn', SIGNED_OUT, 'sign-in', SignInScreen),
+  screen('ResetPassword', SIGNED_OUT, 'reset-password', ResetPasswordScreen),
+
+  screen('ProfileSetup', NEWCOMER, 'welcome', ProfileScreen),
+
+  screen('Tabs', PLAYER, '', TabsNavigator),
+  screen('RecordMatch', PLAYER, 'record', RecordMatchScreen),
+  screen('MatchDetail', PLAYER, 'match/:id', MatchDetailScreen),
+  screen('EditMatch', PLAYER, 'match/:id/edit', EditMatchScreen),
+  screen('SuggestCorrection', PLAYER, 'match/:id/correct', SuggestCorrectionScreen),
+  screen('ReviewCorrection', PLAYER, 'match/:id/review', ReviewCorrectionScreen),
+  screen('Inbox', PLAYER, 'inbox', InboxScreen),
+  screen('EditProfile', PLAYER, 'profile', ProfileScreen),
+  screen('Blocked', PLAYER, 'blocked', BlockedScreen),
+  screen('Feedback', PLAYER, 'feedback', FeedbackScreen),
+
+  screen('AddVenue', SIGNED_IN, 'add-venue', AddVenueScreen),
+  screen('DeleteAccount', SIGNED_IN, 'delete-account', DeleteAccountScreen),
+
+  screen('Privacy', ANYONE, 'privacy', PrivacyScreen),
+];
+
+export const screensOf = stage => SCREENS.filter(({ stages }) => stages.includes(stage));
