@@ -1,12 +1,13 @@
 // Every write for a player goes through one of the two transactions here. Each starts by locking
 // the profiles that it touches, in id order. That one step puts racing actions in a line, keeps a
 // write from slipping past an account's deletion, and numbers each player's changes in the order in
-// which they commit.
+// which they commit. Once it has committed, those players' waiting phones are told to look.
 
 import { sql } from 'kysely';
 
 import { preparedRow } from '../db/prepared.js';
 import { Refusal } from '../http/refusal.js';
+import { publishNews } from './news.js';
 
 const MAX_TRIES = 20;
 
@@ -33,11 +34,14 @@ const lockPlayers = async (trx, actorId, ids, step) => {
 };
 
 /** Runs `work(trx)` for a write that changes nobody's matches. */
-export const withAccountLocked = (db, actorId, work) =>
-  db.transaction().execute(async trx => {
+export const withAccountLocked = async (db, actorId, work) => {
+  const result = await db.transaction().execute(async trx => {
     await lockPlayers(trx, actorId, [actorId], 0);
     return work(trx);
   });
+  publishNews(db, [actorId]);
+  return result;
+};
 
 /**
  * Runs `work({ trx, actorId, players })` for a write that may change matches of the actor and of
@@ -50,12 +54,14 @@ export const withPlayersLocked = async (db, actorId, findOthers, work) => {
     const players = await lockPlayers(trx, actorId, ids, 1);
     // Someone may have joined while we waited, and locking them out of order could deadlock.
     if ((await findOthers(trx)).some(id => id && !ids.has(id))) throw new PlayersChanged();
-    return work({ trx, actorId, players });
+    return { ids, result: await work({ trx, actorId, players }) };
   };
 
   for (let tries = 1; ; tries += 1) {
     try {
-      return await db.transaction().execute(attempt);
+      const { ids, result } = await db.transaction().execute(attempt);
+      publishNews(db, [...ids]);
+      return result;
     } catch (error) {
       if (!(error instanceof PlayersChanged) || tries === MAX_TRIES) throw error;
     }

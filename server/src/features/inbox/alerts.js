@@ -1,6 +1,8 @@
 import { sql } from 'kysely';
 
-import { prepared, preparedRow, rowLimit, slotsFor } from '../../db/prepared.js';
+import { ALERT_RESULT_FIELDS } from '../../../../rules/alerts.js';
+import { isSqlite } from '../../db/dialect.js';
+import { prepared, preparedRow, rowLimit } from '../../db/prepared.js';
 import { newId, timestamp } from '../../db/values.js';
 import { cutPage, isCursorInteger, isCursorText, MAX_INTEGER } from '../../http/paging.js';
 import { hasBlocked } from '../../players/blocks.js';
@@ -11,16 +13,43 @@ export const ALERT_CURSOR = [isCursorInteger, isCursorText];
 // A literal, since only then can a planner tell that the index of unread alerts applies.
 const IS_UNREAD = sql`read = 0`;
 
-const insertAlert = prepared((db, $) =>
+/** The members of a JSON object as rows of `key` and `value`: any number, in one parameter. */
+const membersOf = (db, json) =>
+  (isSqlite(db) ? sql`json_each(${json})` : sql`json_each_text(${json})`).as('listed');
+
+const asMembers = ids => JSON.stringify({ ...ids });
+
+const isAboutAny = (db, json) =>
+  sql`match_id in ${db.selectFrom(membersOf(db, json)).select('listed.value')}`;
+
+/** Inserts an alert for each row of `matches`, which keeps that match's result as it stands. */
+const insertFor = (db, $, matches, id) =>
   db
     .insertInto('alerts')
-    .values(slotsFor($, ['id', 'user_id', 'seq', 'match_id', 'kind', 'created_at'])),
+    .columns(['id', 'user_id', 'seq', 'kind', 'created_at', 'match_id', ...ALERT_RESULT_FIELDS])
+    .expression(
+      matches.select([
+        sql`${id}, ${$.playerId}, cast(${$.seq} as integer), ${$.kind}, ${$.now}`.as('now'),
+        'matches.id',
+        ...ALERT_RESULT_FIELDS,
+      ]),
+    );
+
+const insertAlert = prepared((db, $) =>
+  insertFor(db, $, db.selectFrom('matches').where('matches.id', '=', $.matchId), $.id),
 );
+
+const insertAlerts = prepared((db, $) => {
+  const matches = db
+    .selectFrom(membersOf(db, $.matchIds))
+    .innerJoin('matches', 'matches.id', 'listed.value');
+  return insertFor(db, $, matches, sql.ref('listed.key'));
+});
 
 const findPage = prepared((db, $) =>
   db
     .selectFrom('alerts')
-    .select(['id', 'seq', 'match_id', 'kind', 'read', 'created_at'])
+    .select(['id', 'seq', 'match_id', 'kind', 'read', 'created_at', ...ALERT_RESULT_FIELDS])
     .where('user_id', '=', $.playerId)
     .where(sql`(seq, id) < (${$.seq}, ${$.id})`)
     .orderBy('seq', 'desc')
@@ -44,30 +73,51 @@ const setMatchRead = prepared((db, $) =>
     .where('user_id', '=', $.playerId),
 );
 
-/** Alerts a player to the actor's move, unless they are a guest or have blocked the actor. */
-export const raiseAlert = async (change, playerId, matchId, kind) => {
+// Comparing the player as an expression keeps SQLite to the index by match.
+const isFor = playerId => sql`user_id || '' = ${playerId}`;
+
+const setMatchesRead = prepared((db, $) =>
+  db
+    .updateTable('alerts')
+    .set({ read: 1 })
+    .where(isAboutAny(db, $.matchIds))
+    .where(isFor($.playerId)),
+);
+
+const deleteUnreadResults = prepared((db, $) =>
+  db
+    .deleteFrom('alerts')
+    .where(isAboutAny(db, $.matchIds))
+    .where(isFor($.playerId))
+    .where('kind', '=', 'new_result')
+    .where(IS_UNREAD),
+);
+
+const deleteAlerts = prepared((db, $) => db.deleteFrom('alerts').where(isAboutAny(db, $.matchIds)));
+
+const raise = async (insert, change, playerId, values) => {
   if (!playerId || (await hasBlocked(change.trx, playerId, change.actorId))) return;
-  await insertAlert(change.trx, {
-    id: newId(),
-    user_id: playerId,
-    seq: seqOf(change, playerId),
-    match_id: matchId,
-    kind,
-    created_at: timestamp(),
-  });
+  await insert(change.trx, { ...values, playerId, seq: seqOf(change, playerId), now: timestamp() });
+};
+
+/**
+ * Alerts a player to the actor's move, unless they are a guest or have blocked the actor. The move
+ * must be stored first, since the alert keeps the result that it finds.
+ */
+export const raiseAlert = (change, playerId, matchId, kind) =>
+  raise(insertAlert, change, playerId, { id: newId(), matchId, kind });
+
+/** `raiseAlert` for any number of matches, in one statement. */
+export const raiseAlerts = (change, playerId, matchIds, kind) => {
+  const byAlertId = Object.fromEntries(matchIds.map(matchId => [newId(), matchId]));
+  return raise(insertAlerts, change, playerId, { matchIds: JSON.stringify(byAlertId), kind });
 };
 
 /** A page of the player's alerts, newest first. */
 export const alertPage = async (db, playerId, { limit, after = [MAX_INTEGER, ''] }) => {
   const found = await findPage(db, { playerId, seq: after[0], id: after[1], limit: limit + 1 });
   const page = cutPage(found, limit, alert => [alert.seq, alert.id]);
-  const rows = page.rows.map(({ id, match_id, kind, read, created_at }) => ({
-    id,
-    match_id,
-    kind,
-    read: Boolean(read),
-    created_at,
-  }));
+  const rows = page.rows.map(({ seq: _, ...alert }) => ({ ...alert, read: Boolean(alert.read) }));
   return { rows, after: page.after };
 };
 
@@ -94,14 +144,16 @@ export const markAllRead = (trx, playerId) =>
 
 export const markMatchRead = (trx, playerId, matchId) => setMatchRead(trx, { playerId, matchId });
 
-export const removeUnreadResult = (trx, playerId, matchId) =>
-  trx
-    .deleteFrom('alerts')
-    .where('match_id', '=', matchId)
-    .where('user_id', '=', playerId)
-    .where('kind', '=', 'new_result')
-    .where(IS_UNREAD)
-    .execute();
+export const markMatchesRead = (trx, playerId, matchIds) =>
+  setMatchesRead(trx, { playerId, matchIds: asMembers(matchIds) });
 
-export const removeAlerts = (trx, matchId) =>
-  trx.deleteFrom('alerts').where('match_id', '=', matchId).execute();
+export const removeUnreadResults = (trx, playerId, matchIds) =>
+  deleteUnreadResults(trx, { playerId, matchIds: asMembers(matchIds) });
+
+export const removeUnreadResult = (trx, playerId, matchId) =>
+  removeUnreadResults(trx, playerId, [matchId]);
+
+export const removeAlertsOfMatches = (trx, matchIds) =>
+  deleteAlerts(trx, { matchIds: asMembers(matchIds) });
+
+export const removeAlerts = (trx, matchId) => removeAlertsOfMatches(trx, [matchId]);
