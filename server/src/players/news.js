@@ -5,10 +5,13 @@ import { sql } from 'kysely';
 
 const listeners = new WeakMap();
 
-/** Has `listener(playerIds)` called after each commit, in this process, that locked those players. */
-export const listenForNews = (db, listener) => listeners.set(db, listener);
+// The one object that every handle on a database shares.
+const keyOf = db => db.getExecutor().adapter;
 
-export const publishNews = (db, playerIds) => listeners.get(db)?.(playerIds);
+/** Has `listener(playerIds)` called after each commit, in this process, that locked those players. */
+export const listenForNews = (db, listener) => listeners.set(keyOf(db), listener);
+
+export const publishNews = (db, playerIds) => listeners.get(keyOf(db))?.(playerIds);
 
 /**
  * Makes the players' phones fetch their profile and blocks again. `playerIds` is a list or a

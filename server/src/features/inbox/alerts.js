@@ -14,10 +14,10 @@ export const ALERT_CURSOR = [isCursorInteger, isCursorText];
 const IS_UNREAD = sql`read = 0`;
 
 /** The members of a JSON object as rows of `key` and `value`: any number, in one parameter. */
-const membersOf = (db, json) =>
+export const membersOf = (db, json) =>
   (isSqlite(db) ? sql`json_each(${json})` : sql`json_each_text(${json})`).as('listed');
 
-const asMembers = ids => JSON.stringify({ ...ids });
+export const asMembers = ids => JSON.stringify({ ...ids });
 
 const isAboutAny = (db, json) =>
   sql`match_id in ${db.selectFrom(membersOf(db, json)).select('listed.value')}`;
@@ -57,13 +57,14 @@ const findPage = prepared((db, $) =>
     .limit(rowLimit($.limit)),
 );
 
-const findUnreadCount = preparedRow((db, $) =>
+export const selectUnreadCount = (db, playerId) =>
   db
     .selectFrom('alerts')
     .select(db.fn.countAll().as('count'))
-    .where('user_id', '=', $.playerId)
-    .where(IS_UNREAD),
-);
+    .where('user_id', '=', playerId)
+    .where(IS_UNREAD);
+
+const findUnreadCount = preparedRow((db, $) => selectUnreadCount(db, $.playerId));
 
 const setMatchRead = prepared((db, $) =>
   db
