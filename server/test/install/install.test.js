@@ -47,7 +47,7 @@ const assertServes = async (t, command) => {
   const browser = clientFor(server.url);
   const page = await ok(browser.get('/app/delete-account'));
   const [script] = /\/app\/assets\/[^"]+\.js/.exec(page);
-  assert.match(await ok(browser.get(script)), /Not Validated/);
+  assert.match(await ok(browser.get(script)), /Create account/);
 
   // Run by its own name this time, as from a shell.
   const shell = { env: { ...env, PATH: process.env.PATH }, cwd: env.DATA_DIR };
@@ -70,6 +70,14 @@ describe('the installed command serves the API and the app', { concurrency: 2 },
     const [tarball] = await readdir(folder);
     await mkdir(prefix);
     await run('npm', ['install', '--global', '--prefix', prefix, tarball], { cwd: folder });
+    await assertNoPhoneTools(prefix);
+    await assertServes(t, join(prefix, 'bin', NAME));
+  });
+
+  test('from a git URL, installed globally', async t => {
+    const prefix = await makeFolder(t);
+    const url = `git+${pathToFileURL(CHECKOUT)}`;
+    await run('npm', ['install', '--global', '--prefix', prefix, url], { cwd: prefix });
     await assertNoPhoneTools(prefix);
     await assertServes(t, join(prefix, 'bin', NAME));
   });
