@@ -36,7 +36,8 @@ const scrubException = ({ type, mechanism, stacktrace }) => ({
 export const scrubEvent = event => ({
   event_id: event.event_id,
   timestamp: event.timestamp,
-  platform: event.platform,
+  // Sentry applies source maps only to this platform's reports.
+  platform: 'javascript',
   level: event.level,
   release: event.release,
   environment: event.environment,

@@ -3,6 +3,8 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { text } from 'node:stream/consumers';
 
+import { Platform } from 'react-native';
+
 // The real SDK with its own transport, sending to a server that keeps what arrives.
 jest.dontMock('@sentry/react-native');
 const Sentry = require('@sentry/react-native');
@@ -72,6 +74,10 @@ describe('with a DSN', () => {
     reportCrash(Object.assign(new TypeError('oops'), { stack }));
 
     const [event] = await sentEvents();
+    expect(event).toMatchObject({
+      platform: 'javascript',
+      contexts: { os: { name: Platform.OS } },
+    });
     expect(event.exception.values).toMatchObject([
       {
         type: 'TypeError',
