@@ -8,6 +8,40 @@ import globals from 'globals';
 
 import { zones } from './layers.js';
 
+// Node and Chromium have these, so no test would miss them before a phone did.
+const notInHermes = restriction => ({ ...restriction, message: "The phones' engine lacks this." });
+
+const MISSING_GLOBALS = ['structuredClone', 'TextDecoder', 'Iterator', 'FinalizationRegistry'].map(
+  name => notInHermes({ name }),
+);
+
+const MISSING_PROPERTIES = [
+  { property: 'toSorted' },
+  { object: 'Array', property: 'fromAsync' },
+  { object: 'Map', property: 'groupBy' },
+  { object: 'Object', property: 'groupBy' },
+  { object: 'RegExp', property: 'escape' },
+  { object: 'AbortSignal', property: 'any' },
+  { object: 'AbortSignal', property: 'timeout' },
+  { object: 'URL', property: 'canParse' },
+  { object: 'URL', property: 'parse' },
+  { object: 'crypto', property: 'randomUUID' },
+  { object: 'crypto', property: 'subtle' },
+].map(notInHermes);
+
+const ITERATOR_HELPER = '/^(drop|every|filter|find|flatMap|forEach|map|reduce|some|take|toArray)$/';
+
+const MISSING_SYNTAX = [
+  "MemberExpression[object.name='Intl'][property.name!=/^(Collator|DateTimeFormat|NumberFormat)$/]",
+  `MemberExpression[property.name=${ITERATOR_HELPER}]` +
+    "[object.callee.property.name=/^(entries|keys|matchAll|values)$/][object.callee.object.name!='Object']",
+].map(selector => notInHermes({ selector }));
+
+const COLOR_LITERAL = {
+  selector: 'Literal[value=/^(#[0-9a-f]{3,8}$|(rgb|hsl)a?\\()/i]',
+  message: 'Colours belong in the theme.',
+};
+
 export default [
   { ignores: ['dist/', 'mobile/android/', 'mobile/ios/', 'mobile/vendor/'] },
   js.configs.recommended,
@@ -65,6 +99,19 @@ export default [
   {
     files: ['mobile/web/**', '**/*.web.js', 'e2e/**', 'bench/**'],
     languageOptions: { globals: globals.browser },
+  },
+  {
+    files: ['mobile/App.js', 'mobile/index.js', 'mobile/src/**', 'rules/**'],
+    ignores: ['**/*.web.js', 'rules/test/**'],
+    rules: {
+      'no-restricted-globals': ['error', ...MISSING_GLOBALS],
+      'no-restricted-properties': ['error', ...MISSING_PROPERTIES],
+      'no-restricted-syntax': ['error', ...MISSING_SYNTAX, COLOR_LITERAL],
+    },
+  },
+  {
+    files: ['mobile/src/theme/**'],
+    rules: { 'no-restricted-syntax': ['error', ...MISSING_SYNTAX] },
   },
   { files: ['mobile/test/**'], languageOptions: { globals: globals.jest } },
 ];
