@@ -5,6 +5,7 @@ import { ThemeProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import ErrorBoundary from './src/components/ErrorBoundary';
+import TapShield from './src/components/TapShield';
 import Toast from './src/features/toasts/components/Toast';
 import AppStack from './src/navigation/AppStack';
 import StoreGate from './src/store/StoreGate';
@@ -21,6 +22,7 @@ const App = () => (
               <Toast />
             </StoreGate>
           </ErrorBoundary>
+          <TapShield />
         </ThemeProvider>
       </KeyboardProvider>
     </SafeAreaProvider>

@@ -1,67 +1,91 @@
 import axios from 'axios';
 
 import { noteFailedRequest } from '../services/crashReports';
-import { ApiError } from './ApiError';
+import { cancelled, signedOut } from './ApiError';
+import { errorOf } from './replies';
 
 const TIMEOUT_MS = 15000;
+const SHORTEST_REPEAT_MS = 2000;
 
-const signedOut = () => new ApiError({ status: 0, code: 'signed_out', message: 'Signed out.' });
+/** Runs `job` with a signal that follows all of these. React Native has no `AbortSignal.any`. */
+const withAnySignal = async (signals, job) => {
+  const controller = new AbortController();
+  const abort = () => controller.abort();
+  signals.forEach(signal => (signal.aborted ? abort() : signal.addEventListener('abort', abort)));
+  try {
+    return await job(controller.signal);
+  } finally {
+    signals.forEach(signal => signal.removeEventListener('abort', abort));
+  }
+};
 
-const unanswered = () =>
-  new ApiError({ status: 0, code: 'unanswered', message: 'The server cannot be reached.' });
+const sessionOf = token => ({ token, requests: new AbortController() });
 
-// A wifi sign-in page also answers 200, and must not pass for a saved match.
-const isWebPage = ({ status, headers }) => status < 400 && /html/.test(headers['content-type']);
-
-// An export is asked for as text, so its refusal arrives unparsed.
-const refusalIn = ({ data, headers }) =>
-  (typeof data === 'string' && /json/.test(headers['content-type']) ? JSON.parse(data) : data)
-    ?.error;
-
-/** Speaks HTTP for one sign-in at a time. It is told its token, and knows nothing of the store. */
+/**
+ * Speaks HTTP for one sign-in at a time. It is told its token, and knows nothing of the store.
+ * A call takes axios's options, such as `timeout`, `signal` and `headers`, and these:
+ * - `expect`: a key of the reply, without which the reply is somebody else's;
+ * - `quiet`: a proxy may cut this long request, so an unknown outcome does not mean offline;
+ * - `once`: a write that is not repeated when its reply is lost;
+ * - `token`: sent in place of the sign-in's, on a request that neither ends with it nor ends it.
+ */
 export const createClient = ({ baseURL, onReachable, onUnauthorized }) => {
-  const http = axios.create({ baseURL, timeout: TIMEOUT_MS, validateStatus: null });
-  let session = { token: null, requests: new AbortController() };
+  const http = axios.create({ baseURL, validateStatus: null });
+  let session = sessionOf(null);
 
-  const request = async (method, path, options) => {
-    const { token, requests } = session;
-    const response = await http
-      .request({
-        method,
-        url: path,
-        headers: token ? { Authorization: `Bearer ${token}` } : {},
-        signal: requests.signal,
-        ...options,
-      })
-      .catch(error => {
-        if (!axios.isAxiosError(error)) throw error;
-      });
+  const attempt = async ({ token, requests }, { signal, headers, ...config }) => {
+    const response = await withAnySignal([requests.signal, signal].filter(Boolean), either =>
+      http.request({
+        ...config,
+        headers: { ...headers, ...(token && { Authorization: `Bearer ${token}` }) },
+        signal: either,
+      }),
+    ).catch(error => {
+      if (!axios.isAxiosError(error)) throw error;
+    });
     if (requests.signal.aborted) throw signedOut();
+    if (signal?.aborted) throw cancelled();
 
-    const answered = Boolean(response) && !isWebPage(response);
-    onReachable(answered);
-    if (answered && response.status < 400) return response.data;
+    return { error: errorOf(response, config), data: response?.data };
+  };
 
-    noteFailedRequest({ method, path, status: response?.status });
-    if (!answered) throw unanswered();
-    const refusal = refusalIn(response);
-    if (response.status === 401 && token) {
-      onUnauthorized(refusal?.code);
+  const request = async (method, url, { quiet, once, token, timeout = TIMEOUT_MS, ...rest }) => {
+    const sender = token ? sessionOf(token) : session;
+    const deadline = Date.now() + timeout;
+    const send = within => attempt(sender, { method, url, timeout: within, ...rest });
+
+    let { error, data } = await send(timeout);
+    // The server answers a repeated write as it did the first, which is the quickest way to know.
+    const timeLeft = deadline - Date.now();
+    if (error?.replyLost && method !== 'GET' && !once && timeLeft >= SHORTEST_REPEAT_MS) {
+      const repeat = await send(timeLeft);
+      // A fault or a rate limit this time says nothing about the first.
+      const settles = !repeat.error || repeat.error.final || repeat.error.status === 401;
+      if (settles) ({ error, data } = repeat);
+    }
+
+    if (quiet && error?.unknown) throw error;
+    onReachable(!error?.unanswered);
+    if (!error) return data;
+
+    noteFailedRequest({ method, path: url, status: error.status || undefined });
+    if (error.status === 401 && sender.token && !token) {
+      onUnauthorized(error.code);
       throw signedOut();
     }
-    throw new ApiError({ ...refusal, status: response.status });
+    throw error;
   };
 
   return {
     /** Requests of the sign-in before are cut off, so a late reply never reaches the next one. */
     setToken: token => {
       session.requests.abort();
-      session = { token, requests: new AbortController() };
+      session = sessionOf(token);
     },
     get: (path, params, options) => request('GET', path, { params, ...options }),
     post: (path, data = {}, options) => request('POST', path, { data, ...options }),
-    put: (path, data = {}) => request('PUT', path, { data }),
-    patch: (path, data) => request('PATCH', path, { data }),
-    delete: path => request('DELETE', path),
+    put: (path, data = {}, options) => request('PUT', path, { data, ...options }),
+    patch: (path, data, options) => request('PATCH', path, { data, ...options }),
+    delete: (path, options) => request('DELETE', path, { ...options }),
   };
 };

@@ -4,6 +4,9 @@ import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, MAX_SHEET_WIDTH, radius, spacing } from '../theme';
+import { guardPress } from './taps';
+import TapShield from './TapShield';
+import { LockedContext } from './Touchable';
 import { useModalTurn } from './useModalTurn';
 
 /** A panel that rises from the bottom, clear of the keyboard, for as long as it is rendered. */
@@ -22,7 +25,7 @@ const BottomModal = ({ label, tall, onClose, children }) => {
       backdropOpacity={0.75}
       statusBarTranslucent
       navigationBarTranslucent
-      onBackdropPress={onClose}
+      onBackdropPress={guardPress(onClose)}
       onBackButtonPress={onClose}
       onAccessibilityEscape={onClose}
       style={styles.modal}
@@ -36,9 +39,10 @@ const BottomModal = ({ label, tall, onClose, children }) => {
           style={[styles.panel, tall && styles.tall, { paddingBottom: insets.bottom + spacing[8] }]}
         >
           <View style={styles.handle} />
-          {children}
+          <LockedContext value={false}>{children}</LockedContext>
         </View>
       </KeyboardAvoidingView>
+      <TapShield />
     </Modal>
   );
 };

@@ -1,22 +1,24 @@
 import { StyleSheet, View } from 'react-native';
 
 import IconButton from './IconButton';
-import Text from './Text';
+import LiveText from './LiveText';
 
 /** Steps through periods. A missing handler means that there is nothing that way. */
 const Pager = ({ text, unit, onEarlier, onLater }) => (
   <View style={styles.pager}>
     <IconButton
+      repeatable
       icon="chevron-left"
       tone="accent"
       label={`Earlier ${unit}`}
       disabled={!onEarlier}
       onPress={onEarlier}
     />
-    <Text aria-live="polite" kind="label" align="center" style={styles.text}>
+    <LiveText kind="label" align="center" style={styles.text}>
       {text}
-    </Text>
+    </LiveText>
     <IconButton
+      repeatable
       icon="chevron-right"
       tone="accent"
       label={`Later ${unit}`}

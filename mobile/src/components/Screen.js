@@ -4,7 +4,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTextScale } from '../services/textScale';
 import { spacing } from '../theme';
+import { useFormStatus } from '../utils/formStatus';
 import ScreenContainer, { contentStyle } from './ScreenContainer';
+import { LockedContext } from './Touchable';
 
 const SHORTEST_FOR_A_FIXED_BAR = 600;
 
@@ -14,6 +16,7 @@ const SHORTEST_FOR_A_FIXED_BAR = 600;
  */
 const Screen = ({ actionBar, typed, inTabs, scrollRef, children, ...header }) => {
   const insets = useSafeAreaInsets();
+  const { saving } = useFormStatus();
   const roomy = useWindowDimensions().height / useTextScale() >= SHORTEST_FOR_A_FIXED_BAR;
   const fixed = Boolean(actionBar) && roomy && !typed;
   const clearOfHomeBar = !inTabs && { paddingBottom: insets.bottom + spacing[12] };
@@ -31,7 +34,7 @@ const Screen = ({ actionBar, typed, inTabs, scrollRef, children, ...header }) =>
           !fixed && clearOfHomeBar,
         ]}
       >
-        {children}
+        <LockedContext value={saving}>{children}</LockedContext>
         {actionBar && !fixed ? <View style={styles.atEnd}>{actionBar}</View> : null}
       </KeyboardAwareScrollView>
       {fixed && <View style={[styles.fixed, clearOfHomeBar]}>{actionBar}</View>}

@@ -4,6 +4,7 @@ import { TextInput } from 'react-native-paper';
 
 import { colors, radius, spacing, typography } from '../theme';
 import { useLargeText } from '../theme/useLargeText';
+import { useFormStatus } from '../utils/formStatus';
 import FieldError from './FieldError';
 import Icon from './Icon';
 import IconButton from './IconButton';
@@ -13,6 +14,7 @@ import Text from './Text';
 const TextField = ({ label, bare, icon, hint, error, secret, multiline, ...input }) => {
   const [shown, setShown] = useState(false);
   const largeText = useLargeText();
+  const { saving } = useFormStatus();
   const withIcon = Boolean(icon) && !largeText;
   return (
     <View style={styles.field}>
@@ -28,6 +30,7 @@ const TextField = ({ label, bare, icon, hint, error, secret, multiline, ...input
           aria-invalid={Boolean(error)}
           error={Boolean(error)}
           multiline={multiline}
+          editable={!saving}
           secureTextEntry={secret && !shown}
           keyboardAppearance="dark"
           maxFontSizeMultiplier={0}

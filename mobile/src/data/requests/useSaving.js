@@ -1,36 +1,48 @@
-import { useRef, useState } from 'react';
-import { useDispatch } from 'react-redux';
+import { useEffect, useRef, useState } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
 
-import { ApiError } from '../../api/ApiError';
-import { reportCrash } from '../../services/crashReports';
+import { useReportFormStatus } from '../../utils/formStatus';
 import { toastShown } from '../toasts/toastsSlice';
+import { failureText, OWN_MESSAGE_AT, SAFE_TO_REPEAT, WENT_THROUGH } from './failureText';
+import { reportBug } from './reportBug';
 
-export const SAVE_FAILED = "Couldn't save — try again";
-
-/** Refusals that speak for themselves, and the field beside which they do. */
-const OWN_MESSAGE_AT = { wrong_credentials: 'password', email_taken: 'email', bad_code: 'code' };
+export { SAVE_FAILED } from './failureText';
 
 const showInForm = (form, error) => {
+  if (error.unknown) form.setError('root', { message: SAFE_TO_REPEAT });
+  if (!error.refused) return;
   const field = OWN_MESSAGE_AT[error.code] ?? error.field;
   const known = field === 'score' || field in form.getValues();
   form.setError(known ? field : 'root', { message: error.message });
 };
 
 /**
- * Runs one change at a time, so a double tap does nothing twice, and reports its failure.
- * `saving` is the name given to the running change, for its button's spinner.
+ * Runs one change at a time and says truly how it ended. Its `form` is locked meanwhile.
+ * `saving` is the name given to the running change, for its button's spinner, and `unknown` says
+ * that an earlier one may have gone through. `failure` is the toast for work that saves nothing.
  */
-export const useSaving = ({ form, failure = SAVE_FAILED } = {}) => {
+export const useSaving = ({ form, failure } = {}) => {
   const dispatch = useDispatch();
   const running = useRef(false);
   const [saving, setSaving] = useState(null);
+  const [unsettled, setUnsettled] = useState(null);
+  useReportFormStatus('saving', Boolean(form && saving));
+  useReportFormStatus('unknown', Boolean(form && unsettled));
+
+  const wentThrough = useSelector(state => Boolean(unsettled?.selectDone?.(state)));
+  useEffect(() => {
+    if (!wentThrough || saving) return;
+    setUnsettled(null);
+    form?.clearErrors('root');
+    dispatch(toastShown(WENT_THROUGH));
+  }, [dispatch, form, saving, wentThrough]);
 
   const report = error => {
-    if (!(error instanceof ApiError)) reportCrash(error);
-    else if (error.signedOut) return;
-    else if (error.code === 'stale_version') return dispatch(toastShown(error.message));
-    else if (form && error.status < 500 && error.code) showInForm(form, error);
-    if (!OWN_MESSAGE_AT[error.code]) dispatch(toastShown(failure));
+    reportBug(error);
+    if (error.abandoned) return;
+    if (error.unknown) setUnsettled(error);
+    if (form) showInForm(form, error);
+    if (!OWN_MESSAGE_AT[error.code]) dispatch(toastShown(failure ?? failureText(error)));
   };
 
   const save = async (change, name = 'save') => {
@@ -39,6 +51,7 @@ export const useSaving = ({ form, failure = SAVE_FAILED } = {}) => {
     setSaving(name);
     try {
       await change();
+      setUnsettled(null);
     } catch (error) {
       report(error);
     } finally {
@@ -47,5 +60,5 @@ export const useSaving = ({ form, failure = SAVE_FAILED } = {}) => {
     }
   };
 
-  return { save, saving };
+  return { save, saving, unknown: Boolean(unsettled) };
 };

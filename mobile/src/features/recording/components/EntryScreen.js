@@ -31,8 +31,6 @@ const EntryScreen = ({ form, notice, disabledReason, actions, children, ...scree
       scrollRef={scroll}
       actionBar={
         <ActionBar
-          key={entry.id}
-          decisive
           sentence={disabledReason || entrySentence(entry, me)}
           error={errors.root?.message}
         >

@@ -9,6 +9,7 @@ import { colors, radius } from '../../../theme';
 const GamesStepper = ({ label, games, onChange }) => {
   const step = (icon, words, next) => (
     <IconButton
+      repeatable
       icon={icon}
       tone="accent"
       label={`${label}: ${words}`}
