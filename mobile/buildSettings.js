@@ -5,9 +5,15 @@ const SETTINGS = ['SQUASH_SERVER_URL', 'SQUASH_SENTRY_DSN'];
 const settingsKey = () => JSON.stringify(SETTINGS.map(name => process.env[name]));
 
 const checkReleaseSettings = () => {
-  const address = process.env.SQUASH_SERVER_URL;
-  if (URL.canParse(address) && new URL(address).protocol === 'https:') return;
-  throw new Error("A release needs SQUASH_SERVER_URL set to the server's https:// address.");
+  const { SQUASH_SERVER_URL: address, SQUASH_LINK_HOST: linkHost } = process.env;
+  const { protocol, hostname } = URL.canParse(address) ? new URL(address) : {};
+  if (protocol !== 'https:') {
+    throw new Error("A release needs SQUASH_SERVER_URL set to the server's https:// address.");
+  }
+  // Only Xcode sets this. With another host, the server's links would open in the browser.
+  if (linkHost !== undefined && linkHost !== hostname) {
+    throw new Error(`Set SQUASH_LINK_HOST to ${hostname} in the Xcode target's build settings.`);
+  }
 };
 
 module.exports = { checkReleaseSettings, SETTINGS, settingsKey };

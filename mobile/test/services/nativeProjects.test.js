@@ -3,6 +3,7 @@ import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { name as componentName } from '../../app.json';
+import { checkReleaseSettings } from '../../buildSettings';
 import { version } from '../../package.json';
 
 const inMobile = file => path.join(__dirname, '../..', file);
@@ -51,6 +52,21 @@ describe('Android', () => {
     );
     expect(read('android/app/build.gradle')).toContain(`versionName "${version}"`);
   });
+
+  test("it claims the links of the server's app, on a host that Gradle fills in", () => {
+    const [filter] = captures(
+      read(`${MAIN}/AndroidManifest.xml`),
+      /autoVerify="true">([^]+?)<\/intent-filter>/g,
+    );
+    const [placeholder] = captures(filter, /host="\$\{(\w+)\}" android:pathPrefix="\/app\/"/g);
+
+    expect(captures(filter, /android\.intent\.\w+\.(\w+)/g)).toEqual([
+      'VIEW',
+      'DEFAULT',
+      'BROWSABLE',
+    ]);
+    expect(read('android/app/build.gradle')).toContain(`manifestPlaceholders.put("${placeholder}"`);
+  });
 });
 
 describe('iOS', () => {
@@ -86,7 +102,32 @@ describe('iOS', () => {
   });
 
   test('it starts the registered component, and has the version of the package', () => {
-    expect(read('ios/SquashMatchRecord/AppDelegate.swift')).toContain(`"${componentName}"`);
+    expect(read('ios/SquashMatchRecord/SceneDelegate.swift')).toContain(`"${componentName}"`);
     expect(captures(project, /MARKETING_VERSION = (.+);/g)).toEqual([version, version]);
+  });
+
+  test('the scene delegate that it names is compiled', () => {
+    const [name] = captures(
+      read('ios/SquashMatchRecord/Info.plist'),
+      /\(PRODUCT_MODULE_NAME\)\.(\w+)/g,
+    );
+
+    expect(read(`ios/SquashMatchRecord/${name}.swift`)).toContain(
+      `class ${name}: UIResponder, UIWindowSceneDelegate`,
+    );
+    expect(project).toContain(`/* ${name}.swift in Sources */,`);
+  });
+
+  test("a release does not build while it claims another host's links", () => {
+    const [entitlements] = captures(project, /CODE_SIGN_ENTITLEMENTS = (.+);/g);
+    const [setting] = captures(read(`ios/${entitlements}`), /applinks:\$\((\w+)\)/g);
+    const [host] = captures(project, new RegExp(`${setting} = (.+);`, 'g'));
+    const env = jest.replaceProperty(process, 'env', { [setting]: host });
+
+    process.env.SQUASH_SERVER_URL = `https://${host}/`;
+    expect(checkReleaseSettings).not.toThrow();
+    process.env.SQUASH_SERVER_URL = 'https://club.example';
+    expect(checkReleaseSettings).toThrow(`Set ${setting} to club.example`);
+    env.restore();
   });
 });
