@@ -5,7 +5,7 @@ import { sql } from 'kysely';
 import { buildApp } from './app.js';
 import { isSqlite } from './db/dialect.js';
 import { readEpoch } from './db/epoch.js';
-import { openDatabase } from './db/open.js';
+import { openForServing } from './db/open.js';
 import { startHousekeeping } from './housekeeping.js';
 import { createLog } from './log.js';
 import { createMailer } from './mail/mailer.js';
@@ -40,7 +40,7 @@ const stopListening = async app => {
  * `extend(app, services)` may add to the app before it listens.
  */
 export const startServer = async (settings, { log = createLog(), extend } = {}) => {
-  const db = await openDatabase(settings);
+  const db = await openForServing(settings);
   // A commit group's savepoints would spill to a file. Commands keep that, for their large sorts.
   if (isSqlite(db)) await sql`pragma temp_store = memory`.execute(db);
   const mailer = createMailer(settings, log);

@@ -87,14 +87,18 @@ const load = async (trx, settings, path) => {
  * transaction, so a failure changes nothing. Returns `{ madeAt, accounts, matches, deletedAgain }`.
  */
 export const restore = (settings, path, { replace = false } = {}) =>
-  usingDatabase(settings, async db => {
-    const restored = await withExclusiveAccess(db, async trx => {
-      await ensureSafeToFill(trx, settings, replace);
-      return load(trx, settings, path);
-    }).catch(explain('Nothing was restored'));
+  usingDatabase(
+    settings,
+    async db => {
+      const restored = await withExclusiveAccess(db, async trx => {
+        await ensureSafeToFill(trx, settings, replace);
+        return load(trx, settings, path);
+      }).catch(explain('Nothing was restored'));
 
-    await finishErasures(db, settings)
-      .then(() => rewriteDatabase(db))
-      .catch(explain('The backup is restored, but "compact" has yet to erase deleted rows'));
-    return restored;
-  });
+      await finishErasures(db, settings)
+        .then(() => rewriteDatabase(db))
+        .catch(explain('The backup is restored, but "compact" has yet to erase deleted rows'));
+      return restored;
+    },
+    { patienceMs: 2000 },
+  );

@@ -1,15 +1,16 @@
 import { mkdirSync } from 'node:fs';
 
-import { Kysely } from 'kysely';
-
 import { OperatorError, reasonOf } from '../operator-error.js';
+import { Database } from './database.js';
 import { migrate } from './migrate.js';
 
 // Only the driver in use is loaded, which shortens the start.
-const dialectFor = async ({ databaseUrl, databaseFile }) =>
-  databaseUrl
-    ? (await import('./postgres.js')).postgresDialect(databaseUrl)
-    : (await import('./sqlite.js')).sqliteDialect(databaseFile);
+const connect = async ({ databaseUrl, databaseFile }, options) =>
+  new Database(
+    databaseUrl
+      ? (await import('./postgres.js')).postgresEngine(databaseUrl, options)
+      : (await import('./sqlite.js')).sqliteEngine(databaseFile, options),
+  );
 
 const makeDataDir = dataDir => {
   try {
@@ -20,11 +21,11 @@ const makeDataDir = dataDir => {
 };
 
 /** The database that the storage settings name, migrated, as a Kysely. Close it with `destroy`. */
-export const openDatabase = async settings => {
+export const openDatabase = async (settings, options = {}) => {
   makeDataDir(settings.dataDir);
   let db;
   try {
-    db = new Kysely({ dialect: await dialectFor(settings) });
+    db = await connect(settings, options);
     await migrate(db);
     return db;
   } catch (error) {
@@ -35,9 +36,17 @@ export const openDatabase = async settings => {
   }
 };
 
-/** Runs `work(db)` on a connection of its own. */
-export const usingDatabase = async (settings, work) => {
+/** As `openDatabase`, but once the migrations have taken their time, no request can hang on it. */
+export const openForServing = async settings => {
   const db = await openDatabase(settings);
+  if (!settings.databaseUrl) return db;
+  // The two overlap, since a restore knows a running server by its connection.
+  return openDatabase(settings, { isServing: true }).finally(() => db.destroy());
+};
+
+/** Runs `work(db)` on a connection of its own. */
+export const usingDatabase = async (settings, work, options) => {
+  const db = await openDatabase(settings, options);
   try {
     return await work(db);
   } finally {

@@ -1,23 +1,18 @@
-import { PostgresDialect } from 'kysely';
+import { PostgresAdapter, PostgresIntrospector, PostgresQueryCompiler } from 'kysely';
 import pg from 'pg';
 
-const MAX_NAMED_STATEMENTS = 300;
+import { createPostgresDriver } from './postgres-driver.js';
+import { createTurns } from './turns.js';
+
+// Short transactions may all be waiting for a long one's locks. With the two lanes for long jobs,
+// they still leave reads a connection.
+const MAX_CONNECTIONS = 10;
+const MAX_SHORT_TRANSACTIONS = 7;
+
+const CONNECT_TIMEOUT_MS = 5000;
 const RECONNECT_MS = 1000;
-const statementNames = new Map();
-
-const nameOf = text => {
-  if (!statementNames.has(text) && statementNames.size < MAX_NAMED_STATEMENTS) {
-    statementNames.set(text, `s${statementNames.size}`);
-  }
-  return statementNames.get(text);
-};
-
-/** Names its statements, so that PostgreSQL parses each once per connection. */
-class PreparingClient extends pg.Client {
-  query(text, values) {
-    return super.query({ name: values?.length ? nameOf(text) : undefined, text, values });
-  }
-}
+// Less than a phone waits, so that it hears of the failure.
+const ANSWER_TIMEOUT_MS = 10_000;
 
 const ignore = () => {};
 
@@ -29,24 +24,49 @@ const stayConnected = pool => {
   }, RECONNECT_MS).unref();
 };
 
-export const postgresDialect = connectionString => {
+const createPool = (connectionString, timeoutMs) => {
   const types = new pg.TypeOverrides();
   types.setTypeParser(pg.types.builtins.INT8, Number);
 
   const pool = new pg.Pool({
     application_name: 'squash-match-record',
-    Client: PreparingClient,
     connectionString,
-    connectionTimeoutMillis: 5000,
+    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    // The first is for a database that is silent; the second stops work that nobody awaits any more.
+    query_timeout: timeoutMs,
+    statement_timeout: timeoutMs,
     // A process that hangs must not hold its players' locks for ever.
     idle_in_transaction_session_timeout: 60_000,
+    // A silent database never acknowledges a goodbye.
+    allowExitOnIdle: true,
     keepAlive: true,
+    max: MAX_CONNECTIONS,
     min: 1,
+    pipeline: true,
     types,
   });
   // A lost connection fails its own query and leaves the pool. Unheard, it would end the process.
   pool.on('error', ignore);
   pool.on('connect', client => client.on('error', ignore));
   stayConnected(pool);
-  return new PostgresDialect({ pool });
+  return pool;
+};
+
+/** The parts of a `Database` on PostgreSQL. A server's waits are bounded, and a command's are not. */
+export const postgresEngine = (connectionString, { isServing = false }) => {
+  const timeoutMs = isServing ? ANSWER_TIMEOUT_MS : undefined;
+  const pool = createPool(connectionString, timeoutMs);
+  const turns = createTurns(MAX_SHORT_TRANSACTIONS, timeoutMs);
+  return {
+    dialect: {
+      createAdapter: () => new PostgresAdapter(),
+      createIntrospector: db => new PostgresIntrospector(db),
+      createQueryCompiler: () => new PostgresQueryCompiler(),
+    },
+    drivers: {
+      main: createPostgresDriver(pool, { turns, destroy: () => pool.end() }),
+      longReads: createPostgresDriver(pool),
+      longWrites: createPostgresDriver(pool),
+    },
+  };
 };

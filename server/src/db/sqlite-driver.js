@@ -1,4 +1,7 @@
-const MAX_CACHED_STATEMENTS = 300;
+import { setImmediate as nextTurn } from 'node:timers/promises';
+
+import { retryWhileBusy } from './sqlite-connection.js';
+
 const MAX_GROUP_SIZE = 64;
 
 const deferred = () => {
@@ -14,35 +17,19 @@ const deferred = () => {
  * savepoint, inside one real transaction. They share its sync to disk, and none of them returns
  * before that sync. Queries from outside wait for the group, so they never see what might still be
  * lost. It follows that using the outer `db` inside a transaction hangs.
+ *
+ * While another connection writes, transactions queue and reads go on.
  */
-export const createSqliteDriver = sqlite => {
-  const statements = new Map();
+export const createSqliteDriver = ({ sqlite, execute }, patienceMs) => {
   const waiting = [];
   let runningGroup = null;
-  let isScheduled = false;
+  let draining = null;
 
-  const statementFor = sql => {
-    let statement = statements.get(sql);
-    if (!statement) {
-      if (statements.size === MAX_CACHED_STATEMENTS) statements.clear();
-      statements.set(sql, (statement = sqlite.prepare(sql)));
-    }
-    return statement;
-  };
-
-  const run = sql => statementFor(sql).run();
-
-  const execute = ({ sql, parameters }) => {
-    const statement = statementFor(sql);
-    if (statement.reader) return { rows: statement.all(parameters) };
-    return { rows: [], numAffectedRows: BigInt(statement.run(parameters).changes) };
-  };
+  const run = sql => execute({ sql });
 
   const runGroup = async () => {
     const started = [];
     try {
-      // A deferred transaction would fail at its first write if another process wrote meanwhile.
-      run('begin immediate');
       while (waiting.length > 0 && started.length < MAX_GROUP_SIZE) {
         run('savepoint member');
         const member = waiting.shift();
@@ -58,21 +45,32 @@ export const createSqliteDriver = sqlite => {
       for (const member of started) member.outcome.resolve();
     } catch (error) {
       for (const member of started) member.outcome.reject(error);
-      if (started.length === 0) for (const member of waiting.splice(0)) member.turn.reject(error);
       if (sqlite.inTransaction) run('rollback');
+      if (started.length === 0) throw error;
     }
   };
 
-  const schedule = () => {
-    if (isScheduled || waiting.length === 0) return;
-    isScheduled = true;
-    setImmediate(() => {
-      runningGroup = runGroup().finally(() => {
-        runningGroup = null;
-        isScheduled = false;
-        schedule();
+  const startGroup = () => {
+    // A deferred transaction would fail at its first write if another process wrote meanwhile.
+    run('begin immediate');
+    const running = runGroup();
+    runningGroup = running.catch(() => {}).then(() => (runningGroup = null));
+    return running;
+  };
+
+  const drain = async () => {
+    while (waiting.length > 0) {
+      await nextTurn();
+      await retryWhileBusy(startGroup, patienceMs).catch(error => {
+        for (const member of waiting.splice(0)) member.turn.reject(error);
       });
-    });
+    }
+    draining = null;
+  };
+
+  const executeAlone = async query => {
+    while (runningGroup) await runningGroup;
+    return execute(query);
   };
 
   // A refusal waits for the sync too: it may rest on what an earlier member wrote.
@@ -88,10 +86,7 @@ export const createSqliteDriver = sqlite => {
 
     async executeQuery(query) {
       const { member } = this;
-      if (!member) {
-        while (runningGroup) await runningGroup;
-        return execute(query);
-      }
+      if (!member) return retryWhileBusy(() => executeAlone(query), patienceMs);
       try {
         return execute(query);
       } catch (error) {
@@ -108,14 +103,16 @@ export const createSqliteDriver = sqlite => {
     beginTransaction: async connection => {
       const member = { turn: deferred(), verdict: deferred(), outcome: deferred(), error: null };
       waiting.push(member);
-      schedule();
+      draining ??= drain();
       await member.turn.promise;
       connection.member = member;
     },
     commitTransaction: async connection => finish(connection, true),
     rollbackTransaction: async connection => finish(connection, false),
+    /** Resolves once every transaction that is queued now has had its turn. */
+    finishWaitingWrites: () => waiting.at(-1)?.turn.promise.catch(() => {}),
     destroy: async () => {
-      while (isScheduled) await new Promise(setImmediate);
+      while (draining) await draining;
       sqlite.close();
     },
   };

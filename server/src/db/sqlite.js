@@ -1,20 +1,19 @@
-import Database from 'better-sqlite3';
-import { SqliteAdapter, SqliteIntrospector, SqliteQueryCompiler } from 'kysely';
+import { sql, SqliteAdapter, SqliteIntrospector, SqliteQueryCompiler } from 'kysely';
 
+import { connect } from './sqlite-connection.js';
 import { createSqliteDriver } from './sqlite-driver.js';
+import { createThreadDriver } from './sqlite-thread-driver.js';
 
-const PRAGMAS = [
-  // Deleted text is overwritten, which only helps if it has been so since the file was made.
-  'secure_delete = on',
-  'journal_mode = wal',
-  // In WAL mode the default does not sync at each commit.
-  'synchronous = full',
-  'foreign_keys = on',
-  // 8 MB holds the indexes' upper levels; the system's own cache serves the rest.
-  'cache_size = -8000',
-  // Fewer, larger checkpoints copy a busy page once instead of many times. This is 64 MB.
-  'wal_autocheckpoint = 16000',
-];
+// Fewer, larger checkpoints copy a busy page once instead of many times. This is 64 MB.
+const CHECKPOINT_PAGES = 16_000;
+
+// How long a write waits for another connection's, which may be a rewrite of the whole file.
+const PATIENCE_MS = 120_000;
+
+// 8 MB of cache holds the indexes' upper levels; the system's own cache serves the rest.
+const MAIN = ['cache_size = -8000', `wal_autocheckpoint = ${CHECKPOINT_PAGES}`, 'busy_timeout = 0'];
+const LONG_READS = ['cache_size = -2000', 'query_only = on'];
+const LONG_WRITES = ['cache_size = -8000', 'wal_autocheckpoint = 0', 'busy_timeout = 50'];
 
 /** Makes Kysely migrate in one transaction, which is also the lock between two processes. */
 class TransactionalAdapter extends SqliteAdapter {
@@ -23,13 +22,35 @@ class TransactionalAdapter extends SqliteAdapter {
   }
 }
 
-export const sqliteDialect = file => {
-  const sqlite = new Database(file);
-  for (const pragma of PRAGMAS) sqlite.pragma(pragma);
+/** The parts of a `Database` on a SQLite file. */
+export const sqliteEngine = (file, { patienceMs = PATIENCE_MS }) => {
+  const connection = connect(file, MAIN);
+  const main = createSqliteDriver(connection, patienceMs);
+
+  const aroundLongWrite = async (job, db) => {
+    await main.finishWaitingWrites();
+    // Or the next short write would copy all of the job's pages, on the thread that serves.
+    connection.sqlite.pragma('wal_autocheckpoint = 0');
+    try {
+      return await job();
+    } finally {
+      // The job has committed whether or not this finds room, and a later checkpoint tries again.
+      await sql`pragma wal_checkpoint(passive)`.execute(db).catch(() => {});
+      connection.sqlite.pragma(`wal_autocheckpoint = ${CHECKPOINT_PAGES}`);
+    }
+  };
+
   return {
-    createAdapter: () => new TransactionalAdapter(),
-    createDriver: () => createSqliteDriver(sqlite),
-    createIntrospector: db => new SqliteIntrospector(db),
-    createQueryCompiler: () => new SqliteQueryCompiler(),
+    dialect: {
+      createAdapter: () => new TransactionalAdapter(),
+      createIntrospector: db => new SqliteIntrospector(db),
+      createQueryCompiler: () => new SqliteQueryCompiler(),
+    },
+    drivers: {
+      main,
+      longReads: createThreadDriver({ file, pragmas: LONG_READS, patienceMs }),
+      longWrites: createThreadDriver({ file, pragmas: LONG_WRITES, patienceMs }),
+    },
+    aroundLongWrite,
   };
 };

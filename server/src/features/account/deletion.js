@@ -41,11 +41,13 @@ export const previewDeletion = async (db, playerId) => {
  * gone even if that second step fails, so such a failure is logged and left to housekeeping.
  */
 export const deleteAccount = async ({ db, settings, log }, playerId) => {
-  await withPlayersLocked(
-    db,
-    playerId,
-    trx => rivalIdsOf(trx, playerId),
-    async ({ trx }) => applyDeletionRules(trx, await requireAccount(trx, playerId)),
+  await db.longWrite(lane =>
+    withPlayersLocked(
+      lane,
+      playerId,
+      trx => rivalIdsOf(trx, playerId),
+      async ({ trx }) => applyDeletionRules(trx, await requireAccount(trx, playerId)),
+    ),
   );
   await finishErasures(db, settings).catch(error => log('finishErasures failed', error));
 };
