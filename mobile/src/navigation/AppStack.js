@@ -13,6 +13,7 @@ import { navigationTheme } from '../theme';
 import { guardScreen } from './guardScreen';
 import { linkingFrom, openedToDelete } from './linking';
 import { screensOf } from './screens';
+import { topScreenOnly } from './topScreenOnly';
 
 const Stack = createNativeStackNavigator();
 
@@ -61,7 +62,11 @@ const AppStack = () => {
         documentTitle={{ enabled: false }}
         onReady={() => setReady(true)}
       >
-        <Stack.Navigator screenLayout={guardScreen} screenOptions={{ headerShown: false }}>
+        <Stack.Navigator
+          UNSTABLE_router={topScreenOnly}
+          screenLayout={guardScreen}
+          screenOptions={{ headerShown: false }}
+        >
           <Stack.Group navigationKey={stage}>
             {screensOf(stage).map(({ name, component }) => (
               <Stack.Screen

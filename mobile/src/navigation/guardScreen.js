@@ -1,4 +1,5 @@
 import ErrorBoundary from '../components/ErrorBoundary';
+import { FormStatusProvider } from '../utils/formStatus';
 
 /** A navigator's `screenLayout`: a crash stays within its screen, and the rest keeps working. */
 export const guardScreen = ({ navigation, children }) => {
@@ -8,7 +9,7 @@ export const guardScreen = ({ navigation, children }) => {
       recovery={canGoBack ? 'Go back' : 'Try again'}
       onRecover={canGoBack ? () => navigation.goBack() : undefined}
     >
-      {children}
+      <FormStatusProvider>{children}</FormStatusProvider>
     </ErrorBoundary>
   );
 };
