@@ -3,13 +3,16 @@
 
 const isApi = ({ pathname }) => !pathname.startsWith('/app/');
 
-/** Handles the API requests whose "METHOD /path?query" fits. Returns a way to stop. */
-const intercept = async (phone, pattern, handle) => {
-  const handler = route => {
-    const { pathname, search } = new URL(route.request().url());
-    const fits = pattern.test(`${route.request().method()} ${pathname}${search}`);
-    return fits ? handle(route) : route.fallback();
-  };
+/** A request as "METHOD /path?query". */
+export const lineOf = request => {
+  const { pathname, search } = new URL(request.url());
+  return `${request.method()} ${pathname}${search}`;
+};
+
+/** Handles the API requests whose line fits. Returns a way to stop. */
+export const intercept = async (phone, pattern, handle) => {
+  const handler = route =>
+    pattern.test(lineOf(route.request())) ? handle(route) : route.fallback();
   await phone.context.route(isApi, handler);
   return () => phone.context.unroute(isApi, handler);
 };
@@ -34,23 +37,35 @@ export const loseSignal = async phone => {
   return reconnecting(phone, stop);
 };
 
+/** A fate for a request: the server does it, and the phone gets `answer` for a reply. */
+export const afterCommit = answer => async route => {
+  await route.fetch();
+  return answer(route);
+};
+
+export const noReply = route => route.abort();
+
+/**
+ * The next request that fits meets `first`, and every request after it `rest`.
+ * Returns a way to reconnect.
+ */
+export const breakFrom = async (phone, pattern, first, rest = first) => {
+  let broken = false;
+  const stopRest = await intercept(phone, /./, route => (broken ? rest(route) : route.fallback()));
+  const stopFirst = await intercept(phone, pattern, route => {
+    if (broken) return route.fallback();
+    broken = true;
+    return first(route);
+  });
+  return reconnecting(phone, () => Promise.all([stopFirst(), stopRest()]));
+};
+
 /**
  * The next request that fits reaches the server, and the signal is lost before its reply.
  * Returns a way to reconnect.
  */
-export const loseReply = async (phone, pattern) => {
-  let lost = false;
-  const stopDropping = await intercept(phone, /./, route =>
-    lost ? route.abort() : route.fallback(),
-  );
-  const stopWatching = await intercept(phone, pattern, async route => {
-    if (lost) return route.fallback();
-    lost = true;
-    await route.fetch();
-    return route.abort();
-  });
-  return reconnecting(phone, () => Promise.all([stopWatching(), stopDropping()]));
-};
+export const loseReply = (phone, pattern) =>
+  breakFrom(phone, pattern, afterCommit(noReply), noReply);
 
 /** Leaves requests unanswered. Returns a way to let them, and later ones, through. */
 export const holdRequests = async (phone, pattern) => {

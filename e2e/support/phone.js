@@ -1,3 +1,5 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
 import { MIDDAY_ZONE } from './calendar.js';
 import { PATIENCE_MS } from './waiting.js';
 
@@ -52,6 +54,20 @@ export const openPhone = async (browser, url, settings = {}) => {
     tap: async name => {
       phone.taps += 1;
       await (name.click ? name : control(name).last()).click();
+    },
+    /** Taps one spot twice. Each tap carries its own time, so a busy machine cannot part them. */
+    doubleTap: async (name, gapMs = 200) => {
+      const target = name.click ? name : control(name).last();
+      await target.click({ trial: true });
+      const { x, y, width, height } = await target.boundingBox();
+      const spot = { x: x + width / 2, y: y + height / 2, button: 'left', clickCount: 1 };
+      const start = Date.now();
+      for (const at of [start, start + gapMs]) {
+        await sleep(Math.max(0, at - Date.now()));
+        for (const type of ['mousePressed', 'mouseReleased']) {
+          await devtools.send('Input.dispatchMouseEvent', { type, ...spot, timestamp: at / 1000 });
+        }
+      }
     },
     type: (name, value) => phone.field(name).fill(value),
     sees: words => text(words).first().waitFor(),

@@ -6,8 +6,8 @@ export const PATIENCE_MS = 30000;
 const RETRY_MS = 50;
 
 /** Repeats `check` until its assertions hold, and returns what it returns. */
-export const eventually = async check => {
-  const deadline = Date.now() + PATIENCE_MS;
+export const eventually = async (check, patience = PATIENCE_MS) => {
+  const deadline = Date.now() + patience;
   for (;;) {
     try {
       return await check();
