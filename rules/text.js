@@ -1,9 +1,13 @@
-import { transliterate } from 'transliteration';
-
 // Control characters, and the marks that would reorder the text around a name.
 const UNPRINTABLE = /[^\P{Cc}\n]|[\u202A-\u202E\u2066-\u2069]/gu;
-const NOT_SEARCHABLE = /[^\p{L}\p{N}]|\p{Default_Ignorable_Code_Point}/gu;
-const NOT_ASCII = /[\u0080-\u{10FFFF}]/gu;
+const UNSPOKEN = /[\p{M}\p{Default_Ignorable_Code_Point}]/gu;
+const WORD = /[\p{L}\p{N}]+/gu;
+
+// Letters that pass for a Latin one, though Unicode does not count them as that one with an accent.
+const LOOK_ALIKES = { a: 'аα', c: 'с', d: 'đð', e: 'еε', i: 'ıі', l: 'ł', o: 'øоο', p: 'рρ', y: 'у' };
+const PLAIN_LETTER = new Map(
+  Object.entries(LOOK_ALIKES).flatMap(([plain, others]) => [...others].map(one => [one, plain])),
+);
 
 /** Text as it is stored and shown, with its line breaks. */
 export const tidyParagraphs = text =>
@@ -12,18 +16,19 @@ export const tidyParagraphs = text =>
 /** Text as it is stored and shown, on one line. */
 export const tidyLine = text => tidyParagraphs(text).replace(/\s+/g, ' ');
 
-/**
- * The key by which names are searched and compared: no case, accents, spaces or punctuation.
- * A letter with no Latin spelling stands for itself, so that every script can be found.
- */
+/** The runs of letters and digits in a text, in lower case. */
+export const wordsOf = text =>
+  text.normalize('NFKC').toLowerCase().replace(UNSPOKEN, '').match(WORD) ?? [];
+
+/** Rewrites each letter outside ASCII as `spell(letter)`. */
+export const respell = (text, spell) => text.replace(/[\u0080-\u{10FFFF}]/gu, spell);
+
+/** A text without case, accents, spaces or punctuation: what is left of it at a glance. */
 export const fold = text =>
-  text
-    .normalize('NFKC')
-    .toLowerCase()
-    .replace(NOT_SEARCHABLE, '')
-    .replace(NOT_ASCII, letter => transliterate(letter) || letter)
-    .toLowerCase()
-    .replace(NOT_SEARCHABLE, '');
+  respell(
+    wordsOf(text).join('').normalize('NFD').replace(UNSPOKEN, ''),
+    letter => PLAIN_LETTER.get(letter) ?? letter,
+  );
 
 /** Counts as a person would, where `length` counts many emoji and rarer letters twice. */
 export const characterCount = text => Array.from(text).length;

@@ -1,39 +1,78 @@
 import { sql } from 'kysely';
 
 import { MAX_PLAYERS_FOUND } from '../../../../rules/players.js';
+import { searchKey, searchText } from '../../../../rules/search.js';
 import { prepared } from '../../db/prepared.js';
+import { hasEveryWord, hasExactName, nameIndex, startsWith } from '../../name-index.js';
 import { matchSides } from '../matches/sides.js';
 
-const findPlayers = prepared((db, $) => {
-  const confirmedRivals = db
-    .selectFrom(matchSides(db))
-    .select('rival_id')
-    .where('player_id', '=', $.playerId)
-    .where('status', '=', 'approved');
-  const blockers = db
-    .selectFrom('blocks')
-    .select('blocker_id')
-    .where('blocked_id', '=', $.playerId);
+export const playerIndex = nameIndex('profiles', 'player_fragments');
 
-  return (
-    db
-      .selectFrom('profiles as p')
-      .leftJoin('venues as v', 'v.id', 'p.home_venue_id')
-      .select(['p.id', 'display_name', 'p.country', 'region', 'visibility', 'home_venue_id'])
-      .select(['v.name', 'v.city', eb => eb('p.id', 'in', confirmedRivals).as('has_played')])
-      .where('p.name_key', 'like', sql`'%' || ${$.key} || '%'`)
-      .where('visibility', '<>', 'private')
-      .where('p.id', '<>', $.playerId)
-      .where('p.id', 'not in', blockers)
-      .orderBy(sql`p.name_key = ${$.key}`, 'desc')
-      // Among many namesakes, the one already played must not fall off the list.
-      .orderBy('has_played', 'desc')
-      .orderBy(sql`p.name_key like ${$.key} || '%'`, 'desc')
-      .orderBy('p.name_key')
-      .orderBy('p.id')
-      .limit(sql.lit(MAX_PLAYERS_FOUND))
-  );
+/** The columns by which a name is found. A deleted player has none. */
+export const nameColumns = name => ({
+  name_key: name && searchKey(name),
+  search_text: name && searchText([name]),
 });
+
+/** Has searches find a player by this name and no earlier one. Null leaves no trace of any. */
+export const indexPlayerName = async (trx, playerId, name) => {
+  const isPlayer = sql`id = ${playerId}`;
+  await playerIndex.remove(trx, isPlayer);
+  await trx.updateTable('profiles').set(nameColumns(name)).where(isPlayer).execute();
+  await playerIndex.add(trx, isPlayer);
+};
+
+const selectRivals = (db, $) =>
+  db.selectFrom(matchSides(db)).select('rival_id').where('player_id', '=', $.playerId);
+
+const selectConfirmedRivals = (db, $) => selectRivals(db, $).where('status', '=', 'approved');
+
+const isNameable = $ => sql`(
+  visibility <> 'private' and id <> ${$.playerId}
+  and id not in (select blocker_id from blocks where blocked_id = ${$.playerId})
+)`;
+
+const selectFound = (db, $) =>
+  db.selectFrom('profiles').where(hasEveryWord($)).where(isNameable($)).limit(sql.lit(MAX_PLAYERS_FOUND));
+
+const homeVenue = column =>
+  sql`(select ${sql.ref(column)} from venues where venues.id = home_venue_id)`.as(column);
+
+const selectBest = (db, $, candidates) =>
+  selectFound(db, $)
+    .select(['id', 'display_name', 'country', 'region', 'visibility', 'home_venue_id'])
+    .select([homeVenue('name'), homeVenue('city')])
+    .select(eb => eb('id', 'in', selectConfirmedRivals(db, $)).as('has_played'))
+    .where('id', 'in', candidates)
+    .orderBy(hasExactName($), 'desc')
+    // Among many namesakes, the one already played must not fall off the list.
+    .orderBy('has_played', 'desc')
+    .orderBy(startsWith('name_key', $.key), 'desc')
+    .orderBy('name_key')
+    .orderBy('id');
+
+const findAmongFew = prepared((db, $) => selectBest(db, $, playerIndex.candidates($)));
+
+// Only past opponents and the alphabetically first of the others can make the list.
+const findAmongMany = prepared((db, $) => {
+  const first = selectFound(db, $).select('id').orderBy('name_key').orderBy('id');
+  const candidates = sql`(
+    select id from ${first.where(startsWith('name_key', $.key))} as beginning
+    union all select id from ${first.where('name_key', '=', $.otherKey)} as respelt
+    union all select id from ${first} as anywhere
+    union all select rival_id from ${selectConfirmedRivals(db, $)} as played
+  )`;
+  return selectBest(db, $, candidates);
+});
+
+const findUnavailable = prepared((db, $) =>
+  db
+    .selectFrom('profiles')
+    .select('id')
+    .where('id', 'in', selectRivals(db, $))
+    .where(sql`not ${isNameable($)}`)
+    .orderBy('id'),
+);
 
 const asSeenByStranger = ({ id, display_name, country }) => ({ id, display_name, country });
 
@@ -43,10 +82,16 @@ const inFull = row => ({
   home_venue: row.home_venue_id && { id: row.home_venue_id, name: row.name, city: row.city },
 });
 
-/** The best matches for a folded name among those whom this player may name as an opponent. */
-export const searchPlayers = async (db, playerId, key) => {
-  const rows = key ? await findPlayers(db, { playerId, key }) : [];
+/** The best matches for a typed name among those whom this player may name as an opponent. */
+export const searchPlayers = async (db, playerId, query) => {
+  const plan = query && (await playerIndex.plan(db, query));
+  if (!plan) return [];
+  const rows = await (plan.isNarrow ? findAmongFew : findAmongMany)(db, { ...plan.values, playerId });
   return rows.map(row =>
     row.visibility === 'public' || row.has_played ? inFull(row) : asSeenByStranger(row),
   );
 };
+
+/** The ids of past opponents who have gone private or blocked this player, without saying which. */
+export const unavailableRivals = async (db, playerId) =>
+  (await findUnavailable(db, { playerId })).map(({ id }) => id);

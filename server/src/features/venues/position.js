@@ -16,3 +16,6 @@ export const pointOf = ({ lat, lng }) => {
     z: Math.round(GLOBE_RADIUS_M * Math.sin(phi)),
   };
 };
+
+/** The straight line, in metres, between two places that lie `km` apart on the ground. */
+export const chordOf = km => 2 * GLOBE_RADIUS_M * Math.sin(km / (2 * EARTH_RADIUS_KM));

@@ -1,7 +1,12 @@
-import { fold } from '../../../../rules/text.js';
+import { sql } from 'kysely';
+
+import { searchKey, searchText } from '../../../../rules/search.js';
+import { NO_VENUE, VENUE_DETAILS } from '../../../../rules/venues.js';
 import { preparedRow } from '../../db/prepared.js';
-import { newId, timestamp } from '../../db/values.js';
+import { HOUR, newId, timestamp } from '../../db/values.js';
+import { cellNameOf } from '../../grid.js';
 import { invalid, Refusal } from '../../http/refusal.js';
+import { nameIndex } from '../../name-index.js';
 import { withAccountLocked } from '../../players/locks.js';
 import { pointOf } from './position.js';
 
@@ -9,9 +14,15 @@ import { pointOf } from './position.js';
 export const VENUE_SUMMARY = ['id', 'name', 'city', 'country'];
 
 /** All that anyone may see of a venue: never who added it. */
-export const VENUE_FIELDS = [...VENUE_SUMMARY, 'lat', 'lng'];
+export const VENUE_FIELDS = ['id', ...VENUE_DETAILS];
 
-const MAX_SIMILAR = 10;
+// Before there is a profile, a venue is needed only as a home venue.
+const PER_HOUR_WITHOUT_PROFILE = 5;
+
+export const venueIndex = nameIndex('venues', 'venue_fragments');
+
+// With the value as a parameter, the partial indexes would not apply.
+export const isListed = sql`listed = 1`;
 
 const findSummary = preparedRow((db, $) =>
   db.selectFrom('venues').select(VENUE_SUMMARY).where('id', '=', $.id),
@@ -19,41 +30,79 @@ const findSummary = preparedRow((db, $) =>
 
 export const findVenueSummary = (db, id) => findSummary(db, { id });
 
-export const requireVenue = async (db, id, field) => {
-  if (!(await findVenueSummary(db, id))) throw invalid(field, 'Choose a venue from the list.');
-};
-
-/** Other venues with the same name in the same city. A visitor often leaves the country as their own. */
-export const similarVenues = (db, { id, name, city }) =>
+const selectCurrentId = (db, id) =>
   db
     .selectFrom('venues')
-    .select(VENUE_FIELDS)
-    .where('name_key', '=', fold(name))
-    .where('city_key', '=', fold(city))
-    .where('id', '<>', id ?? '')
-    .orderBy('id')
-    .limit(MAX_SIMILAR)
-    .execute();
+    .select(sql`coalesce(merged_into, id)`.as('id'))
+    .where('id', '=', id);
+
+const findCurrentId = preparedRow((db, $) => selectCurrentId(db, $.id));
+
+/** The id to store for a venue that a request names: its own, or that of the one it was merged into. */
+export const requireVenue = async (db, id, field) => {
+  const venue = await findCurrentId(db, { id });
+  if (!venue || (id === NO_VENUE.id && field === 'home_venue_id')) {
+    throw invalid(field, 'Choose a venue from the list.');
+  }
+  return venue.id;
+};
+
+/** The whole row of the listed venue that an id now stands for. */
+export const requireListedVenue = async (db, id) => {
+  const row = await db
+    .selectFrom('venues')
+    .selectAll()
+    .where('id', '=', selectCurrentId(db, id))
+    .executeTakeFirst();
+  if (!row?.listed) throw new Refusal('not_found', { message: 'This venue is not in the list.' });
+  return row;
+};
+
+export const publicVenue = row => Object.fromEntries(VENUE_FIELDS.map(field => [field, row[field]]));
 
 export const selectVenuesAddedBy = (db, playerId) =>
   db.selectFrom('venues').select(VENUE_FIELDS).where('created_by', '=', playerId);
 
-export const venueRow = ({ id, name, city, country, lat = null, lng = null }, createdBy) => ({
-  id: id ?? newId(),
+/** A venue's details, with the columns that follow from them. */
+export const detailColumns = ({ name, city, country, lat = null, lng = null }) => ({
   name,
   city,
   country,
-  name_key: fold(name),
-  city_key: fold(city),
+  name_key: searchKey(name),
+  city_key: searchKey(city),
+  search_text: searchText([name, city]),
   lat,
   lng,
-  ...(lat === null ? { x: null, y: null, z: null } : pointOf({ lat, lng })),
+  ...(lat === null
+    ? { x: null, y: null, z: null, cell: null }
+    : { ...pointOf({ lat, lng }), cell: cellNameOf({ lat, lng }) }),
+});
+
+export const venueRow = (values, createdBy) => ({
+  id: values.id ?? newId(),
+  ...detailColumns(values),
   created_by: createdBy,
   created_at: timestamp(),
 });
 
+const requireWithinAllowance = async (trx, playerId) => {
+  const { count, first } = await trx
+    .selectFrom('profiles')
+    .innerJoin('venues', 'created_by', 'profiles.id')
+    .select([trx.fn.countAll().as('count'), trx.fn.min('venues.created_at').as('first')])
+    .where('profiles.id', '=', playerId)
+    .where('display_name', 'is', null)
+    .where('venues.created_at', '>', timestamp(-HOUR))
+    .executeTakeFirst();
+  if (count <= PER_HOUR_WITHOUT_PROFILE) return;
+  throw new Refusal('rate_limited', {
+    message: 'Save your profile before you add more venues.',
+    retryAfter: Math.ceil((Date.parse(first) + HOUR - Date.now()) / 1000),
+  });
+};
+
 /** Returns `{ venue, isNew }`. Repeating one's own id returns the stored venue. */
-export const addVenue = (db, playerId, values) =>
+export const addVenue = (db, playerId, values, { rateLimits } = {}) =>
   withAccountLocked(db, playerId, async trx => {
     const row = venueRow(values, playerId);
     const added = await trx
@@ -62,9 +111,12 @@ export const addVenue = (db, playerId, values) =>
       .onConflict(conflict => conflict.column('id').doNothing())
       .returning(VENUE_FIELDS)
       .executeTakeFirst();
-    const venue =
-      added ??
-      (await selectVenuesAddedBy(trx, playerId).where('id', '=', row.id).executeTakeFirst());
+    if (added) {
+      if (rateLimits) await requireWithinAllowance(trx, playerId);
+      await venueIndex.add(trx, sql`id = ${row.id}`);
+      return { venue: added, isNew: true };
+    }
+    const venue = await selectVenuesAddedBy(trx, playerId).where('id', '=', row.id).executeTakeFirst();
     if (!venue) throw new Refusal('id_taken');
-    return { venue, isNew: Boolean(added) };
+    return { venue, isNew: false };
   });
