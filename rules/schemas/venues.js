@@ -8,10 +8,10 @@ export const positionSchema = object({
   lng: fields.coordinate('Longitude', 180),
 }).test(across('lat', 'Give both coordinates or neither.', v => isGiven(v.lat) === isGiven(v.lng)));
 
-export const venueSchema = positionSchema.shape({
-  id: clientId,
+export const venueDetailsSchema = positionSchema.shape({
   name: fields.placeName('Name', 3, 80),
   city: fields.placeName('City', 1, 80),
   country: fields.country,
-  dry_run: fields.flag('dry_run'),
 });
+
+export const venueSchema = venueDetailsSchema.shape({ id: clientId, dry_run: fields.flag('dry_run') });

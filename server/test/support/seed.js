@@ -2,17 +2,17 @@
 
 import { randomBytes, randomUUID } from 'node:crypto';
 
-import { CompiledQuery } from 'kysely';
+import { CompiledQuery, sql } from 'kysely';
 
 import { monthOf } from '../../../rules/dates.js';
 import { DEFAULT_VISIBILITY } from '../../../rules/players.js';
 import { isValidScore } from '../../../rules/score.js';
-import { fold } from '../../../rules/text.js';
 import { isSqlite } from '../../src/db/dialect.js';
 import { DAY, digest, newId, timestamp } from '../../src/db/values.js';
 import { hashPassword } from '../../src/features/account/passwords.js';
 import { countMatch } from '../../src/features/community/activity.js';
-import { venueRow } from '../../src/features/venues/venues.js';
+import { nameColumns, playerIndex } from '../../src/features/profile/search.js';
+import { venueIndex, venueRow } from '../../src/features/venues/venues.js';
 import { seqOf, withPlayersLocked } from '../../src/players/locks.js';
 import { PASSWORD } from './players.js';
 
@@ -41,6 +41,13 @@ const insertAll = async (trx, table, rows) => {
   }
 };
 
+const indexAll = async (trx, index, rows) => {
+  for (let start = 0; start < rows.length; start += ROWS_PER_STATEMENT) {
+    const ids = rows.slice(start, start + ROWS_PER_STATEMENT).map(({ id }) => id);
+    await index.add(trx, sql`id in (${sql.join(ids)})`);
+  }
+};
+
 /**
  * Makes signed-in players from `{ name, country?, visibility?, email? }`.
  * Returns `{ id, name, email, password, token }` for each, which `playerFor` turns into a client.
@@ -58,7 +65,7 @@ export const seedPlayers = async (db, people) => {
     profiles: ({ id, name, country = 'GB', visibility = DEFAULT_VISIBILITY }) => ({
       id,
       display_name: name,
-      name_key: fold(name),
+      ...nameColumns(name),
       country,
       visibility,
       created_at: now,
@@ -70,6 +77,7 @@ export const seedPlayers = async (db, people) => {
     for (const [table, rowOf] of Object.entries(rows)) {
       await insertAll(trx, table, players.map(rowOf));
     }
+    await indexAll(trx, playerIndex, players);
   });
   return players;
 };
@@ -77,7 +85,10 @@ export const seedPlayers = async (db, people) => {
 /** Makes venues from `{ name, city, country, lat?, lng? }`, and returns them with their ids. */
 export const seedVenues = async (db, venues) => {
   const rows = venues.map(venue => venueRow(venue, null));
-  await db.transaction().execute(trx => insertAll(trx, 'venues', rows));
+  await db.transaction().execute(async trx => {
+ await insertAll(trx, 'venues', rows);
+ await indexAll(trx, venueIndex, rows);
+});
   return rows;
 };
 

@@ -36,3 +36,10 @@ export const countMatch = (trx, country, playedOn, count = 1) =>
 /** One row per country and published month of a period, which is a month or a year. */
 export const publishedActivity = (db, period) =>
   findPublished(db, { from: period, to: period + AFTER_ALL_TEXT });
+
+/** The latest month in which any country is published, or null. */
+export const latestPublishedMonth = async db => {
+  const published = db.selectFrom('activity').where('matches', '>=', PUBLISHING_THRESHOLD);
+  const latest = await published.select('period').orderBy('period', 'desc').limit(1).executeTakeFirst();
+  return latest?.period ?? null;
+};

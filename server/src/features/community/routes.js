@@ -1,5 +1,5 @@
 import { invalid } from '../../http/refusal.js';
-import { publishedActivity } from './activity.js';
+import { latestPublishedMonth, publishedActivity } from './activity.js';
 
 const PERIOD = /^\d{4}(-(0[1-9]|1[0-2]))?$/;
 
@@ -10,4 +10,6 @@ export const communityRoutes = (app, { db }) => {
     }
     return { rows: await publishedActivity(db, period) };
   });
+
+  app.get('/aggregate/latest', async () => ({ period: await latestPublishedMonth(db) }));
 };
