@@ -24,7 +24,8 @@ const OTHER_SPELLING = {
 };
 
 // A letter with no Latin spelling stands for itself, so that every script can be found.
-const inLatin = letter => SAME_LETTER[letter] ?? (wordsOf(transliterate(letter)).join('') || letter);
+const inLatin = letter =>
+  SAME_LETTER[letter] ?? (wordsOf(transliterate(letter)).join('') || letter);
 
 /** A name in Latin letters, without case, accents, spaces or punctuation. Lists sort by it. */
 export const searchKey = text => respell(wordsOf(text).join(''), inLatin);
@@ -42,7 +43,10 @@ export const searchText = texts => [...new Set(texts.flatMap(spellingsOf))].join
 export const searchWords = query => {
   const words = wordsOf(query);
   const last = words.splice(MAX_SEARCH_WORDS - 1).join('');
-  return [...words, last].map(spellingsOf).filter(([key]) => key).map(([key, other]) => [key, other || key]);
+  return [...words, last]
+    .map(spellingsOf)
+    .filter(([key]) => key)
+    .map(([key, other]) => [key, other || key]);
 };
 
 /** The items that a query finds, an exact name first. `textsOf(item)` begins with the name. */
@@ -54,5 +58,7 @@ export const filterByQuery = (items, query, textsOf) => {
     return words.every(spellings => spellings.some(spelling => text.includes(spelling)));
   });
   const exact = spellingsOf(query);
-  return [...new Set([...found.filter(item => exact.includes(searchKey(textsOf(item)[0]))), ...found])];
+  return [
+    ...new Set([...found.filter(item => exact.includes(searchKey(textsOf(item)[0]))), ...found]),
+  ];
 };

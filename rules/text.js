@@ -4,7 +4,17 @@ const UNSPOKEN = /[\p{M}\p{Default_Ignorable_Code_Point}]/gu;
 const WORD = /[\p{L}\p{N}]+/gu;
 
 // Letters that pass for a Latin one, though Unicode does not count them as that one with an accent.
-const LOOK_ALIKES = { a: 'аα', c: 'с', d: 'đð', e: 'еε', i: 'ıі', l: 'ł', o: 'øоο', p: 'рρ', y: 'у' };
+const LOOK_ALIKES = {
+  a: 'аα',
+  c: 'с',
+  d: 'đð',
+  e: 'еε',
+  i: 'ıі',
+  l: 'ł',
+  o: 'øоο',
+  p: 'рρ',
+  y: 'у',
+};
 const PLAIN_LETTER = new Map(
   Object.entries(LOOK_ALIKES).flatMap(([plain, others]) => [...others].map(one => [one, plain])),
 );

@@ -6,7 +6,8 @@ import { wordsOf } from './text.js';
 const FILLERS = new Set('the and of at in de del la le les el der die das und s'.split(' '));
 
 // They say what kind of place it is, and not which.
-const GENERIC_WORDS = `academy arena association badminton center centre centro city club clube college
+const GENERIC_WORDS =
+  `academy arena association badminton center centre centro city club clube college
   community complex country court courts cricket fitness golf grammar gym hall health high hockey hotel
   klub klubb lawn leisure limited ltd padel racketball rackets racquet racquetball racquets recreation
   rugby sc school social spa sport sports src squash tennis university verein zentrum`.split(/\s+/);
@@ -50,13 +51,16 @@ const isGeneric = word => {
   return GENERIC_WORDS.some(generic => isWithinSlips(key, generic, generic.length > 5 ? 1 : 0));
 };
 
-const notAmong = (words, others) => words.filter(word => !others.some(other => isAlike(word, other)));
+const notAmong = (words, others) =>
+  words.filter(word => !others.some(other => isAlike(word, other)));
 
 /** Whether one list of words holds all of the other, perhaps run together. */
 const overlaps = (a, b) =>
   a.length > 0 &&
   b.length > 0 &&
-  (notAmong(a, b).length === 0 || notAmong(b, a).length === 0 || isAlike(a.join(''), b.join(''), 1));
+  (notAmong(a, b).length === 0 ||
+    notAmong(b, a).length === 0 ||
+    isAlike(a.join(''), b.join(''), 1));
 
 /** The words that tell a venue from the others of its city. */
 export const tellingWords = ({ name, city }) =>

@@ -14,4 +14,7 @@ export const venueDetailsSchema = positionSchema.shape({
   country: fields.country,
 });
 
-export const venueSchema = venueDetailsSchema.shape({ id: clientId, dry_run: fields.flag('dry_run') });
+export const venueSchema = venueDetailsSchema.shape({
+  id: clientId,
+  dry_run: fields.flag('dry_run'),
+});

@@ -67,7 +67,9 @@ export const nameIndex = (table, indexTable) => {
 
   const countCandidates = preparedRow((db, $) =>
     db
-      .selectFrom(db.selectFrom(candidates($).as('c')).select('id').limit(sql.lit(COMMON)).as('few'))
+      .selectFrom(
+        db.selectFrom(candidates($).as('c')).select('id').limit(sql.lit(COMMON)).as('few'),
+      )
       .select(db.fn.countAll().as('count')),
   );
 
@@ -76,7 +78,9 @@ export const nameIndex = (table, indexTable) => {
 
     /** Enters the rows that fit a condition, once their `search_text` is written. */
     add: (trx, rows) =>
-      sql`insert into ${index} (fragment, id) ${entriesOf(rows)} order by 1 on conflict do nothing`.execute(trx),
+      sql`insert into ${index} (fragment, id) ${entriesOf(rows)} order by 1 on conflict do nothing`.execute(
+        trx,
+      ),
 
     /** Takes them out, before their `search_text` changes. */
     remove: (trx, rows) =>

@@ -86,9 +86,9 @@ export const seedPlayers = async (db, people) => {
 export const seedVenues = async (db, venues) => {
   const rows = venues.map(venue => venueRow(venue, null));
   await db.transaction().execute(async trx => {
- await insertAll(trx, 'venues', rows);
- await indexAll(trx, venueIndex, rows);
-});
+    await insertAll(trx, 'venues', rows);
+    await indexAll(trx, venueIndex, rows);
+  });
   return rows;
 };
 

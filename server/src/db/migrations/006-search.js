@@ -50,7 +50,14 @@ const INDEXES = [
 
 const rewriteRows = async (db, table, columnsFor) => {
   const rowsAfter = id =>
-    db.selectFrom(table).selectAll().where('id', '>', id).where('name_key', 'is not', null).orderBy('id').limit(ROWS_PER_PAGE).execute();
+    db
+      .selectFrom(table)
+      .selectAll()
+      .where('id', '>', id)
+      .where('name_key', 'is not', null)
+      .orderBy('id')
+      .limit(ROWS_PER_PAGE)
+      .execute();
   for (let rows = await rowsAfter(''); rows.length > 0; rows = await rowsAfter(rows.at(-1).id)) {
     for (const row of rows) {
       await db.updateTable(table).set(columnsFor(row)).where('id', '=', row.id).execute();

@@ -40,6 +40,10 @@ export const publishedActivity = (db, period) =>
 /** The latest month in which any country is published, or null. */
 export const latestPublishedMonth = async db => {
   const published = db.selectFrom('activity').where('matches', '>=', PUBLISHING_THRESHOLD);
-  const latest = await published.select('period').orderBy('period', 'desc').limit(1).executeTakeFirst();
+  const latest = await published
+    .select('period')
+    .orderBy('period', 'desc')
+    .limit(1)
+    .executeTakeFirst();
   return latest?.period ?? null;
 };

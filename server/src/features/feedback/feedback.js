@@ -19,7 +19,11 @@ const requireReported = async (trx, values) => {
  * Returns `{ feedback, isNew }`. Sending one's own id again keeps one copy, in its latest words: the
  * player may have gone on typing while they did not know that it had arrived.
  */
-export const saveFeedback = (db, playerId, { id, category, message, player_id = null, venue_id = null }) =>
+export const saveFeedback = (
+  db,
+  playerId,
+  { id, category, message, player_id = null, venue_id = null },
+) =>
   withAccountLocked(db, playerId, async trx => {
     const values = { category, message, player_id, venue_id };
     await requireReported(trx, values);
@@ -38,7 +42,12 @@ export const saveFeedback = (db, playerId, { id, category, message, player_id = 
   });
 
 export const feedbackOf = (db, playerId) =>
-  db.selectFrom('feedback').select(FIELDS).where('user_id', '=', playerId).orderBy('created_at').execute();
+  db
+    .selectFrom('feedback')
+    .select(FIELDS)
+    .where('user_id', '=', playerId)
+    .orderBy('created_at')
+    .execute();
 
 /** Everyone's feedback from a day on, oldest first, with the address to answer and what it reports. */
 export const feedbackSince = (db, day) =>

@@ -33,7 +33,11 @@ const isNameable = $ => sql`(
 )`;
 
 const selectFound = (db, $) =>
-  db.selectFrom('profiles').where(hasEveryWord($)).where(isNameable($)).limit(sql.lit(MAX_PLAYERS_FOUND));
+  db
+    .selectFrom('profiles')
+    .where(hasEveryWord($))
+    .where(isNameable($))
+    .limit(sql.lit(MAX_PLAYERS_FOUND));
 
 const homeVenue = column =>
   sql`(select ${sql.ref(column)} from venues where venues.id = home_venue_id)`.as(column);
@@ -86,7 +90,10 @@ const inFull = row => ({
 export const searchPlayers = async (db, playerId, query) => {
   const plan = query && (await playerIndex.plan(db, query));
   if (!plan) return [];
-  const rows = await (plan.isNarrow ? findAmongFew : findAmongMany)(db, { ...plan.values, playerId });
+  const rows = await (plan.isNarrow ? findAmongFew : findAmongMany)(db, {
+    ...plan.values,
+    playerId,
+  });
   return rows.map(row =>
     row.visibility === 'public' || row.has_played ? inFull(row) : asSeenByStranger(row),
   );

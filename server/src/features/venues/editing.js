@@ -11,7 +11,13 @@ import { VENUE_DETAILS } from '../../../../rules/venues.js';
 import { invalid, Refusal } from '../../http/refusal.js';
 import { withPlayersLocked } from '../../players/locks.js';
 import { announceVenue, playerIdsAt } from './players.js';
-import { detailColumns, publicVenue, requireListedVenue, VENUE_SUMMARY, venueIndex } from './venues.js';
+import {
+  detailColumns,
+  publicVenue,
+  requireListedVenue,
+  VENUE_SUMMARY,
+  venueIndex,
+} from './venues.js';
 
 // Far enough to mend a position that was taken across town.
 const MAX_MOVE_KM = 25;
@@ -31,7 +37,10 @@ const withVenueLocked = (db, actorId, id, work) => {
   );
 };
 
-const withChanges = (row, changes) => ({ ...row, ...validate(venueDetailsSchema, { ...row, ...changes }) });
+const withChanges = (row, changes) => ({
+  ...row,
+  ...validate(venueDetailsSchema, { ...row, ...changes }),
+});
 
 const store = async (trx, row, edited) => {
   if (changedFields(row, edited, VENUE_DETAILS).length === 0) return publicVenue(row);
@@ -51,7 +60,8 @@ const requireSamePlace = (known, edited) => {
   const refuse = (field, limit) =>
     invalid(field, `Other players use this venue, so ${limit}. ${ASK_THE_OPERATOR}`);
   for (const field of ['name', 'city']) {
-    if (!isRespelling(known[field], edited[field])) throw refuse(field, 'you can only mend its spelling');
+    if (!isRespelling(known[field], edited[field]))
+      throw refuse(field, 'you can only mend its spelling');
   }
   if (known.country !== edited.country) throw refuse('country', 'it stays in its country');
   if (known.lat !== null && edited.lat !== null && distanceKm(known, edited) > MAX_MOVE_KM) {
@@ -104,7 +114,10 @@ export const mergeVenues = (db, duplicateId, keptId) =>
     if (duplicate.id === kept.id) throw invalid('id', 'Those are one and the same venue.');
 
     const repoint = (table, column) =>
-      trx.updateTable(table).set({ [column]: kept.id }).where(column, '=', duplicate.id);
+      trx
+        .updateTable(table)
+        .set({ [column]: kept.id })
+        .where(column, '=', duplicate.id);
     await announceVenue(trx, duplicate.id);
     const moved = await repoint('matches', 'venue_id').executeTakeFirst();
     for (const column of ['venue_id', 'previous_venue_id']) {
@@ -115,7 +128,11 @@ export const mergeVenues = (db, duplicateId, keptId) =>
 
     const isDuplicate = sql`id = ${duplicate.id}`;
     await venueIndex.remove(trx, isDuplicate);
-    await trx.updateTable('venues').set({ listed: 0, merged_into: kept.id }).where(isDuplicate).execute();
+    await trx
+      .updateTable('venues')
+      .set({ listed: 0, merged_into: kept.id })
+      .where(isDuplicate)
+      .execute();
     const { lat, lng } = kept.lat === null ? duplicate : kept;
     return {
       duplicate: publicVenue(duplicate),

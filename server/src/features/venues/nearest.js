@@ -6,7 +6,14 @@ import { setImmediate } from 'node:timers/promises';
 import { sql } from 'kysely';
 
 import { prepared, rowLimit } from '../../db/prepared.js';
-import { CELL_DIGITS, CELL_NAME_LENGTH, farthestKm, nearestKm, partOf, WHOLE_GLOBE } from '../../grid.js';
+import {
+  CELL_DIGITS,
+  CELL_NAME_LENGTH,
+  farthestKm,
+  nearestKm,
+  partOf,
+  WHOLE_GLOBE,
+} from '../../grid.js';
 import { startsWith } from '../../name-index.js';
 import { inListOrder, selectSorted } from './order.js';
 import { chordOf } from './position.js';

@@ -12,7 +12,8 @@ const HISTORY = [
 
 const showsVenue = venueId => {
   const mentions = HISTORY.map(
-    ([table, column]) => sql`select match_id from ${sql.table(table)} where ${sql.ref(column)} = ${venueId}`,
+    ([table, column]) =>
+      sql`select match_id from ${sql.table(table)} where ${sql.ref(column)} = ${venueId}`,
   );
   const played = sql`select id from matches where venue_id = ${venueId}`;
   return sql`id in (${sql.join([played, ...mentions], sql` union all `)})`;
@@ -24,7 +25,10 @@ const selectMembers = (db, venueId) =>
 /** The ids of the players whose matches or profiles show the venue. */
 export const playerIdsAt = async (db, venueId) => {
   const side = column => db.selectFrom('matches').select(column).where(showsVenue(venueId));
-  const rows = await selectMembers(db, venueId).union(side('recorder_id')).union(side('opponent_id')).execute();
+  const rows = await selectMembers(db, venueId)
+    .union(side('recorder_id'))
+    .union(side('opponent_id'))
+    .execute();
   return rows.map(({ id }) => id).filter(Boolean);
 };
 

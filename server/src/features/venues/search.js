@@ -29,7 +29,8 @@ const findUnplaced = prepared((db, $) => selectByName(db, $).where('z', 'is', nu
 /** Where there are too many to sort, reads each stretch of the list from an index that is in order. */
 const findInOrder = async (db, values, from) => {
   const rows = values.key && values.rank === EXACT ? await findExact(db, values) : [];
-  const rest = values.rank === INEXACT ? values : { ...values, rank: INEXACT, distance: 0, name: '', id: '' };
+  const rest =
+    values.rank === INEXACT ? values : { ...values, rank: INEXACT, distance: 0, name: '', id: '' };
   const fillWith = async (find, start) => {
     const limit = values.limit - rows.length;
     if (limit > 0) rows.push(...(await find(db, { ...start, limit }, from)));
@@ -37,7 +38,10 @@ const findInOrder = async (db, values, from) => {
 
   const isPastThePlaced = rest.distance === UNPLACED;
   if (from && !isPastThePlaced) await fillWith(findNearest, rest);
-  await fillWith(from ? findUnplaced : findAlphabetical, isPastThePlaced ? rest : { ...rest, name: '', id: '' });
+  await fillWith(
+    from ? findUnplaced : findAlphabetical,
+    isPastThePlaced ? rest : { ...rest, name: '', id: '' },
+  );
   return rows;
 };
 

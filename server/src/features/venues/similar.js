@@ -24,7 +24,11 @@ export const similarVenues = async (db, venue) => {
   const candidates = await findInCity(db, { cityKey: searchKey(venue.city) });
   // Searching reaches what that leaves out: the rest of a large city, and the city spelt otherwise.
   const telling = tellingWords(venue).join(' ') || venue.name;
-  for (const query of new Set([`${venue.name} ${venue.city}`, `${telling} ${venue.city}`, telling])) {
+  for (const query of new Set([
+    `${venue.name} ${venue.city}`,
+    `${telling} ${venue.city}`,
+    telling,
+  ])) {
     candidates.push(...(await venuePage(db, { query }, { limit: MAX_PER_SEARCH })).rows);
   }
   const distinct = new Map(candidates.map(candidate => [candidate.id, candidate]));

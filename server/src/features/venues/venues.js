@@ -58,7 +58,8 @@ export const requireListedVenue = async (db, id) => {
   return row;
 };
 
-export const publicVenue = row => Object.fromEntries(VENUE_FIELDS.map(field => [field, row[field]]));
+export const publicVenue = row =>
+  Object.fromEntries(VENUE_FIELDS.map(field => [field, row[field]]));
 
 export const selectVenuesAddedBy = (db, playerId) =>
   db.selectFrom('venues').select(VENUE_FIELDS).where('created_by', '=', playerId);
@@ -116,7 +117,9 @@ export const addVenue = (db, playerId, values, { rateLimits } = {}) =>
       await venueIndex.add(trx, sql`id = ${row.id}`);
       return { venue: added, isNew: true };
     }
-    const venue = await selectVenuesAddedBy(trx, playerId).where('id', '=', row.id).executeTakeFirst();
+    const venue = await selectVenuesAddedBy(trx, playerId)
+      .where('id', '=', row.id)
+      .executeTakeFirst();
     if (!venue) throw new Refusal('id_taken');
     return { venue, isNew: false };
   });
