@@ -58,8 +58,10 @@ export const createAuthenticator =
     if (access === 'open') return;
 
     const bearer = /^Bearer +(\S+)$/i.exec(request.headers.authorization)?.[1];
-    const hash = bearer && digest(bearer);
-    const token = hash && (await findToken(db, { hash }));
+    // Named, so that a phone whose token a redirect dropped does not take this for a sign-out.
+    if (!bearer) throw new Refusal('unauthorized', { field: 'authorization' });
+    const hash = digest(bearer);
+    const token = await findToken(db, { hash });
     const age = token && Date.now() - Date.parse(token.used_at);
     if (!token && isFromAnotherEpoch(bearer, epoch)) throw new Refusal('server_restored');
     if (!token || age > LIFETIME) throw new Refusal('unauthorized');
