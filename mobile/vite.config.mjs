@@ -2,6 +2,10 @@ import { fileURLToPath } from 'node:url';
 
 import { defineConfig } from 'vite';
 
+import { fonts } from './web/plugins/fonts.mjs';
+import { offline } from './web/plugins/offline.mjs';
+import { precompress } from './web/plugins/precompress.mjs';
+
 const here = path => fileURLToPath(new URL(path, import.meta.url));
 
 const ICONS = '@react-native-vector-icons/material-design-icons';
@@ -18,6 +22,7 @@ const replacements = {
 export default defineConfig(({ mode }) => ({
   root: here('web'),
   base: '/app/',
+  plugins: [fonts(), offline(), precompress()],
   define: { global: 'globalThis', __DEV__: mode !== 'production' },
   resolve: {
     alias: Object.entries(replacements).map(([name, replacement]) => ({
@@ -35,7 +40,7 @@ export default defineConfig(({ mode }) => ({
     rolldownOptions: {
       moduleTypes: { '.js': 'jsx' },
       // The libraries' 'use client' lines mean nothing outside server rendering.
-      checks: { moduleLevelDirective: false },
+      checks: { moduleLevelDirective: false, pluginTimings: false },
     },
   },
 }));

@@ -7,6 +7,7 @@
     <meta name="theme-color" content="#000000" />
     <title>Squash Match Record</title>
     <link rel="icon" type="image/svg+xml" href="../assets/mark.svg" />
+    <link rel="apple-touch-icon" href="/icon-192.png" />
     <link rel="stylesheet" href="./page.css" />
   </head>
   <body>

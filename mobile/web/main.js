@@ -1,3 +1,5 @@
+import 'virtual:fonts.css';
+
 import { AppRegistry } from 'react-native';
 
 import App from '../App';

@@ -1,5 +1,3 @@
-@import './fonts.css';
-
 html {
   height: 100%;
   overflow: hidden;

@@ -5,6 +5,7 @@ import { get } from 'node:http';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { after, describe, test } from 'node:test';
+import { gzipSync } from 'node:zlib';
 
 import { startServer } from '../src/server.js';
 import { clientFor, ok } from './support/players.js';
@@ -18,6 +19,7 @@ const SCRIPT = 'console.log("rally");\n'.repeat(200);
 await mkdir(join(appDir, 'assets'), { recursive: true });
 await writeFile(join(appDir, 'index.html'), PAGE);
 await writeFile(join(appDir, 'assets', 'index-1a2b.js'), SCRIPT);
+await writeFile(join(appDir, 'assets', 'index-1a2b.js.gz'), gzipSync(SCRIPT));
 await writeFile(join(root, 'outside.txt'), 'Not part of the app');
 after(() => rm(root, { recursive: true }));
 

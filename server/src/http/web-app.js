@@ -1,6 +1,5 @@
 import { extname, join, sep } from 'node:path';
 
-import compress from '@fastify/compress';
 import helmet from '@fastify/helmet';
 import serveFiles from '@fastify/static';
 
@@ -30,10 +29,10 @@ export const webApp = async (app, { appDir }) => {
     contentSecurityPolicy: CONTENT_SECURITY_POLICY,
     strictTransportSecurity: { includeSubDomains: false },
   });
-  await app.register(compress, { encodings: ['br', 'gzip'], globalDecompression: false });
   await app.register(serveFiles, {
     root: appDir,
     serve: false,
+    preCompressed: true,
     cacheControl: false,
     dotfiles: 'ignore',
     setHeaders: (reply, path) =>
