@@ -8,7 +8,8 @@ import {
   removeAlertsOfMatches,
 } from '../src/features/inbox/alerts.js';
 import { withPlayersLocked } from '../src/players/locks.js';
-import { idsOf, times, useServer } from './support/suite.js';
+import { ok } from './support/players.js';
+import { idsOf, refused, times, useServer } from './support/suite.js';
 
 const scoreOf = alert => `${alert.recorder_games}-${alert.opponent_games} ${alert.played_on}`;
 
@@ -22,6 +23,20 @@ describe('alerts', () => {
     const match = await ann.record(bob);
     await ann.accept(await bob.correct(match, { opponent_games: 2, played_on: '2024-05-05' }));
     assert.deepEqual((await bob.alerts()).map(scoreOf), ['3-2 2024-05-05', '3-1 2024-05-04']);
+  });
+
+  test('that came after a read was made stay unread, however late it arrives', async () => {
+    const [ann, bob] = await server.players('Ann', 'Bob');
+    const [first, second] = [await ann.record(bob), await ann.record(bob)];
+    const [{ created_at: until }] = await bob.alerts();
+    const unreadAfter = async read => {
+      await ok(bob.post('/alerts/read', read));
+      return (await bob.alerts()).filter(alert => !alert.read).map(alert => alert.match_id);
+    };
+    assert.deepEqual(await unreadAfter({ match_id: first.id, until }), [second.id]);
+    await ann.edit(first, { opponent_games: 0 });
+    assert.deepEqual(await unreadAfter({ until }), [first.id]);
+    await refused(bob.post('/alerts/read', { until: 'now' }), 422, 'invalid', 'until');
   });
 
   test('of every listed kind can be stored, and no other', async () => {

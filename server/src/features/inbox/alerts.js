@@ -135,12 +135,15 @@ export const markAlertRead = async (trx, playerId, alertId) => {
   return numUpdatedRows > 0;
 };
 
-export const markAllRead = (trx, playerId) =>
+/** Marks the player's alerts: all, or those about one match, or those raised `until` a moment. */
+export const markRead = (trx, playerId, { match_id, until }) =>
   trx
     .updateTable('alerts')
     .set({ read: 1 })
     .where('user_id', '=', playerId)
     .where(IS_UNREAD)
+    .$if(Boolean(match_id), query => query.where('match_id', '=', match_id))
+    .$if(Boolean(until), query => query.where('created_at', '<=', until))
     .execute();
 
 export const markMatchRead = (trx, playerId, matchId) => setMatchRead(trx, { playerId, matchId });

@@ -1,8 +1,10 @@
+import { readSchema } from '../../../../rules/schemas/alerts.js';
+import { validate } from '../../../../rules/schemas/validate.js';
 import { pathId } from '../../http/input.js';
 import { cursorFor, pageRequest } from '../../http/paging.js';
 import { Refusal } from '../../http/refusal.js';
 import { withAccountLocked } from '../../players/locks.js';
-import { ALERT_CURSOR, alertPage, countUnread, markAlertRead, markAllRead } from './alerts.js';
+import { ALERT_CURSOR, alertPage, countUnread, markAlertRead, markRead } from './alerts.js';
 
 export const inboxRoutes = (app, { db }) => {
   app.get('/alerts', async ({ player, query }) => {
@@ -10,8 +12,9 @@ export const inboxRoutes = (app, { db }) => {
     return { alerts: rows, unread: await countUnread(db, player.id), next: cursorFor(after) };
   });
 
-  app.post('/alerts/read', async ({ player }, reply) => {
-    await withAccountLocked(db, player.id, trx => markAllRead(trx, player.id));
+  app.post('/alerts/read', async ({ player, body }, reply) => {
+    const read = validate(readSchema, body);
+    await withAccountLocked(db, player.id, trx => markRead(trx, player.id, read));
     return reply.code(204).send();
   });
 
