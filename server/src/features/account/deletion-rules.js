@@ -5,6 +5,7 @@ import { sql } from 'kysely';
 
 import { timestamp } from '../../db/values.js';
 import { announceMatchesOf, playedBy } from '../matches/sides.js';
+import { indexPlayerName } from '../profile/search.js';
 import { clearAttempts } from './attempts.js';
 
 const holdsNoPlayer = async () => {};
@@ -79,6 +80,8 @@ export const DELETION_RULES = {
 
   accounts: erase('accounts', 'id'),
 
+  player_fragments: (trx, { id }) => indexPlayerName(trx, id, null),
+
   profiles: (trx, { id }) =>
     trx
       .updateTable('profiles')
@@ -100,6 +103,7 @@ export const DELETION_RULES = {
   pending_erasures: (trx, { id }) =>
     trx.insertInto('pending_erasures').values({ player_id: id }).execute(),
 
+  venue_fragments: holdsNoPlayer,
   activity: holdsNoPlayer,
   epoch: holdsNoPlayer,
 };

@@ -1,9 +1,9 @@
 import { DEFAULT_VISIBILITY } from '../../../../rules/players.js';
-import { fold } from '../../../../rules/text.js';
 import { timestamp } from '../../db/values.js';
 import { withPlayersLocked } from '../../players/locks.js';
 import { announceMatchesOf, rivalIdsOf } from '../matches/sides.js';
 import { findVenueSummary, requireVenue } from '../venues/venues.js';
+import { indexPlayerName } from './search.js';
 
 const findProfileRow = (db, playerId) =>
   db
@@ -35,7 +35,6 @@ export const saveProfile = (db, playerId, values) => {
       .updateTable('profiles')
       .set({
         display_name: values.display_name,
-        name_key: fold(values.display_name),
         country: values.country,
         region: values.region ?? null,
         home_venue_id: values.home_venue_id ?? null,
@@ -45,6 +44,8 @@ export const saveProfile = (db, playerId, values) => {
       })
       .where('id', '=', playerId)
       .execute();
+    if (stored?.display_name !== values.display_name)
+      await indexPlayerName(trx, playerId, values.display_name);
     if (isRename(stored)) await announceMatchesOf(trx, playerId);
     return findProfile(trx, playerId);
   });

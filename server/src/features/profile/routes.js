@@ -1,10 +1,10 @@
 import { profileSchema } from '../../../../rules/schemas/profile.js';
 import { validate } from '../../../../rules/schemas/validate.js';
-import { searchKey } from '../../http/input.js';
 import { perHour } from '../../http/limits.js';
 import { Refusal } from '../../http/refusal.js';
+import { searchQuery } from '../../http/search-query.js';
 import { findProfile, saveProfile } from './profiles.js';
-import { searchPlayers } from './search.js';
+import { searchPlayers, unavailableRivals } from './search.js';
 
 export const profileRoutes = (app, { db }) => {
   app.get('/profile', { config: { access: 'account' } }, async ({ player }) => {
@@ -21,6 +21,10 @@ export const profileRoutes = (app, { db }) => {
   );
 
   app.get('/players', async ({ player, query }) => ({
-    players: await searchPlayers(db, player.id, searchKey(query)),
+    players: await searchPlayers(db, player.id, searchQuery(query)),
+  }));
+
+  app.get('/players/unavailable', async ({ player }) => ({
+    ids: await unavailableRivals(db, player.id),
   }));
 };
