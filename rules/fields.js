@@ -1,6 +1,7 @@
 import countries from 'i18n-iso-countries/index.js';
 import { mixed } from 'yup';
 
+import { CODE_DIGITS } from './codes.js';
 import { dayProblem, latestDayOnEarth } from './dates.js';
 import { DELETED_PLAYER } from './players.js';
 import { isGameCount, MAX_GAMES } from './score.js';
@@ -8,6 +9,9 @@ import { characterCount, fold, tidyLine, tidyParagraphs } from './text.js';
 
 const UUID = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
 const EMAIL = /^[^\s@<>()[\]\\,;:"]+@[\p{L}\p{M}\p{N}-]+(\.[\p{L}\p{M}\p{N}-]+)+$/u;
+const CODE = new RegExp(`^\\d{${CODE_DIGITS}}$`);
+// What copying from a contact card or a web page brings along unseen.
+const INVISIBLE = /\p{Default_Ignorable_Code_Point}/gu;
 const HALF_A_CHARACTER = /\p{Surrogate}/u;
 const COUNTRY_CODES = new Set(Object.keys(countries.getAlpha2Codes()));
 
@@ -74,16 +78,17 @@ export const email = field(
   value =>
     textProblem(value, 'E-mail', 1, 254) ??
     (EMAIL.test(value) ? null : 'Enter an e-mail address such as name@example.com.'),
-  { tidy: text => tidyLine(text).toLowerCase() },
+  { tidy: text => tidyLine(text.replace(INVISIBLE, '')).toLowerCase() },
 );
 
 // Keyboards differ in how they compose accents, and the same password must work on each.
 export const password = min =>
   field(value => textProblem(value, 'Password', min, 128), { tidy: text => text.normalize('NFC') });
 
-export const resetCode = field(
-  value => !(isText(value) && /^\d{8}$/.test(value)) && 'Enter the 8-digit code from the e-mail.',
-  { tidy: text => text.replace(/[\s-]/g, '') },
+export const mailedCode = field(
+  value =>
+    !(isText(value) && CODE.test(value)) && `Enter the ${CODE_DIGITS}-digit code from the e-mail.`,
+  { tidy: text => text.normalize('NFKC').replace(INVISIBLE, '').replace(/[\s-]/g, '') },
 );
 
 export const country = field(value => !COUNTRY_CODES.has(value) && 'Choose a country.', {

@@ -9,4 +9,15 @@ export const signInSchema = object({ email: fields.email, password: fields.passw
 
 export const resetRequestSchema = object({ email: fields.email });
 
-export const resetSchema = signUpSchema.shape({ code: fields.resetCode });
+export const resetSchema = signUpSchema.shape({ code: fields.mailedCode });
+
+export const codeSchema = object({ code: fields.mailedCode });
+
+export const newPasswordSchema = object({
+  password: fields.password(1),
+  new_password: fields.password(8),
+});
+
+export const remindersSchema = object({
+  reminders: fields.oneOf([true, false], 'Reminders must be true or false.'),
+});

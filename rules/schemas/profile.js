@@ -11,3 +11,5 @@ export const profileSchema = object({
   home_venue_id: fields.id('Choose a home venue from the list.', optional),
   visibility: fields.oneOf(VISIBILITIES, 'Choose who can find you.', optional),
 });
+
+export const PROFILE_FIELDS = Object.keys(profileSchema.fields);

@@ -26,6 +26,8 @@ describe('profiles', () => {
       home_venue_id: id,
       home_venue: { id, name, city, country },
       visibility: 'opponents',
+      email_confirmed: false,
+      reminders: true,
       deleted: false,
       created_at: new Date(profile.created_at).toISOString(),
     });

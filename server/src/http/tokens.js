@@ -34,8 +34,12 @@ export const issueToken = async (trx, playerId) => {
 export const revokeToken = (trx, hash) =>
   trx.deleteFrom('tokens').where('hash', '=', hash).execute();
 
-export const revokeTokensOf = (trx, playerId) =>
-  trx.deleteFrom('tokens').where('player_id', '=', playerId).execute();
+export const revokeTokensOf = (trx, playerId, keptHash = '') =>
+  trx
+    .deleteFrom('tokens')
+    .where('player_id', '=', playerId)
+    .where('hash', '<>', keptHash)
+    .execute();
 
 export const removeExpiredTokens = db =>
   db.deleteFrom('tokens').where('used_at', '<', timestamp(-LIFETIME)).execute();

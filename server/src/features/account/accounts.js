@@ -1,10 +1,27 @@
 import { randomUUID } from 'node:crypto';
 
+import { sql } from 'kysely';
+
 import { timestamp } from '../../db/values.js';
+import { canonicalEmail } from '../../email-address.js';
 import { Refusal } from '../../http/refusal.js';
 
-export const findAccountByEmail = (db, email) =>
-  db.selectFrom('accounts').selectAll().where('email', '=', email).executeTakeFirst();
+const UNIQUE_VIOLATIONS = ['23505', 'SQLITE_CONSTRAINT_UNIQUE'];
+
+export const emailTaken = () => new Refusal('email_taken', { field: 'email' });
+
+/** The address's account, then any that release 0.1.0 opened under another spelling of it. */
+export const findAccountsByEmail = (db, address) => {
+  const email = canonicalEmail(address);
+  return db
+    .selectFrom('accounts')
+    .selectAll()
+    .where(eb => eb.or({ email, email_alias: email }))
+    .orderBy(sql`email_alias is not null`)
+    .execute();
+};
+
+export const findAccountByEmail = async (db, email) => (await findAccountsByEmail(db, email))[0];
 
 /** The account of a request that passed its token check, unless a deletion has overtaken it. */
 export const requireAccount = async (db, id) => {
@@ -27,9 +44,15 @@ export const insertAccount = async (trx, email, passwordHash) => {
     .onConflict(conflict => conflict.column('email').doNothing())
     .returning('id')
     .executeTakeFirst();
-  if (!inserted) throw new Refusal('email_taken', { field: 'email' });
+  if (!inserted) throw emailTaken();
   return id;
 };
 
-export const setPasswordHash = (trx, id, passwordHash) =>
-  trx.updateTable('accounts').set({ password_hash: passwordHash }).where('id', '=', id).execute();
+// Only the unique index can judge two players who take one address at the same moment.
+export const updateAccount = (trx, id, columns) =>
+  trx
+    .updateTable('accounts')
+    .set(columns)
+    .where('id', '=', id)
+    .execute()
+    .catch(error => Promise.reject(UNIQUE_VIOLATIONS.includes(error.code) ? emailTaken() : error));

@@ -10,11 +10,21 @@ export const LIMITS = {
   signIn: [
     { per: ['email', 'network'], max: 10, window: 15 * MINUTE },
     { per: ['email'], max: 50, window: 15 * MINUTE },
-    { per: ['network'], max: 300, window: 15 * MINUTE },
+    // A whole club can share one network address, so past this each account still has a few tries.
+    { per: ['network'], max: 300, window: 15 * MINUTE, sparesFirst: 3 },
   ],
   signUp: [{ per: ['network'], max: 100, window: HOUR }],
   reset: [{ per: ['network'], max: 200, window: HOUR }],
-  resetMail: [{ per: ['email'], max: 5, window: HOUR }],
+  resetMail: [
+    { per: ['email', 'network'], max: 5, window: HOUR },
+    { per: ['email'], max: 10, window: HOUR },
+  ],
+  // One stranger's guesses can spoil three codes an hour and six more can grow old, which leaves
+  // the owner some of these.
+  spareResetMail: [{ per: ['email'], max: 12, window: HOUR }],
+  resetGuess: [{ per: ['email', 'network'], max: 15, window: HOUR }],
+  addressMail: [{ per: ['email'], max: 5, window: HOUR }],
+  newAddressMail: [{ per: ['email'], max: 10, window: HOUR }],
 };
 
 const keyOf = (kind, { per }, who) => ({
@@ -38,19 +48,35 @@ const countOne = (trx, key, { window }) => {
     .executeTakeFirst();
 };
 
+/** Counts under each limit in turn, as far as the first that is passed. Returns that one's row. */
+const findPassedLimit = async ({ trx, settings }, kind, who) => {
+  if (!settings.rateLimits) return null;
+  let narrowest;
+  for (const limit of LIMITS[kind]) {
+    const counted = await countOne(trx, keyOf(kind, limit, who), limit);
+    narrowest ??= counted;
+    if (counted.count > limit.max && narrowest.count > (limit.sparesFirst ?? 0)) return counted;
+  }
+  return null;
+};
+
+/** Counts an attempt by `who`, an `{ email, network }`, and says whether it is within the limits. */
+export const tryAttempt = async (context, kind, who) =>
+  !(await findPassedLimit(context, kind, who));
+
 /**
- * Counts an attempt by `who`, an `{ email, network }`, or refuses it. It is counted before it is
- * made, or many at once would all pass. A refused one counts nowhere, so one network address cannot
- * use up an account's allowance.
+ * Counts an attempt or refuses it. The refusal undoes the transaction, so it counts nowhere, and one
+ * network address cannot use up an account's allowance.
  */
+export const countAttempt = async (context, kind, who) => {
+  const passed = await findPassedLimit(context, kind, who);
+  if (passed) throw rateLimited(Date.parse(passed.expires_at) - Date.now());
+};
+
+/** Commits the count before the attempt is made, or many at once would all pass. */
 export const spendAttempt = async ({ db, settings }, kind, who) => {
   if (!settings.rateLimits) return;
-  await db.transaction().execute(async trx => {
-    for (const limit of LIMITS[kind]) {
-      const { count, expires_at } = await countOne(trx, keyOf(kind, limit, who), limit);
-      if (count > limit.max) throw rateLimited(Date.parse(expires_at) - Date.now());
-    }
-  });
+  await db.transaction().execute(trx => countAttempt({ trx, settings }, kind, who));
 };
 
 /** Takes back an attempt that succeeded. */

@@ -73,6 +73,9 @@ export const DELETION_RULES = {
   feedback: erase('feedback', 'user_id'),
   blocks: (trx, { id }) => trx.deleteFrom('blocks').where(isBlockOf(id)).execute(),
   reset_codes: erase('reset_codes', 'player_id'),
+  address_codes: erase('address_codes', 'player_id'),
+  mail_queue: erase('mail_queue', 'player_id'),
+  reminders: erase('reminders', 'player_id'),
   attempts: (trx, { email }) => clearAttempts(trx, email),
 
   // Tied to nobody, they tell the player's other phones to wipe themselves.
@@ -88,6 +91,7 @@ export const DELETION_RULES = {
       .set({
         deleted: 1,
         seq: 0,
+        revision: 0,
         display_name: null,
         name_key: null,
         visibility: null,

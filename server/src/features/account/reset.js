@@ -1,97 +1,53 @@
-import { randomInt } from 'node:crypto';
-
-import { sql } from 'kysely';
-
-import { digest, MINUTE, timestamp } from '../../db/values.js';
 import { Refusal, whenRefused } from '../../http/refusal.js';
-import { issueToken, revokeTokensOf } from '../../http/tokens.js';
+import { issueToken } from '../../http/tokens.js';
 import { withAccountLocked } from '../../players/locks.js';
-import { findAccountByEmail, setPasswordHash } from './accounts.js';
-import { clearAttempts, spendAttempt } from './attempts.js';
-import { hashPassword } from './passwords.js';
+import { findAccountByEmail, requireAccount } from './accounts.js';
+import { spendAttempt, tryAttempt } from './attempts.js';
+import { resetCodes } from './codes.js';
+import { replacePassword } from './credentials.js';
+import { ensureUncommon, hashPassword } from './passwords.js';
 
-const CODE_DIGITS = 8;
-const CODE_MINUTES = 15;
-const MAX_TRIES = 5;
-
-const nothing = () => null;
-
-const hashOf = (account, code) => digest(`${account.id}:${code}`);
-
-const messageWith = code => ({
-  subject: 'Your Squash Match Record code',
-  text: [
-    'Enter this code in the app to choose a new password:',
-    code,
-    `It works once, for ${CODE_MINUTES} minutes.`,
-    'If you did not ask for it, ignore this mail. Your password is unchanged.',
-  ].join('\n\n'),
-});
-
-const mailCode = async (services, email) => {
-  await spendAttempt(services, 'resetMail', { email });
-  const account = await findAccountByEmail(services.db, email);
-  if (!account) return;
-
-  const code = String(randomInt(10 ** CODE_DIGITS)).padStart(CODE_DIGITS, '0');
-  await withAccountLocked(services.db, account.id, async trx => {
-    await trx
-      .insertInto('reset_codes')
-      .values({
-        player_id: account.id,
-        hash: hashOf(account, code),
-        expires_at: timestamp(CODE_MINUTES * MINUTE),
-      })
-      .onConflict(conflict => conflict.doNothing())
-      .execute();
-    // Under the lock, so that no mail file can appear after the account's deletion.
-    await services.mailer.send(account, messageWith(code));
-  });
+/** Runs `work(trx, account)` under the lock of the address's account. Null where there is none. */
+const withAccountOf = async (db, email, work) => {
+  const account = await findAccountByEmail(db, email);
+  if (!account) return null;
+  return withAccountLocked(db, account.id, async trx => {
+    const hasMoved = (await requireAccount(trx, account.id)).email !== account.email;
+    return hasMoved ? null : work(trx, account);
+  }).catch(whenRefused('account_deleted', () => null));
 };
 
-/** Mails a code if the address has an account and has not had too many. The caller learns neither. */
+/**
+ * Sees to it that the mailbox holds a code that works, if the address has an account. Anyone can
+ * use up the hour's mails, so past them one still goes where no earlier code is left. The caller
+ * learns none of this.
+ */
 export const requestReset = async (services, { email }, network) => {
+  const { db, mailer, settings } = services;
   await spendAttempt(services, 'reset', { network });
-  await mailCode(services, email)
-    .catch(whenRefused('rate_limited', nothing))
-    .catch(whenRefused('account_deleted', nothing));
-};
-
-/** Each guess uses up a try of every live code. */
-const tryCode = async (trx, account, code) => {
-  const live = await trx
-    .updateTable('reset_codes')
-    .set({ tries: sql`tries + 1` })
-    .where('player_id', '=', account.id)
-    .where('expires_at', '>', timestamp())
-    .where('tries', '<', MAX_TRIES)
-    .returning('hash')
-    .execute();
-  return live.some(({ hash }) => hash === hashOf(account, code));
+  const mail = await withAccountOf(db, email, async (trx, { id }) => {
+    const allows = kind => tryAttempt({ trx, settings }, kind, { email, network });
+    const mayMail =
+      (await allows('resetMail')) ||
+      (!(await resetCodes.hasUsable(trx, id)) && (await allows('spareResetMail')));
+    return mayMail && resetCodes.issue(trx, id, email);
+  });
+  if (mail) await mailer.send(mail);
 };
 
 export const completeReset = async (services, { email, code, password }, network) => {
+  await ensureUncommon(password, 'password');
   await spendAttempt(services, 'reset', { network });
+  await spendAttempt(services, 'resetGuess', { email, network });
   const passwordHash = await hashPassword(password);
-  const account = await findAccountByEmail(services.db, email);
 
-  const reset = async trx => {
-    // Not thrown from here, which would roll back the try.
-    if (!(await tryCode(trx, account, code))) return null;
-    await trx.deleteFrom('reset_codes').where('player_id', '=', account.id).execute();
-    await setPasswordHash(trx, account.id, passwordHash);
-    await revokeTokensOf(trx, account.id);
-    await clearAttempts(trx, email, ['signIn']);
+  const signedIn = await withAccountOf(services.db, email, async (trx, account) => {
+    if (!(await resetCodes.guess(trx, account.id, code))) return null;
+    await replacePassword(trx, account, passwordHash);
     return issueToken(trx, account.id);
-  };
-  const signedIn =
-    account &&
-    (await withAccountLocked(services.db, account.id, reset).catch(
-      whenRefused('account_deleted', nothing),
-    ));
+  });
   if (!signedIn) throw new Refusal('bad_code', { field: 'code' });
   return signedIn;
 };
 
-export const removeExpiredCodes = db =>
-  db.deleteFrom('reset_codes').where('expires_at', '<', timestamp()).execute();
+export { removeExpiredCodes } from './codes.js';

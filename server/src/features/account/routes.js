@@ -1,16 +1,21 @@
 import { Readable } from 'node:stream';
 
 import {
+  codeSchema,
+  newPasswordSchema,
   resetRequestSchema,
   resetSchema,
   signInSchema,
   signUpSchema,
 } from '../../../../rules/schemas/account.js';
 import { validate } from '../../../../rules/schemas/validate.js';
+import { canonicalEmail } from '../../email-address.js';
 import { networkOf, perHour } from '../../http/limits.js';
 import { invalid } from '../../http/refusal.js';
 import { revokeToken } from '../../http/tokens.js';
 import { withAccountLocked } from '../../players/locks.js';
+import { confirmAddress, requestAddressChange, requestConfirmation } from './address.js';
+import { changePassword } from './credentials.js';
 import { deleteAccount, previewDeletion } from './deletion.js';
 import { EXPORTS } from './export.js';
 import { completeReset, requestReset } from './reset.js';
@@ -20,9 +25,12 @@ const open = { config: { access: 'open' } };
 const beforeProfile = { config: { access: 'account' } };
 
 export const accountRoutes = (app, services) => {
-  const { db } = services;
-  const submit = (action, schema, request) =>
-    action(services, validate(schema, request.body), networkOf(request));
+  const { db, mailer } = services;
+  const submit = (action, schema, request) => {
+    const values = validate(schema, request.body);
+    values.email &&= canonicalEmail(values.email);
+    return action(services, values, networkOf(request), request.player);
+  };
 
   app.post('/auth/signup', open, async (request, reply) =>
     reply.code(201).send(await submit(signUp, signUpSchema, request)),
@@ -41,6 +49,24 @@ export const accountRoutes = (app, services) => {
 
   app.post('/auth/signout', beforeProfile, async ({ player }, reply) => {
     await withAccountLocked(db, player.id, trx => revokeToken(trx, player.tokenHash));
+    return reply.code(204).send();
+  });
+
+  app.get('/mail', open, async () => ({ status: await mailer.status() }));
+
+  app.post('/account/email', beforeProfile, async (request, reply) => {
+    if (request.body?.email === undefined) await requestConfirmation(services, request.player.id);
+    else await submit(requestAddressChange, signInSchema, request);
+    return reply.code(202).send({});
+  });
+
+  app.post('/account/email/confirm', beforeProfile, async ({ player, body }) => ({
+    email: await confirmAddress(services, player.id, validate(codeSchema, body).code),
+    email_confirmed: true,
+  }));
+
+  app.post('/account/password', beforeProfile, async (request, reply) => {
+    await submit(changePassword, newPasswordSchema, request);
     return reply.code(204).send();
   });
 

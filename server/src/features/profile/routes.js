@@ -1,10 +1,13 @@
-import { profileSchema } from '../../../../rules/schemas/profile.js';
+import { PROFILE_FIELDS, profileSchema } from '../../../../rules/schemas/profile.js';
 import { validate } from '../../../../rules/schemas/validate.js';
 import { perHour } from '../../http/limits.js';
 import { Refusal } from '../../http/refusal.js';
 import { searchQuery } from '../../http/search-query.js';
 import { findProfile, saveProfile } from './profiles.js';
 import { searchPlayers, unavailableRivals } from './search.js';
+
+// A rename rewrites every match of the player.
+const rateLimit = perHour(120);
 
 export const profileRoutes = (app, { db }) => {
   app.get('/profile', { config: { access: 'account' } }, async ({ player }) => {
@@ -13,12 +16,18 @@ export const profileRoutes = (app, { db }) => {
     return profile;
   });
 
-  app.put(
-    '/profile',
-    // A rename rewrites every match of the player.
-    { config: { access: 'account', rateLimit: perHour(120) } },
-    async ({ player, body }) => saveProfile(db, player.id, validate(profileSchema, body)),
+  app.put('/profile', { config: { access: 'account', rateLimit } }, async ({ player, body }) =>
+    saveProfile(db, player.id, {
+      region: null,
+      home_venue_id: null,
+      ...validate(profileSchema, body),
+    }),
   );
+
+  app.patch('/profile', { config: { rateLimit } }, async ({ player, body }) => {
+    const given = PROFILE_FIELDS.filter(field => body?.[field] !== undefined);
+    return saveProfile(db, player.id, validate(profileSchema.pick(given), body));
+  });
 
   app.get('/players', async ({ player, query }) => ({
     players: await searchPlayers(db, player.id, searchQuery(query)),

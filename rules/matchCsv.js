@@ -1,0 +1,40 @@
+// A player's matches as a spreadsheet. The server writes the file, and a phone adds its unsent ones.
+
+import { isDeclinedBy, rivalOf, roleOf, scoreFor, statusLabel } from './matches.js';
+
+const declinedBy = (match, role) => {
+  if (!match.declined) return '';
+  return role === 'opponent' ? 'me' : 'opponent';
+};
+
+// Games get a column each, because a spreadsheet reads "3-1" as a date.
+const COLUMNS = {
+  date: ({ match }) => match.played_on,
+  opponent: ({ match, playerId }) => rivalOf(match, playerId).display_name,
+  my_games: ({ score }) => score.mine,
+  their_games: ({ score }) => score.theirs,
+  // A match that the player says they did not play is neither their win nor their loss.
+  result: ({ match, playerId, score }) =>
+    isDeclinedBy(match, playerId) ? 'declined' : score.outcome,
+  venue: ({ match }) => match.venue.name,
+  city: ({ match }) => match.venue.city,
+  country: ({ match }) => match.venue.country,
+  status: ({ match }) => (match.unsent ? 'Not synced' : statusLabel(match.status)),
+  recorded_by: ({ role }) => (role === 'recorder' ? 'me' : 'opponent'),
+  declined_by: ({ match, role }) => declinedBy(match, role),
+};
+
+export const CSV_HEADER = Object.keys(COLUMNS);
+
+/** For csv-stringify. */
+export const CSV_OPTIONS = {
+  escape_formulas: true,
+  record_delimiter: 'windows',
+  quoted_match: /[;\n]/,
+};
+
+export const csvRow = (match, playerId) => {
+  const role = roleOf(match, playerId);
+  const view = { match, playerId, role, score: scoreFor(role, match) };
+  return Object.values(COLUMNS).map(cellOf => cellOf(view));
+};
