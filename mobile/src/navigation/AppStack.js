@@ -14,6 +14,7 @@ import { guardScreen } from './guardScreen';
 import { linkingFrom, openedToDelete } from './linking';
 import { screensOf } from './screens';
 import { topScreenOnly } from './topScreenOnly';
+import { useNewReleases } from './useNewReleases';
 
 const Stack = createNativeStackNavigator();
 
@@ -32,6 +33,7 @@ const AppStack = () => {
   const [cameToDelete, setCameToDelete] = useState(openedToDelete() && stage === 'signedOut');
 
   useSyncLoop();
+  useNewReleases(navigation);
   useAnnouncement(offline && 'Offline');
 
   useEffect(() => {
