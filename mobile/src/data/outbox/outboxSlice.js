@@ -1,4 +1,4 @@
-import { createSelector, createSlice } from '@reduxjs/toolkit';
+import { createAction, createSelector, createSlice } from '@reduxjs/toolkit';
 
 import { selectPlayerId, sessionEnded } from '../session/sessionSlice';
 
@@ -23,7 +23,10 @@ const outboxSlice = createSlice({
     }),
 });
 
-const { itemsReplaced } = outboxSlice.actions;
+export const { itemsReplaced } = outboxSlice.actions;
+
+/** The player has saved a new match, sent or not. */
+export const matchRecorded = createAction('outbox/matchRecorded');
 
 export const itemsPut = items => itemsReplaced({ ids: items.map(({ id }) => id), items });
 export const itemsRemoved = ids => itemsReplaced({ ids, items: [] });
