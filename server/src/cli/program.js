@@ -52,6 +52,33 @@ const buildProgram = () => {
     .argument('<email>', "the account's e-mail address")
     .action(run('./delete-account.js'));
 
+  const venue = program
+    .command('venue')
+    .description('find, edit or merge venues; safe while the server runs');
+
+  venue
+    .command('find')
+    .description('print the venues that a search finds, with their ids')
+    .argument('<words...>', 'words of the name or the city')
+    .action(run('./venue-find.js'));
+
+  venue
+    .command('edit')
+    .description('change any venue, on every match that names it')
+    .argument('<id>', "the venue's id")
+    .option('--name <name>', 'its new name')
+    .option('--city <city>', 'its new city')
+    .option('--country <code>', 'its new country, such as GB')
+    .option('--position <lat,lng>', 'its new position, such as 53.8,-1.55, or "none"')
+    .action(run('./venue-edit.js'));
+
+  venue
+    .command('merge')
+    .description('move all matches from a duplicate to another venue, and unlist it for good')
+    .argument('<duplicate>', 'the id of the venue that goes')
+    .argument('<kept>', 'the id of the venue that stays')
+    .action(run('./venue-merge.js'));
+
   program
     .command('feedback')
     .description('print the feedback that players have sent, oldest first')
