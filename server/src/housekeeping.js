@@ -1,7 +1,7 @@
 import { MINUTE } from './db/values.js';
 import { removeExpiredAttempts } from './features/account/attempts.js';
+import { removeExpiredCodes } from './features/account/codes.js';
 import { finishErasures } from './features/account/erasures.js';
-import { removeExpiredCodes } from './features/account/reset.js';
 import { removeExpiredTokens } from './http/tokens.js';
 
 const INTERVAL = 5 * MINUTE;

@@ -8,7 +8,7 @@ import { readEpoch } from './db/epoch.js';
 import { openForServing } from './db/open.js';
 import { startHousekeeping } from './housekeeping.js';
 import { createLog } from './log.js';
-import { createMailer } from './mail/mailer.js';
+import { startMailing } from './mailing.js';
 import { OperatorError, reasonOf } from './operator-error.js';
 
 const CLOSING_GRACE_MS = 5000;
@@ -43,7 +43,7 @@ export const startServer = async (settings, { log = createLog(), extend } = {}) 
   const db = await openForServing(settings);
   // A commit group's savepoints would spill to a file. Commands keep that, for their large sorts.
   if (isSqlite(db)) await sql`pragma temp_store = memory`.execute(db);
-  const mailer = createMailer(settings, log);
+  const mailer = startMailing({ db, log, settings });
   const services = { db, epoch: await readEpoch(db), log, mailer, settings };
   const stopHousekeeping = await startHousekeeping(services);
   const app = buildApp(services);

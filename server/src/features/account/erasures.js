@@ -2,7 +2,7 @@
 // committed, and stays on record until it is done, so a crash delays it but cannot lose it.
 
 import { removeStaleCopies } from '../../db/stale-copies.js';
-import { removeMailOf } from '../../mail/mailer.js';
+import { removeMailOf } from '../../mail/transports.js';
 import { recordDeletedIds } from './deleted-ids.js';
 
 export const finishErasures = async (db, { deletedIdsFile, mailDir }) => {
