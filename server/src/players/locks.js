@@ -29,7 +29,7 @@ const lockPlayers = async (trx, actorId, ids, step) => {
     const profile = await lockProfile(trx, { id, step });
     if (profile) players.set(id, profile);
   }
-  if (!players.has(actorId)) throw new Refusal('account_deleted');
+  if (actorId && !players.has(actorId)) throw new Refusal('account_deleted');
   return players;
 };
 
@@ -47,6 +47,7 @@ export const withAccountLocked = async (db, actorId, work) => {
  * Runs `work({ trx, actorId, players })` for a write that may change matches of the actor and of
  * the players whose ids `findOthers(trx)` returns. `players` maps the id of each one who is not
  * deleted to their `{ seq, visibility, country }`, with `seq` already raised for this change.
+ * The operator's changes have null for an actor.
  */
 export const withPlayersLocked = async (db, actorId, findOthers, work) => {
   const attempt = async trx => {
