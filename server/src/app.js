@@ -5,6 +5,7 @@ import { readEpoch } from './db/epoch.js';
 import { accountRoutes } from './features/account/routes.js';
 import { blockRoutes } from './features/blocks/routes.js';
 import { communityRoutes } from './features/community/routes.js';
+import { feedRoutes } from './features/feed/routes.js';
 import { feedbackRoutes } from './features/feedback/routes.js';
 import { inboxRoutes } from './features/inbox/routes.js';
 import { matchRoutes } from './features/matches/routes.js';
@@ -22,6 +23,7 @@ const FEATURES = [
   feedbackRoutes,
   inboxRoutes,
   matchRoutes,
+  feedRoutes,
   profileRoutes,
   blockRoutes,
   venueRoutes,
