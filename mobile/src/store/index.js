@@ -9,6 +9,7 @@ import filters from '../data/filters/filtersSlice';
 import history from '../data/history/historySlice';
 import outbox from '../data/outbox/outboxSlice';
 import players from '../data/players/playersSlice';
+import { reportThunkBugs } from '../data/requests/reportBug';
 import lastSignOut from '../data/session/lastSignOutSlice';
 import session, { sessionEnded } from '../data/session/sessionSlice';
 import toasts from '../data/toasts/toastsSlice';
@@ -80,7 +81,11 @@ export const createStore = ({ storage = deviceStorage, serverUrl = SERVER_URL } 
     reducer: createReducer(storage, outboxStorage),
     // Both checks would walk a whole career on every action.
     middleware: defaults =>
-      defaults({ thunk: { extraArgument }, immutableCheck: false, serializableCheck: false }),
+      defaults({
+        thunk: { extraArgument },
+        immutableCheck: false,
+        serializableCheck: false,
+      }).concat(reportThunkBugs),
     devTools: __DEV__,
   });
 
