@@ -14,6 +14,8 @@ export const openPhone = async (browser, url, settings = {}) => {
   const context = await browser.newContext({
     viewport: { width: 390, height: 844 },
     hasTouch: true,
+    // Caching the app afresh on every phone would only slow the tests that are not about it.
+    serviceWorkers: 'block',
     locale: 'en-GB',
     timezoneId: MIDDAY_ZONE,
     ...options,
