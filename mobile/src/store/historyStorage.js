@@ -1,7 +1,7 @@
 import { v4 as uuid } from 'uuid';
 
 import { byNewest } from '../data/history/matchOrder';
-import { createMutex } from '../utils/mutex';
+import { createSharedMutex } from '../services/tabs';
 import { packPage, unpackPage } from './historyPage';
 
 const PREFIX = 'history/1/';
@@ -27,7 +27,8 @@ const pagesOf = matches => {
  * lists the keys moves in the same transaction, so the disk always holds one whole moment.
  */
 export const createHistoryStorage = storage => {
-  const mutex = createMutex();
+  // One tab must not clear away the pages that another is reading, or is about to list.
+  const mutex = createSharedMutex('history');
   let pages = [];
   let onDisk = {};
   let latest;
@@ -65,15 +66,16 @@ export const createHistoryStorage = storage => {
 
   return {
     // A copy that cannot be read is given up, and the server supplies it again.
-    getItem: async () => {
-      const index = await storage.getItem(INDEX);
-      if (!index) return undefined;
-      const { keys, ...position } = JSON.parse(index);
-      const texts = await storage.getMany(keys);
-      pages = keys.map(key => ({ key, matches: unpackPage(texts[key]) }));
-      onDisk = { ...position, matches: pages.flatMap(page => page.matches).sort(byNewest) };
-      return onDisk;
-    },
+    getItem: () =>
+      mutex(async () => {
+        const index = await storage.getItem(INDEX);
+        if (!index) return undefined;
+        const { keys, ...position } = JSON.parse(index);
+        const texts = await storage.getMany(keys);
+        pages = keys.map(key => ({ key, matches: unpackPage(texts[key]) }));
+        onDisk = { ...position, matches: pages.flatMap(page => page.matches).sort(byNewest) };
+        return onDisk;
+      }),
     setItem: (key, { _persist, ...state }) => {
       latest = state;
       return mutex(write);
