@@ -38,6 +38,40 @@ export const matchSchema = resultSchema
 
 export const versionSchema = object({ version: fields.version });
 
+/** As many as fit into one request with room to spare. */
+export const MAX_ANSWERED_AT_ONCE = 250;
+
+const listOf = (isItem, items, options) =>
+  fields.field(
+    list =>
+      !(Array.isArray(list) && list.length <= MAX_ANSWERED_AT_ONCE && list.every(isItem)) &&
+      `Send a list of at most ${MAX_ANSWERED_AT_ONCE} ${items}.`,
+    options,
+  );
+
+const isVersioned = match => fields.isId(match?.id) && Number.isSafeInteger(match.version);
+
+export const acceptanceSchema = object({
+  rematch: fields.flag('rematch'),
+  distinct_from: listOf(fields.isId, 'match ids', optional),
+  replaces: fields.id('The match to replace must be given by its id.', optional),
+});
+
+export const approvalSchema = acceptanceSchema.shape({ version: fields.version });
+
+export const rematchSchema = object({ distinct_from: listOf(fields.isId, 'match ids') });
+
+export const bulkApprovalSchema = object({
+  matches: listOf(isVersioned, 'matches, each with its id and version'),
+});
+
+export const twinPairsSchema = object({
+  pairs: listOf(
+    pair => isVersioned(pair?.keep) && isVersioned(pair.drop),
+    'pairs, each with the id and version of a match to keep and of one to drop',
+  ),
+});
+
 export const correctionSchema = resultSchema.shape({
   version: fields.version,
   note: fields.paragraphs('Note', 1, MAX_NOTE_LENGTH, optional),

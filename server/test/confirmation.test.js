@@ -57,6 +57,7 @@ describe('confirming a match', () => {
       venue: { id, name, city, country },
       note: 'It was "Friday".\nSorry!',
       state: 'accepted',
+      closed_by: 'review',
       previous: { ...resultOf(match), venue: match.venue },
     });
     await ann.accept(accepted);

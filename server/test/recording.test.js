@@ -28,7 +28,10 @@ describe('recording a match', () => {
       recorder: { id: ann.id, display_name: 'Ann', deleted: false },
       opponent: { id: bob.id, display_name: 'Bob', deleted: false },
       venue: { id: entry.venue_id, name: 'Riverside Squash Club', city: 'Leeds', country: 'GB' },
+      kept: false,
+      distinct_from: [],
       corrections: [],
+      edits: [],
     });
     assert.deepEqual(await bob.matches(), [match]);
     assert.deepEqual(await alertKinds(bob, match), ['new_result']);

@@ -1,30 +1,36 @@
 import { preparedRow } from '../db/prepared.js';
 
-const findBlock = preparedRow((db, $) =>
+export const selectBlock = (db, blockerId, blockedId) =>
   db
     .selectFrom('blocks')
     .select('blocker_id')
-    .where('blocker_id', '=', $.blockerId)
-    .where('blocked_id', '=', $.blockedId),
-);
+    .where('blocker_id', '=', blockerId)
+    .where('blocked_id', '=', blockedId);
+
+const findBlock = preparedRow((db, $) => selectBlock(db, $.blockerId, $.blockedId));
 
 export const hasBlocked = async (db, blockerId, blockedId) =>
   Boolean(await findBlock(db, { blockerId, blockedId }));
 
-export const listBlocked = (db, blockerId) =>
-  db
+/** Each under the name that they had when they were blocked. */
+export const listBlocked = async (db, blockerId) => {
+  const players = await db
     .selectFrom('blocks')
-    .innerJoin('profiles', 'profiles.id', 'blocks.blocked_id')
-    .select(['id', 'display_name'])
+    .select(['blocked_id as id', 'blocked_name as display_name'])
     .where('blocker_id', '=', blockerId)
-    .orderBy('name_key')
-    .orderBy('id')
+    .orderBy('blocked_id')
     .execute();
+  return players.sort((a, b) => a.display_name.localeCompare(b.display_name, 'en'));
+};
 
 export const insertBlock = (trx, blockerId, blockedId) =>
   trx
     .insertInto('blocks')
-    .values({ blocker_id: blockerId, blocked_id: blockedId })
+    .values({
+      blocker_id: blockerId,
+      blocked_id: blockedId,
+      blocked_name: trx.selectFrom('profiles').select('display_name').where('id', '=', blockedId),
+    })
     .onConflict(conflict => conflict.doNothing())
     .execute();
 

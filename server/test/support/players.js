@@ -38,6 +38,9 @@ export const resultOf = ({ venue_id, played_on, recorder_games, opponent_games }
   opponent_games,
 });
 
+// A scene's matches share one day unless it says otherwise, and each is a match of its own.
+const REMATCH = { rematch: true };
+
 /** A client with shortcuts for the moves that set a scene. Each shortcut must succeed. */
 export const playerFor = (url, account) => {
   const client = clientFor(url, account.token);
@@ -59,8 +62,10 @@ export const playerFor = (url, account) => {
     ...values,
   });
 
-  const review = action => match =>
-    ok(client.post(`/corrections/${match.corrections.at(-1).id}/${action}`));
+  const review =
+    action =>
+    (match, aboutTwins = REMATCH) =>
+      ok(client.post(`/corrections/${match.corrections.at(-1).id}/${action}`, aboutTwins));
 
   return {
     ...account,
@@ -69,7 +74,8 @@ export const playerFor = (url, account) => {
     entryAgainst,
     record: async (...args) => ok(client.post('/matches', await entryAgainst(...args))),
     edit: ({ id, version }, values) => ok(client.patch(`/matches/${id}`, { version, ...values })),
-    approve: ({ id, version }) => ok(client.post(`/matches/${id}/approve`, { version })),
+    approve: ({ id, version }, aboutTwins = REMATCH) =>
+      ok(client.post(`/matches/${id}/approve`, { version, ...aboutTwins })),
     decline: ({ id }) => ok(client.post(`/matches/${id}/decline`)),
     correct: (match, values = { recorder_games: 2, opponent_games: 3 }) =>
       ok(
@@ -81,6 +87,7 @@ export const playerFor = (url, account) => {
       ),
     accept: review('accept'),
     reject: review('reject'),
+    withdraw: match => ok(client.delete(`/corrections/${match.corrections.at(-1).id}`)),
     match: ({ id }) => ok(client.get(`/matches/${id}`)),
     alerts: async () => (await ok(client.get('/alerts?limit=1000'))).alerts,
     updateProfile: async values =>

@@ -1,7 +1,8 @@
 import { invalid, Refusal } from '../../http/refusal.js';
 import { hasBlocked, insertBlock, removeBlock } from '../../players/blocks.js';
 import { withAccountLocked, withPlayersLocked } from '../../players/locks.js';
-import { declineAllFrom } from '../matches/confirmation.js';
+import { announceProfiles } from '../../players/news.js';
+import { declineAllFrom } from '../matches/declining.js';
 import { rivalIdsOf } from '../matches/sides.js';
 
 // The list of blocks shows names, so a private stranger cannot be put on it.
@@ -25,9 +26,13 @@ export const blockPlayer = (db, actorId, playerId, { declinePending }) =>
         throw new Refusal('not_found', { message: 'This player is no longer available.' });
       }
       await insertBlock(change.trx, actorId, playerId);
+      await announceProfiles(change.trx, [actorId]);
       if (declinePending) await declineAllFrom(change, playerId);
     },
   );
 
 export const unblockPlayer = (db, actorId, playerId) =>
-  withAccountLocked(db, actorId, trx => removeBlock(trx, actorId, playerId));
+  withAccountLocked(db, actorId, async trx => {
+    await removeBlock(trx, actorId, playerId);
+    await announceProfiles(trx, [actorId]);
+  });

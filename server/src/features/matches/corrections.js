@@ -1,48 +1,106 @@
-import { openCorrectionOf, RESULT_FIELDS } from '../../../../rules/matches.js';
-import { newId, timestamp } from '../../db/values.js';
+// The opponent suggests a correction and may withdraw it, and the recorder reviews it. Each action
+// returns early when it finds that it has already happened.
 
-export const findCorrection = (db, id) =>
-  db
-    .selectFrom('corrections')
-    .select(['match_id', 'state', 'reviewed', ...RESULT_FIELDS])
-    .where('id', '=', id)
-    .executeTakeFirst();
+import { changedFields, openCorrectionOf, RESULT_FIELDS } from '../../../../rules/matches.js';
+import { UNCHANGED_CORRECTION_MESSAGE } from '../../../../rules/schemas/matches.js';
+import { invalid, Refusal } from '../../http/refusal.js';
+import { markMatchRead, raiseAlert } from '../inbox/alerts.js';
+import { requireVenue } from '../venues/venues.js';
+import { agreeOn, storeAnswer } from './approval.js';
+import {
+  actOnMatch,
+  noSuchMatch,
+  requireAllowed,
+  requireNotBlockedBy,
+  requireRole,
+  requireVersion,
+} from './guards.js';
+import { closeCorrections, insertCorrection, matchIdOfCorrection } from './steps.js';
+import { removeReplaced } from './twins.js';
 
-/** Opens a correction, with the values that it would replace. False if its id is taken. */
-export const insertCorrection = async (trx, match, proposal) => {
-  const results = RESULT_FIELDS.flatMap(field => [
-    [field, proposal[field]],
-    [`previous_${field}`, match[field]],
-  ]);
-  const inserted = await trx
-    .insertInto('corrections')
-    .values({
-      ...Object.fromEntries(results),
-      id: proposal.id ?? newId(),
-      match_id: match.id,
-      position: match.corrections.length + 1,
-      proposed_by: match.opponent_id,
-      note: proposal.note ?? null,
-      state: 'open',
-      created_at: timestamp(),
-    })
-    .onConflict(conflict => conflict.column('id').doNothing())
-    .returning('id')
-    .executeTakeFirst();
-  return Boolean(inserted);
-};
+const MAX_CORRECTIONS = 50;
 
-const setOn = (trx, id, values) =>
-  trx.updateTable('corrections').set(values).where('id', '=', id).execute();
-
-/** Stores the recorder's verdict, 'accepted' or 'rejected'. */
-export const storeReview = (trx, id, state) => setOn(trx, id, { state, reviewed: 1 });
-
-/** Closes the open correction, if any, because another action has overtaken it. */
-export const dropOpenCorrection = async (trx, match) => {
+const isSuggestedAlready = (match, proposal) => {
+  if (proposal.id) return match.corrections.some(({ id }) => id === proposal.id);
   const open = openCorrectionOf(match);
-  if (open) await setOn(trx, open.id, { state: 'rejected' });
+  return Boolean(open) && changedFields(open, proposal, [...RESULT_FIELDS, 'note']).length === 0;
 };
 
-export const removeCorrections = (trx, matchId) =>
-  trx.deleteFrom('corrections').where('match_id', '=', matchId).execute();
+/** Returns `{ match, isNew }`. */
+export const suggestCorrection = async (db, actorId, matchId, proposal) => {
+  let isNew;
+  const corrected = await actOnMatch(db, { actorId, matchId }, async (change, match) => {
+    requireRole('correct', match, actorId);
+    isNew = !isSuggestedAlready(match, proposal);
+    if (!isNew) return;
+    requireAllowed('correct', match, actorId);
+    await requireNotBlockedBy(change, match.recorder_id);
+    requireVersion(match, proposal.version);
+    if (changedFields(match, proposal, RESULT_FIELDS).length === 0) {
+      throw invalid('score', UNCHANGED_CORRECTION_MESSAGE);
+    }
+    if (match.corrections.length >= MAX_CORRECTIONS) {
+      throw invalid('corrections', `A match can be corrected at most ${MAX_CORRECTIONS} times.`);
+    }
+    await requireVenue(change.trx, proposal.venue_id, 'venue_id');
+
+    if (!(await insertCorrection(change.trx, match, proposal))) throw new Refusal('id_taken');
+    await storeAnswer(change, match, { status: 'disputed' });
+    await raiseAlert(change, match.recorder_id, match.id, 'correction');
+  });
+  return { match: corrected, isNew };
+};
+
+/**
+ * Takes an `action` that ends a correction as `state`, by `closedBy`, and runs `close(change, match,
+ * correction)` unless it has ended so already. A correction never changes, so its id serves as the
+ * version.
+ */
+const endCorrection = async (db, { actorId, correctionId, action, closedBy, state }, close) => {
+  const matchId = await matchIdOfCorrection(db, correctionId);
+  if (!matchId) throw noSuchMatch();
+
+  return actOnMatch(db, { actorId, matchId }, async (change, match) => {
+    requireRole(action, match, actorId);
+    const correction = match.corrections.find(({ id }) => id === correctionId);
+    if (correction?.closed_by === closedBy && correction.state === state) return;
+    if (correction?.state !== 'open') throw new Refusal('stale_version');
+    requireAllowed(action, match, actorId);
+
+    await closeCorrections(change.trx, [match], closedBy, state);
+    await close(change, match, correction);
+  });
+};
+
+/** `aboutTwins` is `{ rematch, distinct_from, replaces }`, as for an approval. */
+export const acceptCorrection = (db, actorId, correctionId, aboutTwins = {}) =>
+  endCorrection(
+    db,
+    { actorId, correctionId, action: 'accept', closedBy: 'review', state: 'accepted' },
+    async (change, match, correction) => {
+      await removeReplaced(change, match, aboutTwins.replaces);
+      await agreeOn(change, match, correction, aboutTwins);
+      await raiseAlert(change, match.opponent_id, match.id, 'approved');
+    },
+  );
+
+export const rejectCorrection = (db, actorId, correctionId) =>
+  endCorrection(
+    db,
+    { actorId, correctionId, action: 'reject', closedBy: 'review', state: 'rejected' },
+    async (change, match) => {
+      await storeAnswer(change, match, { status: 'pending' });
+      await raiseAlert(change, match.opponent_id, match.id, 'rejected');
+    },
+  );
+
+export const withdrawCorrection = (db, actorId, correctionId) =>
+  endCorrection(
+    db,
+    { actorId, correctionId, action: 'withdraw', closedBy: 'withdrawal', state: 'rejected' },
+    async (change, match) => {
+      await storeAnswer(change, match, { status: 'pending' });
+      // The recorder has nothing left to review.
+      await markMatchRead(change.trx, match.recorder_id, match.id);
+    },
+  );

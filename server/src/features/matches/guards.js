@@ -1,9 +1,13 @@
-import { obstacleTo } from '../../../../rules/actions.js';
+import { sql } from 'kysely';
+
+import { MAX_UNANSWERED, obstacleTo } from '../../../../rules/actions.js';
 import { roleOf } from '../../../../rules/matches.js';
+import { preparedRow } from '../../db/prepared.js';
 import { invalid, Refusal } from '../../http/refusal.js';
-import { hasBlocked } from '../../players/blocks.js';
+import { hasBlocked, selectBlock } from '../../players/blocks.js';
 import { withPlayersLocked } from '../../players/locks.js';
 import { findMatch, findMatchPlayers } from './store.js';
+import { selectUnansweredCount, tooManyUnanswered } from './unanswered.js';
 
 export const noSuchMatch = () =>
   new Refusal('not_found', { message: 'This match is no longer available.' });
@@ -56,10 +60,29 @@ export const requireNotBlockedBy = async ({ trx, actorId }, playerId) => {
   if (playerId && (await hasBlocked(trx, playerId, actorId))) throw opponentUnavailable();
 };
 
+const requireFindable = ({ actorId, players }, opponentId) => {
+  if (opponentId === actorId) throw invalid('opponent_id', 'You cannot play yourself.');
+  const visibility = players.get(opponentId)?.visibility;
+  if (!visibility || visibility === 'private') throw opponentUnavailable();
+};
+
 /** One answer for the private, the deleted, the blocking and the unknown, so that none shows. */
 export const requireNameable = async (change, opponentId) => {
-  if (opponentId === change.actorId) throw invalid('opponent_id', 'You cannot play yourself.');
-  const visibility = change.players.get(opponentId)?.visibility;
-  if (!visibility || visibility === 'private') throw opponentUnavailable();
+  requireFindable(change, opponentId);
   await requireNotBlockedBy(change, opponentId);
+};
+
+const findStanding = preparedRow((db, $) =>
+  selectUnansweredCount(db, $.actorId, $.opponentId).select(
+    sql`exists ${selectBlock(db, $.opponentId, $.actorId)}`.as('blocked'),
+  ),
+);
+
+/** `requireNameable`, and room for one more result where `rateLimits` holds, in one statement. */
+export const requireAskable = async (change, opponentId, { rateLimits } = {}) => {
+  if (!rateLimits) return requireNameable(change, opponentId);
+  requireFindable(change, opponentId);
+  const { blocked, unanswered } = await findStanding(change.trx, { ...change, opponentId });
+  if (blocked) throw opponentUnavailable();
+  if (unanswered >= MAX_UNANSWERED) throw tooManyUnanswered();
 };

@@ -11,6 +11,9 @@ import { VENUE_SUMMARY } from '../venues/venues.js';
 const columns = (prefix, names) =>
   Object.fromEntries(names.map(name => [name, sql.ref(prefix + name)]));
 
+// Recording takes one version and approving another, so the usual match needs no look-up.
+const MAY_HAVE_STEPS = sql`m.version > case when m.status = 'approved' then 2 else 1 end`;
+
 const matchJson = db => {
   const { object, boolean, array, emptyArray } = jsonBuilders(db);
   const venue = table => object(columns(`${table}.`, VENUE_SUMMARY));
@@ -21,29 +24,43 @@ const matchJson = db => {
       deleted: boolean(sql.ref(`${table}.deleted`)),
     });
 
-  const correction = object({
-    ...columns('c.', ['id', 'match_id', 'proposed_by', ...RESULT_FIELDS]),
-    ...columns('c.', ['note', 'state', 'created_at']),
-    venue: venue('proposed'),
-    previous: object({ ...columns('c.previous_', RESULT_FIELDS), venue: venue('previous') }),
-  });
-  const corrections = db
-    .selectFrom('corrections as c')
-    .leftJoin('venues as proposed', 'proposed.id', 'c.venue_id')
-    .leftJoin('venues as previous', 'previous.id', 'c.previous_venue_id')
-    .select(array(correction, sql.ref('c.position')).as('list'))
-    .whereRef('c.match_id', '=', 'm.id');
-  const isCorrected = sql`exists (select 1 from corrections where match_id = m.id)`;
+  const steps = (table, ownColumns) => {
+    const step = object({
+      ...columns('s.', [...ownColumns, ...RESULT_FIELDS, 'created_at']),
+      venue: venue('proposed'),
+      previous: object({ ...columns('s.previous_', RESULT_FIELDS), venue: venue('previous') }),
+    });
+    const list = db
+      .selectFrom(`${table} as s`)
+      .leftJoin('venues as proposed', 'proposed.id', 's.venue_id')
+      .leftJoin('venues as previous', 'previous.id', 's.previous_venue_id')
+      .select(array(step, sql.ref('s.position')).as('list'))
+      .whereRef('s.match_id', '=', 'm.id');
+    // Most matches have none, and setting up the sorted list is the dearest part of a row.
+    const hasAny = sql`${MAY_HAVE_STEPS} and exists (
+      select 1 from ${sql.table(table)} where match_id = m.id
+    )`;
+    return sql`case when ${hasAny} then ${list} else ${emptyArray} end`;
+  };
 
   return object({
     ...columns('m.', ['id', 'recorder_id', ...ENTRY_FIELDS]),
     ...columns('m.', ['status', 'version', 'created_at', 'updated_at']),
     declined: boolean(sql.ref('m.declined')),
+    kept: boolean(sql.ref('m.kept')),
+    distinct_from: sql`json(m.distinct_from)`,
     recorder: player('recorder'),
     opponent: sql`case when m.opponent_id is not null then ${player('opponent')} end`,
     venue: venue('venue'),
-    // Most matches have none, and setting up the sorted list is the dearest part of a row.
-    corrections: sql`case when ${isCorrected} then ${corrections} else ${emptyArray} end`,
+    corrections: steps('corrections', [
+      'id',
+      'match_id',
+      'proposed_by',
+      'note',
+      'state',
+      'closed_by',
+    ]),
+    edits: steps('edits', ['corrections_before']),
   });
 };
 

@@ -5,30 +5,34 @@ import { changedFields, ENTRY_FIELDS } from '../../../../rules/matches.js';
 import { matchSchema } from '../../../../rules/schemas/matches.js';
 import { validate } from '../../../../rules/schemas/validate.js';
 import { newId } from '../../db/values.js';
-import { Refusal } from '../../http/refusal.js';
+import { invalid, Refusal } from '../../http/refusal.js';
 import { withPlayersLocked } from '../../players/locks.js';
 import { markMatchRead, raiseAlert, removeAlerts, removeUnreadResult } from '../inbox/alerts.js';
 import { requireVenue } from '../venues/venues.js';
-import { dropOpenCorrection, removeCorrections } from './corrections.js';
 import {
   actOnMatch,
   playerIdsOf,
   requireAllowed,
+  requireAskable,
   requireMatch,
   requireNameable,
   requireNotBlockedBy,
   requireRole,
   requireVersion,
 } from './guards.js';
+import { closeCorrections, insertEdit, removeSteps } from './steps.js';
 import {
-  announceRemoval,
+  announceRemovals,
   findDeletedMatch,
   findMatch,
   findMatchPlayers,
   insertMatch,
-  removeMatch,
+  removeMatches,
   updateMatch,
 } from './store.js';
+import { roomForResults, tooManyUnanswered } from './unanswered.js';
+
+const MAX_EDITS = 100;
 
 const isRecordedAlready = async ({ trx, actorId }, id) => {
   const stored = await findMatchPlayers(trx, id);
@@ -38,7 +42,7 @@ const isRecordedAlready = async ({ trx, actorId }, id) => {
 };
 
 /** Returns `{ match, isNew }`. Repeating an id returns the stored match, whatever else is sent. */
-export const recordMatch = (db, actorId, entry) =>
+export const recordMatch = (db, actorId, entry, settings) =>
   withPlayersLocked(
     db,
     actorId,
@@ -47,7 +51,7 @@ export const recordMatch = (db, actorId, entry) =>
       const id = entry.id ?? newId();
       const isNew = !(entry.id && (await isRecordedAlready(change, id)));
       if (isNew) {
-        if (entry.opponent_id) await requireNameable(change, entry.opponent_id);
+        if (entry.opponent_id) await requireAskable(change, entry.opponent_id, settings);
         await requireVenue(change.trx, entry.venue_id, 'venue_id');
         if (!(await insertMatch(change, { ...entry, id }))) throw new Refusal('id_taken');
         await raiseAlert(change, entry.opponent_id, id, 'new_result');
@@ -63,21 +67,30 @@ const editedEntry = (match, edit) => {
   return validate(matchSchema, { ...stored, ...edit, id: match.id });
 };
 
-const replaceOpponent = async (change, match, opponentId) => {
-  if (opponentId) await requireNameable(change, opponentId);
-  await removeCorrections(change.trx, match.id);
+/** Even a blocked recorder may do this, since the former opponent only loses the match. */
+const replaceOpponent = async (change, match, entry, settings) => {
+  if (entry.opponent_id) await requireAskable(change, entry.opponent_id, settings);
+  await removeSteps(change.trx, [match.id]);
   await removeAlerts(change.trx, match.id);
-  await announceRemoval(change, match.opponent_id, match.id);
+  await announceRemovals(change, match.opponent_id, [match.id]);
 };
 
-const withdrawQuestion = async ({ trx, actorId }, match) => {
-  await dropOpenCorrection(trx, match);
+const askAgain = async (change, match, entry, settings) => {
+  const { trx, actorId } = change;
+  if (match.edits.length >= MAX_EDITS) {
+    throw invalid('edits', `A match can be edited at most ${MAX_EDITS} times.`);
+  }
+  if (match.declined && (await roomForResults(trx, actorId, match.opponent_id, settings)) === 0) {
+    throw tooManyUnanswered();
+  }
+  await closeCorrections(trx, [match], 'edit');
+  await insertEdit(trx, match, entry);
   await markMatchRead(trx, actorId, match.id);
   await removeUnreadResult(trx, match.opponent_id, match.id);
 };
 
 /** `edit` is checked only once it lies over the stored values, since a score needs both sides. */
-export const editMatch = (db, actorId, matchId, version, edit) => {
+export const editMatch = (db, actorId, matchId, version, edit, settings) => {
   const named = typeof edit.opponent_id === 'string' && edit.opponent_id.toLowerCase();
   const newcomerId = isId(named) ? named : null;
 
@@ -88,13 +101,18 @@ export const editMatch = (db, actorId, matchId, version, edit) => {
     if (changed.length === 0) return;
 
     requireAllowed('edit', match, actorId);
-    await requireNotBlockedBy(change, match.opponent_id);
+    const isMoved = changed.includes('opponent_id') || changed.includes('guest_name');
+    if (!isMoved) await requireNotBlockedBy(change, match.opponent_id);
     requireVersion(match, version);
     await requireVenue(change.trx, entry.venue_id, 'venue_id');
 
-    if (changed.includes('opponent_id')) await replaceOpponent(change, match, entry.opponent_id);
-    else await withdrawQuestion(change, match);
-    await updateMatch(change, match, { ...entry, status: 'pending', declined: false });
+    await (isMoved ? replaceOpponent : askAgain)(change, match, entry, settings);
+    await updateMatch(change, match, {
+      ...entry,
+      status: 'pending',
+      declined: false,
+      distinct_from: isMoved ? [] : match.distinct_from,
+    });
     await raiseAlert(change, entry.opponent_id, match.id, 'new_result');
   });
 };
@@ -133,6 +151,6 @@ export const deleteMatch = (db, actorId, matchId) =>
       if ((await findDeletedMatch(change.trx, matchId))?.recorder_id === actorId) return;
       const match = await requireMatch(change.trx, matchId, actorId);
       requireAllowed('delete', match, actorId);
-      await removeMatch(change, match);
+      await removeMatches(change, match.opponent_id, [matchId]);
     },
   );

@@ -1,28 +1,40 @@
 import { linkSchema } from '../../../../rules/schemas/guests.js';
-import { correctionSchema, matchSchema, versionSchema } from '../../../../rules/schemas/matches.js';
+import {
+  acceptanceSchema,
+  approvalSchema,
+  bulkApprovalSchema,
+  correctionSchema,
+  matchSchema,
+  rematchSchema,
+  twinPairsSchema,
+  versionSchema,
+} from '../../../../rules/schemas/matches.js';
 import { validate } from '../../../../rules/schemas/validate.js';
 import { pathId } from '../../http/input.js';
 import { cursorFor, pageRequest } from '../../http/paging.js';
 import { withAccountLocked } from '../../players/locks.js';
 import { countUnread, markMatchRead } from '../inbox/alerts.js';
+import { approveMatch } from './approval.js';
+import { approveMatches, settleTwins } from './bulk.js';
 import {
-  approveMatch,
-  declineMatch,
-  reviewCorrection,
+  acceptCorrection,
+  rejectCorrection,
   suggestCorrection,
-  undeclineMatch,
-} from './confirmation.js';
+  withdrawCorrection,
+} from './corrections.js';
+import { declineMatch, keepMatch, undeclineMatch } from './declining.js';
 import { changesSince, syncValue } from './feed.js';
 import { requireMatch } from './guards.js';
 import { HISTORY_CURSOR, historyPage } from './history.js';
 import { jsonWithMatches } from './match-json.js';
 import { deleteMatch, editMatch, linkMatches, recordMatch } from './recording.js';
+import { markRematch } from './twins.js';
 
 const sendSaved = (reply, { match, isNew }) => reply.code(isNew ? 201 : 200).send(match);
 
 const versionOf = request => validate(versionSchema, request.body).version;
 
-export const matchRoutes = (app, { db, epoch }) => {
+export const matchRoutes = (app, { db, epoch, settings }) => {
   // `player.seq` was read with the token, before the page, so the feed repeats rather than skips.
   const listJson = async (player, query) => {
     const { rows, after } = await historyPage(db, player.id, pageRequest(query, HISTORY_CURSOR));
@@ -41,7 +53,7 @@ export const matchRoutes = (app, { db, epoch }) => {
   });
 
   app.post('/matches', async ({ player, body }, reply) =>
-    sendSaved(reply, await recordMatch(db, player.id, validate(matchSchema, body))),
+    sendSaved(reply, await recordMatch(db, player.id, validate(matchSchema, body), settings)),
   );
 
   app.post('/matches/link', async ({ player, body }) => {
@@ -52,7 +64,7 @@ export const matchRoutes = (app, { db, epoch }) => {
   app.get('/matches/:id', async request => requireMatch(db, pathId(request), request.player.id));
 
   app.patch('/matches/:id', async request =>
-    editMatch(db, request.player.id, pathId(request), versionOf(request), request.body),
+    editMatch(db, request.player.id, pathId(request), versionOf(request), request.body, settings),
   );
 
   app.delete('/matches/:id', async (request, reply) => {
@@ -60,9 +72,25 @@ export const matchRoutes = (app, { db, epoch }) => {
     return reply.code(204).send();
   });
 
-  app.post('/matches/:id/approve', async request =>
-    approveMatch(db, request.player.id, pathId(request), versionOf(request)),
+  app.post('/matches/:id/approve', async request => {
+    const matchId = pathId(request);
+    const { version, ...aboutTwins } = validate(approvalSchema, request.body);
+    return approveMatch(db, request.player.id, matchId, version, aboutTwins);
+  });
+
+  app.post('/matches/approve', async ({ player, body }) =>
+    approveMatches(db, player.id, validate(bulkApprovalSchema, body).matches),
   );
+
+  app.post('/matches/settle', async ({ player, body }) =>
+    settleTwins(db, player.id, validate(twinPairsSchema, body).pairs),
+  );
+
+  app.post('/matches/:id/rematch', async request => {
+    const matchId = pathId(request);
+    const { distinct_from } = validate(rematchSchema, request.body);
+    return markRematch(db, request.player.id, matchId, distinct_from);
+  });
 
   app.post('/matches/:id/corrections', async (request, reply) => {
     const matchId = pathId(request);
@@ -70,11 +98,24 @@ export const matchRoutes = (app, { db, epoch }) => {
     return sendSaved(reply, await suggestCorrection(db, request.player.id, matchId, proposal));
   });
 
-  for (const action of ['accept', 'reject']) {
-    app.post(`/corrections/:id/${action}`, async request =>
-      reviewCorrection(db, request.player.id, pathId(request), action),
-    );
-  }
+  app.post('/corrections/:id/accept', async request =>
+    acceptCorrection(
+      db,
+      request.player.id,
+      pathId(request),
+      validate(acceptanceSchema, request.body),
+    ),
+  );
+
+  app.post('/corrections/:id/reject', async request =>
+    rejectCorrection(db, request.player.id, pathId(request)),
+  );
+
+  app.delete('/corrections/:id', async request =>
+    withdrawCorrection(db, request.player.id, pathId(request)),
+  );
+
+  app.post('/matches/:id/keep', async request => keepMatch(db, request.player.id, pathId(request)));
 
   app.post('/matches/:id/decline', async request =>
     declineMatch(db, request.player.id, pathId(request)),

@@ -1,15 +1,19 @@
-// Reading and writing one match. Each write takes the `change` that `withPlayersLocked` hands out, and
+// Reading and writing matches. Each write takes the `change` that `withPlayersLocked` hands out, and
 // numbers the match for both players' feeds.
+
+import { sql } from 'kysely';
 
 import { ENTRY_FIELDS } from '../../../../rules/matches.js';
 import { prepared, preparedRow, slotsFor } from '../../db/prepared.js';
 import { timestamp } from '../../db/values.js';
 import { seqOf } from '../../players/locks.js';
+import { idsIn, isAmong } from './id-lists.js';
 import { selectMatchJson } from './match-json.js';
 
 const CHANGING_COLUMNS = [
   ...ENTRY_FIELDS,
-  ...['status', 'declined', 'version', 'recorder_seq', 'opponent_seq', 'updated_at'],
+  ...['status', 'declined', 'kept', 'distinct_from'],
+  ...['version', 'recorder_seq', 'opponent_seq', 'updated_at'],
 ];
 
 const findJson = preparedRow((db, $) =>
@@ -50,6 +54,8 @@ export const findDeletedMatch = (db, id) => findDeleted(db, { id });
 const rowOf = (change, match) => ({
   ...match,
   declined: Number(match.declined),
+  kept: Number(match.declined && match.kept),
+  distinct_from: JSON.stringify(match.distinct_from),
   recorder_seq: seqOf(change, match.recorder_id),
   opponent_seq: seqOf(change, match.opponent_id),
 });
@@ -62,6 +68,7 @@ export const insertMatch = async (change, entry) => {
     recorder_id: change.actorId,
     status: 'pending',
     declined: false,
+    distinct_from: [],
     version: 1,
     created_at: now,
     updated_at: now,
@@ -76,19 +83,62 @@ export const updateMatch = (change, match, values) =>
     rowOf(change, { ...match, ...values, version: match.version + 1, updated_at: timestamp() }),
   );
 
-/** Tells a player's phones that the match is no longer theirs. */
-export const announceRemoval = async (change, playerId, matchId) => {
-  if (!change.players.has(playerId)) return;
-  await change.trx
+/** Stores a remark on a match. Its version stays, since nothing that a player answers has changed. */
+export const annotateMatch = (change, match, values) =>
+  updateRow(change.trx, rowOf(change, { ...match, ...values }));
+
+const updateStatuses = prepared((db, $) =>
+  db
+    .updateTable('matches')
+    .set(slotsFor($, ['status', 'declined', 'recorder_seq', 'opponent_seq', 'updated_at']))
+    .set({ kept: 0, version: sql`version + 1` })
+    .where(isAmong(db, 'id', $.ids)),
+);
+
+/** Stores the actor's one answer to any number of matches that a player recorded against them. */
+export const setStatuses = (change, recorderId, ids, { status, declined }) =>
+  updateStatuses(change.trx, {
+    ids: JSON.stringify(ids),
+    status,
+    declined: Number(declined),
+    recorder_seq: seqOf(change, recorderId),
+    opponent_seq: seqOf(change, change.actorId),
+    updated_at: timestamp(),
+  });
+
+const insertRemovals = prepared((db, $) =>
+  db
     .insertInto('removals')
-    .values({ player_id: playerId, seq: seqOf(change, playerId), match_id: matchId })
-    .execute();
+    .columns(['player_id', 'seq', 'match_id'])
+    .expression(
+      sql`select ${$.playerId}, cast(${$.seq} as integer), value from ${idsIn(db, $.ids)}`,
+    ),
+);
+
+/** Tells a player's phones that the matches are no longer theirs. */
+export const announceRemovals = async (change, playerId, ids) => {
+  if (!change.players.has(playerId)) return;
+  const seq = seqOf(change, playerId);
+  await insertRemovals(change.trx, { playerId, seq, ids: JSON.stringify(ids) });
 };
 
-/** Its corrections and alerts go with it. Its id stays, so that a late retry cannot revive it. */
-export const removeMatch = async (change, { id, recorder_id, opponent_id }) => {
-  await change.trx.deleteFrom('matches').where('id', '=', id).execute();
-  await change.trx.insertInto('deleted_matches').values({ id, recorder_id }).execute();
-  await announceRemoval(change, recorder_id, id);
-  await announceRemoval(change, opponent_id, id);
+const deleteRows = prepared((db, $) => db.deleteFrom('matches').where(isAmong(db, 'id', $.ids)));
+
+const insertDeleted = prepared((db, $) =>
+  db
+    .insertInto('deleted_matches')
+    .columns(['id', 'recorder_id'])
+    .expression(sql`select value, ${$.actorId} from ${idsIn(db, $.ids)}`),
+);
+
+/**
+ * Deletes matches that the actor recorded against one opponent, with their histories and alerts.
+ * Their ids stay, so that a late retry cannot revive them.
+ */
+export const removeMatches = async (change, opponentId, ids) => {
+  const values = { actorId: change.actorId, ids: JSON.stringify(ids) };
+  await deleteRows(change.trx, values);
+  await insertDeleted(change.trx, values);
+  await announceRemovals(change, change.actorId, ids);
+  await announceRemovals(change, opponentId, ids);
 };
