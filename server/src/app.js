@@ -10,6 +10,7 @@ import { feedbackRoutes } from './features/feedback/routes.js';
 import { inboxRoutes } from './features/inbox/routes.js';
 import { matchRoutes } from './features/matches/routes.js';
 import { profileRoutes } from './features/profile/routes.js';
+import { reminderRoutes } from './features/reminders/routes.js';
 import { venueRoutes } from './features/venues/routes.js';
 import { createErrorHandler, notFoundHandler } from './http/errors.js';
 import { acceptJsonBodies, MAX_BODY_BYTES } from './http/input.js';
@@ -25,6 +26,7 @@ const FEATURES = [
   matchRoutes,
   feedRoutes,
   profileRoutes,
+  reminderRoutes,
   blockRoutes,
   venueRoutes,
 ];
