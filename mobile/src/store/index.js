@@ -19,7 +19,9 @@ import statistics from '../features/statistics/statisticsSlice';
 import { reportCrash } from '../services/crashReports';
 import { SERVER_URL } from '../services/serverAddress';
 import { storage as deviceStorage } from '../services/storage';
+import { createSharedMutex } from '../services/tabs';
 import { createMutex } from '../utils/mutex';
+import { followOtherTabs } from './followOtherTabs';
 import { createHistoryStorage } from './historyStorage';
 import { migrate } from './migrate';
 import { createOutboxStorage } from './outboxStorage';
@@ -68,9 +70,10 @@ export const createStore = ({ storage = deviceStorage, serverUrl = SERVER_URL } 
       onUnauthorized: code => store.dispatch(endSession(SIGN_OUT_REASONS[code] ?? 'expired')),
     }),
     historyMutex: createMutex(),
-    outboxMutex: createMutex(),
+    outboxMutex: createSharedMutex('outbox'),
     alertsMutex: createMutex(),
     flushStorage: () => persistor.flush(),
+    outboxChanges: outboxStorage.changes,
     outboxWritten: () => {
       persistor.flush();
       return outboxStorage.written();
@@ -94,6 +97,8 @@ export const createStore = ({ storage = deviceStorage, serverUrl = SERVER_URL } 
     new Promise(resolve => {
       persistor = persistStore(store, null, resolve);
     });
-  const opened = migrate(storage).then(rehydrate);
+  const opened = migrate(storage)
+    .then(rehydrate)
+    .then(() => followOtherTabs(store, extraArgument.flushStorage));
   return { store, opened, flush: extraArgument.flushStorage };
 };
