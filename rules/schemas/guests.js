@@ -4,10 +4,19 @@ import * as fields from '../fields.js';
 
 export const MAX_LINKED_AT_ONCE = 1000;
 
+export const GUEST_EXISTS_MESSAGE = 'You already have a guest of that name.';
+
+const playerId = fields.id('Choose a player.');
+
 export const guestSchema = object({ guest_name: fields.personName('Name') });
 
+export const renameSchema = guestSchema.shape({
+  new_name: fields.personName('Name'),
+  merge: fields.flag('Merge'),
+});
+
 export const linkSchema = object({
-  opponent_id: fields.id('Choose a player.'),
+  opponent_id: playerId,
   match_ids: fields.field(
     ids =>
       !(
@@ -17,4 +26,12 @@ export const linkSchema = object({
         ids.every(fields.isId)
       ) && `Send from 1 to ${MAX_LINKED_AT_ONCE} match ids.`,
   ),
+});
+
+export const guestLinkSchema = guestSchema.concat(linkSchema);
+
+export const unlinkSchema = guestSchema.shape({ opponent_id: playerId });
+
+export const tokenSchema = object({
+  token: fields.field(token => typeof token !== 'string' && "Send the invitation's token."),
 });
