@@ -80,6 +80,26 @@ const reminderDelayMsOf = ({ REMINDER_DELAY }) => {
   return Math.round(seconds * 1000);
 };
 
+const androidAppOf = ({ ANDROID_APP_ID, ANDROID_CERT_SHA256 }) => {
+  if (!ANDROID_APP_ID && !ANDROID_CERT_SHA256) return null;
+  const id = ANDROID_APP_ID || 'app.squashmatchrecord';
+  const digests = (ANDROID_CERT_SHA256 ?? '').replace(/[\s:]/g, '').toUpperCase().split(',');
+  ensure(/^\w+(\.\w+)+$/.test(id), 'ANDROID_APP_ID must be an id such as org.example.squash.');
+  ensure(
+    digests.every(hex => /^[0-9A-F]{64}$/.test(hex)),
+    "ANDROID_CERT_SHA256 must list the SHA-256 fingerprints of the app's signing certificates.",
+  );
+  return { id, fingerprints: digests.map(hex => hex.match(/../g).join(':')) };
+};
+
+const iosAppIdOf = ({ IOS_APP_ID }) => {
+  ensure(
+    !IOS_APP_ID || /^[A-Z0-9]{10}(\.[\w-]+)+$/.test(IOS_APP_ID),
+    'IOS_APP_ID must be the team id and the bundle id, such as ABCDE12345.app.squashmatchrecord.',
+  );
+  return IOS_APP_ID || null;
+};
+
 /** Where the data is: all that a command needs when it does not listen. */
 export const readStorageSettings = env => {
   const dataDir = resolve(env.DATA_DIR || envPaths('squash-match-record', { suffix: '' }).data);
@@ -121,6 +141,8 @@ export const readSettings = env => {
     publicUrl: publicUrlOf(env),
     reminderDelayMs: reminderDelayMsOf(env),
     contact: env.CONTACT?.trim() || null,
+    androidApp: androidAppOf(env),
+    iosAppId: iosAppIdOf(env),
     rateLimits: rateLimits === 'on',
     appDir: APP_DIR,
   };
