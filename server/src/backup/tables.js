@@ -17,6 +17,7 @@ export const TABLES = {
   venue_fragments: ['fragment', 'id'],
   matches: ['id'],
   corrections: ['id'],
+  edits: ['match_id', 'position'],
   removals: ['player_id', 'seq', 'match_id'],
   deleted_matches: ['id'],
   alerts: ['id'],
