@@ -43,7 +43,7 @@ export const DELETION_RULES = {
       .where('status', '=', 'disputed');
     await trx
       .updateTable('corrections')
-      .set({ state: 'rejected' })
+      .set({ state: 'rejected', closed_by: 'deletion' })
       .where('match_id', 'in', disputed)
       .where('state', '=', 'open')
       .execute();
@@ -110,6 +110,8 @@ export const DELETION_RULES = {
   venue_fragments: holdsNoPlayer,
   activity: holdsNoPlayer,
   epoch: holdsNoPlayer,
+  // Results alone, which stay or go with their match.
+  edits: holdsNoPlayer,
 };
 
 export const applyDeletionRules = async (trx, account) => {
