@@ -70,6 +70,19 @@ export const DELETION_RULES = {
   removals: erase('removals', 'player_id'),
   deleted_matches: disown('deleted_matches', 'recorder_id'),
   venues: disown('venues', 'created_by'),
+
+  // The guest's name in these would say who the deleted player was.
+  invitations: (trx, { id }) =>
+    trx
+      .deleteFrom('invitations')
+      .where(eb => eb.or({ sender_id: id, accepted_by: id }))
+      .execute(),
+  linked_matches: (trx, { id }) =>
+    trx
+      .deleteFrom('linked_matches')
+      .where(eb => eb.or({ recorder_id: id, player_id: id }))
+      .execute(),
+
   feedback: erase('feedback', 'user_id'),
   blocks: (trx, { id }) => trx.deleteFrom('blocks').where(isBlockOf(id)).execute(),
   reset_codes: erase('reset_codes', 'player_id'),

@@ -10,6 +10,8 @@ import { timestamp } from '../../db/values.js';
 import { queuedMailOf } from '../../mail/queue.js';
 import { listBlocked } from '../../players/blocks.js';
 import { feedbackOf } from '../feedback/feedback.js';
+import { invitationsOf } from '../guests/invitations.js';
+import { listLinks } from '../guests/links.js';
 import { alertPage } from '../inbox/alerts.js';
 import { historyPage } from '../matches/history.js';
 import { findProfile } from '../profile/profiles.js';
@@ -59,6 +61,8 @@ const SECTIONS = {
   venues: (db, id) => selectVenuesAddedBy(db, id).select('created_at').execute(),
   blocks: listBlocked,
   feedback: feedbackOf,
+  invitations: invitationsOf,
+  guest_links: listLinks,
 };
 
 async function* everythingAsJson(db, playerId) {
