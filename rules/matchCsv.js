@@ -24,17 +24,28 @@ const COLUMNS = {
   declined_by: ({ match, role }) => declinedBy(match, role),
 };
 
-export const CSV_HEADER = Object.keys(COLUMNS);
+// A spreadsheet would run a cell that starts like this.
+const FORMULA = /^[=+\-@＝＋－＠\t\r]/;
+// Many countries' spreadsheets split at semicolons.
+const NEEDS_QUOTES = /[",;\r\n]/;
 
-/** For csv-stringify. */
-export const CSV_OPTIONS = {
-  escape_formulas: true,
-  record_delimiter: 'windows',
-  quoted_match: /[;\n]/,
+const cellOf = value => {
+  const text = String(value).replace(FORMULA, "'$&");
+  return NEEDS_QUOTES.test(text) ? `"${text.replace(/"/g, '""')}"` : text;
 };
 
-export const csvRow = (match, playerId) => {
-  const role = roleOf(match, playerId);
-  const view = { match, playerId, role, score: scoreFor(role, match) };
-  return Object.values(COLUMNS).map(cellOf => cellOf(view));
-};
+const lineOf = values => `${values.map(cellOf).join(',')}\r\n`;
+
+/** What makes Excel read accents as UTF-8. */
+export const BYTE_ORDER_MARK = '\uFEFF';
+
+export const CSV_HEAD = BYTE_ORDER_MARK + lineOf(Object.keys(COLUMNS));
+
+export const csvLines = (matches, playerId) =>
+  matches
+    .map(match => {
+      const role = roleOf(match, playerId);
+      const view = { match, playerId, role, score: scoreFor(role, match) };
+      return lineOf(Object.values(COLUMNS).map(valueOf => valueOf(view)));
+    })
+    .join('');

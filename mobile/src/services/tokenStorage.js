@@ -1,28 +1,15 @@
-import {
-  ACCESSIBLE,
-  getGenericPassword,
-  resetGenericPassword,
-  setGenericPassword,
-  STORAGE_TYPE,
-} from 'react-native-keychain';
+import { clearSecret, readSecret, saveSecret } from './secrets';
 
-const service = 'app.squashmatchrecord.token';
+const TOKEN = 'token';
+const RETIRED = 'retired-tokens';
 
-export const readToken = async () => {
-  const entry = await getGenericPassword({ service });
-  return entry ? entry.password : null;
-};
+export const readToken = () => readSecret(TOKEN);
 
-export const saveToken = async token => {
-  await setGenericPassword('token', token, {
-    service,
-    // iOS: left out of iCloud Keychain, and of backups restored to another phone.
-    accessible: ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
-    // Android: a Keystore key that asks for no fingerprint.
-    storage: STORAGE_TYPE.AES_GCM_NO_AUTH,
-  });
-};
+export const saveToken = token => saveSecret(TOKEN, token);
 
-export const clearToken = async () => {
-  await resetGenericPassword({ service });
-};
+export const clearToken = () => clearSecret(TOKEN);
+
+export const readRetiredTokens = async () => (await readSecret(RETIRED))?.split(' ') ?? [];
+
+export const saveRetiredTokens = tokens =>
+  tokens.length > 0 ? saveSecret(RETIRED, tokens.join(' ')) : clearSecret(RETIRED);

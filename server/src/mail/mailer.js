@@ -85,6 +85,3 @@ export const startMailer = ({ db, settings, log }, writers) => {
     },
   };
 };
-
-export { removeMailOf } from './transports.js';
-export const createMailer = () => ({ send: async () => {}, close: async () => {} });

@@ -1,4 +1,7 @@
+const PROFILE = { expect: 'display_name' };
+
 export const profile = client => ({
-  get: () => client.get('/profile'),
-  save: body => client.put('/profile', body),
+  get: () => client.get('/profile', undefined, PROFILE),
+  setUp: body => client.put('/profile', body, PROFILE),
+  change: changes => client.patch('/profile', changes, PROFILE),
 });

@@ -1,13 +1,15 @@
-import { localDay } from '../../../../rules/dates';
 import { clearNotifications } from '../../services/notifications';
-import { clearSharedFiles, shareFile } from '../../services/sharing';
+import { clearSharedFiles } from '../../services/sharing';
 import { clearToken, readToken, saveToken } from '../../services/tokenStorage';
 import { thunk } from '../../utils/thunk';
 import { historyClaimed, selectHistory } from '../history/historySlice';
-import { selectUnsentCount } from '../outbox/outboxSlice';
+import { selectOutbox, selectUnsentCount } from '../outbox/outboxSlice';
 import { fetchProfile } from '../profile/profileThunks';
 import { holdLostMatches } from '../sending/lostMatches';
+import { discardMatch } from '../sending/sendingThunks';
 import { selectPlayerId, sessionEnded, sessionStarted } from '../session/sessionSlice';
+import { setPassword } from './passwordWrites';
+import { retireToken } from './retiredTokens';
 
 // A phone's clock and the server's can be a time zone apart.
 const CLOCK_SLACK_MS = 24 * 60 * 60 * 1000;
@@ -29,44 +31,75 @@ export const endSession = thunk('account/leave', async (reason, tools) => {
   if (!selectPlayerId(getState())) await clearToken();
 });
 
-/** Picks up the stored sign-in at launch, without asking the server. */
+// The token is kept with its player's id, so one player's queue never goes out as another's.
+const readSignIn = async () => {
+  const [owner, token] = (await readToken())?.split(' ') ?? [];
+  return { owner, token };
+};
+
+/** Puts the stored token aside, to be revoked. A keychain that fails must keep nobody signed in. */
+const retireStoredToken = () =>
+  readSignIn()
+    .then(({ token }) => token && retireToken(token).then(clearToken))
+    .catch(() => {});
+
+/**
+ * Picks up the stored sign-in at launch, without asking the server. Resolves to false, with nothing
+ * changed, while the keychain cannot be read.
+ */
 export const resumeSession = thunk('account/resume', async (_, { api, dispatch, getState }) => {
   const playerId = selectPlayerId(getState());
   dispatch(historyClaimed(playerId));
-  // The token is kept with its player's id, so one player's queue never goes out as another's.
-  const [owner, token] = (await readToken())?.split(' ') ?? [];
-  if (owner === playerId) api.setToken(token);
-  else if (playerId) await dispatch(endSession('expired'));
-  else if (owner) await clearToken();
+  if (!playerId) {
+    // iOS keeps the keychain of an app that was removed.
+    await retireStoredToken();
+    return true;
+  }
+  const stored = await readSignIn().catch(() => null);
+  if (stored?.owner === playerId) api.setToken(stored.token);
+  else if (stored) await dispatch(endSession('expired'));
+  return Boolean(stored);
 });
 
-const entering = (type, authenticate) =>
-  thunk(type, async (values, { api, dispatch, flushStorage }) => {
-    const { token, profile_id: playerId } = await authenticate(api.auth, values);
-    api.setToken(token);
-    try {
-      const profile = await fetchProfile(api);
-      await saveToken(`${playerId} ${token}`);
-      dispatch(historyClaimed(playerId));
-      dispatch(sessionStarted({ playerId, profile, startedAt: Date.now() }));
-    } catch (error) {
-      api.setToken(null);
-      throw error;
-    }
-    await flushStorage();
-  });
+const startSession = async ({ api, dispatch, flushStorage }, { token, profile_id: playerId }) => {
+  api.setToken(token);
+  try {
+    const profile = await fetchProfile(api);
+    await saveToken(`${playerId} ${token}`);
+    dispatch(historyClaimed(playerId));
+    dispatch(sessionStarted({ playerId, profile, startedAt: Date.now() }));
+  } catch (error) {
+    api.setToken(null);
+    throw error;
+  }
+  await flushStorage();
+};
 
-export const signUp = entering('account/signUp', (auth, values) => auth.signUp(values));
-export const signIn = entering('account/signIn', (auth, values) => auth.signIn(values));
-export const resetPassword = entering('account/reset', (auth, values) => auth.reset(values));
+const signInWith = async (tools, { email, password }, options) =>
+  startSession(tools, await tools.api.auth.signIn({ email, password }, options));
 
-export const requestResetCode = thunk('account/requestCode', (email, { api }) =>
-  api.auth.reset({ email }),
-);
+export const signIn = thunk('account/signIn', (values, tools) => signInWith(tools, values));
 
-export const signOut = thunk('account/signOut', async (_, { api, dispatch }) => {
-  // Signing out works with no signal: the phone forgets the token either way.
-  api.auth.signOut().catch(() => {});
+/** A way in that sets the password. If its reply is lost, signing in finishes the job. */
+const entering = (call, repeatMeets) =>
+  thunk(`account/${call}`, (values, tools) =>
+    setPassword(tools, {
+      write: async () => startSession(tools, await tools.api.auth[call](values)),
+      repeatMeets,
+      tryPassword: options => signInWith(tools, values, options),
+    }),
+  );
+
+export const signUp = entering('signUp', 'email_taken');
+export const resetPassword = entering('reset', 'bad_code');
+
+export const signOut = thunk('account/signOut', async ({ discardUnsent } = {}, tools) => {
+  const { dispatch, getState } = tools;
+  if (discardUnsent) {
+    const unsent = selectOutbox(getState()).filter(({ kind }) => kind === 'match');
+    for (const { id } of unsent) await dispatch(discardMatch(id)).unwrap();
+  }
+  await retireStoredToken();
   await dispatch(endSession('signed_out'));
 });
 
@@ -75,14 +108,4 @@ export const loadAccountSummary = thunk('account/summary', (_, { api }) => api.a
 export const deleteAccount = thunk('account/delete', async (_, { api, dispatch }) => {
   await api.account.delete();
   await dispatch(endSession('deleted'));
-});
-
-const BYTE_ORDER_MARK = '\uFEFF';
-
-export const exportRecord = thunk('account/export', async (format, { api }) => {
-  const text = await api.account.export(format);
-  const name = `squash-record-${localDay()}.${format}`;
-  // Decoding drops the mark, and without it spreadsheets garble accents.
-  const csv = { type: 'text/csv', text: text.replace(/^\uFEFF?/, BYTE_ORDER_MARK) };
-  await shareFile({ name, ...(format === 'csv' ? csv : { type: 'application/json', text }) });
 });

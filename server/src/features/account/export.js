@@ -3,9 +3,7 @@
 
 import { setImmediate as nextTurn } from 'node:timers/promises';
 
-import { stringify } from 'csv-stringify/sync';
-
-import { CSV_HEADER, CSV_OPTIONS, csvRow } from '../../../../rules/matchCsv.js';
+import { CSV_HEAD, csvLines } from '../../../../rules/matchCsv.js';
 import { timestamp } from '../../db/values.js';
 import { queuedMailOf } from '../../mail/queue.js';
 import { listBlocked } from '../../players/blocks.js';
@@ -76,11 +74,9 @@ async function* everythingAsJson(db, playerId) {
 }
 
 async function* matchesAsCsv(db, playerId) {
-  // The byte order mark is what makes Excel read accents as UTF-8.
-  yield stringify([CSV_HEADER], { ...CSV_OPTIONS, bom: true });
+  yield CSV_HEAD;
   for await (const texts of pagesOf(historyPage, db, playerId)) {
-    const rows = texts.map(text => csvRow(JSON.parse(text), playerId));
-    yield stringify(rows, CSV_OPTIONS);
+    yield csvLines(JSON.parse(`[${texts}]`), playerId);
   }
 }
 

@@ -49,5 +49,3 @@ export const completeReset = async (services, { email, code, password }, network
   if (!signedIn) throw new Refusal('bad_code', { field: 'code' });
   return signedIn;
 };
-
-export { removeExpiredCodes } from './codes.js';

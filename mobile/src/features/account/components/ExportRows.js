@@ -1,7 +1,7 @@
 import { useDispatch, useSelector } from 'react-redux';
 
 import Row from '../../../components/Row';
-import { exportRecord } from '../../../data/account/accountThunks';
+import { exportRecord } from '../../../data/account/exportThunks';
 import { selectOffline } from '../../../data/connection/connectionSlice';
 import { useSaving } from '../../../data/requests/useSaving';
 

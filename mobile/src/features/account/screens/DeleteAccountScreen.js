@@ -37,7 +37,7 @@ const DeleteAccountScreen = () => {
       {unsent > 0 && (
         <Notice
           title={unsentCount(unsent)}
-          message="What has not been sent is in no export, and is erased from this phone with your account."
+          message="What has not been sent is erased with your account. An export from this phone includes it."
         />
       )}
       <Card title="Take your record first">

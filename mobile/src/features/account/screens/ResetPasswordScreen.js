@@ -1,24 +1,30 @@
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 
+import { CODE_DIGITS, CODE_MINUTES } from '../../../../../rules/codes';
 import { resetRequestSchema, resetSchema } from '../../../../../rules/schemas/account';
 import Button from '../../../components/Button';
 import FieldError from '../../../components/FieldError';
-import FormText from '../../../components/FormText';
-import Notice from '../../../components/Notice';
 import Screen from '../../../components/Screen';
 import Text from '../../../components/Text';
-import { requestResetCode, resetPassword } from '../../../data/account/accountThunks';
+import { resetPassword } from '../../../data/account/accountThunks';
+import { requestResetCode } from '../../../data/account/credentialThunks';
 import { useSaving } from '../../../data/requests/useSaving';
 import { toastShown } from '../../../data/toasts/toastsSlice';
 import { useSchemaForm } from '../../../utils/useSchemaForm';
+import CodeField from '../components/CodeField';
+import CodeNotice from '../components/CodeNotice';
 import EmailField from '../components/EmailField';
 import PasswordField from '../components/PasswordField';
+import SendCodeButton from '../components/SendCodeButton';
+
+// The server does not say whether it sent a mail, since that would show who has an account.
+const WHERE_TO_LOOK = `If this address has an account, use the newest ${CODE_DIGITS}-digit code in its mailbox. A code works for ${CODE_MINUTES} minutes. After many requests, a new one is sent only once the last is running out.`;
 
 const ResetPasswordScreen = () => {
   const dispatch = useDispatch();
-  const [step, setStep] = useState('address');
-  const hasCode = step !== 'address';
+  const [hasCode, setHasCode] = useState(false);
+  const [requests, setRequests] = useState(0);
   const form = useSchemaForm(hasCode ? resetSchema : resetRequestSchema, {
     email: '',
     code: '',
@@ -31,8 +37,9 @@ const ResetPasswordScreen = () => {
     form.clearErrors();
     await save(async () => {
       await dispatch(requestResetCode(form.getValues('email'))).unwrap();
-      if (step === 'sent') dispatch(toastShown('Asked again. An earlier code still works too.'));
-      setStep('sent');
+      if (requests > 0) dispatch(toastShown('Asked again. Use the newest code.'));
+      setRequests(requests + 1);
+      setHasCode(true);
     }, 'send');
   };
   const reset = form.handleSubmit(values =>
@@ -41,26 +48,15 @@ const ResetPasswordScreen = () => {
 
   return (
     <Screen title="Reset password">
-      {step === 'sent' ? (
-        <Notice
-          tone="good"
-          title="Check your e-mail"
-          message="If this address has an account, an 8-digit code is on its way. It works for 15 minutes."
-        />
+      {requests > 0 ? (
+        <CodeNotice requests={requests} message={WHERE_TO_LOOK} />
       ) : (
-        <Text tone="muted">We e-mail you a code, and with it you choose a new password.</Text>
+        <Text tone="muted">A code by e-mail lets you choose a new password.</Text>
       )}
       <EmailField form={form} onSubmitEditing={hasCode ? undefined : sendCode} />
       {hasCode && (
         <>
-          <FormText
-            form={form}
-            name="code"
-            label="Code"
-            icon="key-outline"
-            inputMode="numeric"
-            autoComplete="one-time-code"
-          />
+          <CodeField form={form} />
           <PasswordField isNew form={form} label="New password" onSubmitEditing={reset} />
         </>
       )}
@@ -68,14 +64,9 @@ const ResetPasswordScreen = () => {
       {hasCode && (
         <Button label="Set password and sign in" busy={saving === 'reset'} onPress={reset} />
       )}
-      <Button
-        kind={hasCode ? 'link' : 'primary'}
-        label={hasCode ? 'Send another code' : 'Send code'}
-        busy={saving === 'send'}
-        onPress={sendCode}
-      />
+      <SendCodeButton again={hasCode} busy={saving === 'send'} onPress={sendCode} />
       {!hasCode && (
-        <Button kind="link" label="I already have a code" onPress={() => setStep('typing')} />
+        <Button kind="link" label="I already have a code" onPress={() => setHasCode(true)} />
       )}
     </Screen>
   );

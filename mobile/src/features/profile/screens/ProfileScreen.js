@@ -1,7 +1,9 @@
+import { useEffect, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
+import { changedFields } from '../../../../../rules/matches';
 import { DEFAULT_VISIBILITY } from '../../../../../rules/players';
-import { profileSchema } from '../../../../../rules/schemas/profile';
+import { PROFILE_FIELDS, profileSchema } from '../../../../../rules/schemas/profile';
 import ActionBar from '../../../components/ActionBar';
 import Button from '../../../components/Button';
 import Card from '../../../components/Card';
@@ -17,32 +19,45 @@ import { useSchemaForm } from '../../../utils/useSchemaForm';
 import VenueField from '../../venues/components/VenueField';
 import VisibilityChoice from '../components/VisibilityChoice';
 
+const valuesOf = profile => ({
+  display_name: profile?.display_name ?? '',
+  country: profile?.country ?? null,
+  region: profile?.region ?? '',
+  home_venue_id: profile?.home_venue_id ?? null,
+  visibility: profile?.visibility ?? DEFAULT_VISIBILITY,
+});
+
+const changesTo = (profile, values) => {
+  const changed = changedFields(profile ?? valuesOf(null), values, PROFILE_FIELDS);
+  return Object.fromEntries(changed.map(field => [field, values[field]]));
+};
+
 /** Profile setup for a newcomer, and the same form for editing later. */
 const ProfileScreen = ({ navigation, route }) => {
   const dispatch = useDispatch();
   const profile = useSelector(selectProfile);
   const settingUp = route.name === 'ProfileSetup';
-  const form = useSchemaForm(profileSchema, {
-    display_name: profile?.display_name ?? '',
-    country: profile?.country ?? null,
-    region: profile?.region ?? '',
-    home_venue: profile?.home_venue ?? null,
-    home_venue_id: profile?.home_venue_id ?? null,
-    visibility: profile?.visibility ?? DEFAULT_VISIBILITY,
-  });
-  const { errors, isDirty } = form.formState;
+  const form = useSchemaForm(profileSchema, valuesOf(profile));
+  const { errors, dirtyFields } = form.formState;
   const { save, saving } = useSaving({ form });
-  const { leave, confirmSheet } = useLeaveGuard(isDirty && !settingUp);
-  const [homeVenue, country, visibility] = form.watch(['home_venue', 'country', 'visibility']);
+  const { leave, confirmSheet } = useLeaveGuard(Object.keys(dirtyFields).length > 0 && !settingUp);
+  const [pickedVenue, setPickedVenue] = useState(null);
+  const [venueId, country, visibility] = form.watch(['home_venue_id', 'country', 'visibility']);
+  const homeVenue = [profile?.home_venue, pickedVenue].find(venue => venue?.id === venueId) ?? null;
+
+  // What another phone changes shows here, except in a field that the player has changed too.
+  useEffect(() => {
+    if (profile) form.reset(valuesOf(profile), { keepDirtyValues: true, keepErrors: true });
+  }, [form, profile]);
 
   const set = (name, value) => form.setValue(name, value, { shouldDirty: true });
   const setHomeVenue = venue => {
-    set('home_venue', venue);
+    setPickedVenue(venue);
     set('home_venue_id', venue?.id ?? null);
   };
   const submit = form.handleSubmit(values =>
     save(async () => {
-      await dispatch(saveProfile(values)).unwrap();
+      await dispatch(saveProfile(changesTo(profile, values))).unwrap();
       // A newcomer is moved on by having a profile.
       if (!settingUp) leave(() => navigation.popTo('Tabs', { screen: 'Home' }));
     }),

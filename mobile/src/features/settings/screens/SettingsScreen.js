@@ -1,4 +1,4 @@
-import { useDispatch, useSelector } from 'react-redux';
+import { useSelector } from 'react-redux';
 
 import { playerTag } from '../../../../../rules/players';
 import Card, { cardStyle } from '../../../components/Card';
@@ -6,30 +6,23 @@ import DetailRow from '../../../components/DetailRow';
 import Row from '../../../components/Row';
 import Screen from '../../../components/Screen';
 import Text from '../../../components/Text';
-import { signOut } from '../../../data/account/accountThunks';
-import { selectUnsentCount } from '../../../data/outbox/outboxSlice';
 import { selectBlockedIds } from '../../../data/players/playersSlice';
 import { saveProfile } from '../../../data/profile/profileThunks';
-import { useSaving } from '../../../data/requests/useSaving';
 import { selectProfile } from '../../../data/session/sessionSlice';
-import { toastShown } from '../../../data/toasts/toastsSlice';
 import { countryName } from '../../../utils/countries';
-import { countOf, joinDetails, unsentCount } from '../../../utils/words';
+import { countOf, joinDetails } from '../../../utils/words';
 import ExportRows from '../../account/components/ExportRows';
 import VisibilityChoice from '../../profile/components/VisibilityChoice';
+import RemindersRow from '../components/RemindersRow';
+import SignOutRow from '../components/SignOutRow';
+import { useSetting } from '../useSetting';
+
+const setVisibility = visibility => saveProfile({ visibility });
 
 const SettingsScreen = ({ navigation }) => {
-  const dispatch = useDispatch();
   const profile = useSelector(selectProfile);
-  const unsent = useSelector(selectUnsentCount);
   const blocked = useSelector(selectBlockedIds).length;
-  const { save, saving } = useSaving();
-
-  const setVisibility = visibility =>
-    save(async () => {
-      await dispatch(saveProfile({ ...profile, visibility })).unwrap();
-      dispatch(toastShown('Visibility saved.'));
-    }, visibility);
+  const { choose, saving } = useSetting(setVisibility, () => 'Visibility saved.');
   const to = screen => ({ end: 'chevron-right', onPress: () => navigation.navigate(screen) });
 
   return (
@@ -45,16 +38,27 @@ const SettingsScreen = ({ navigation }) => {
         <Text kind="detail" tone="muted">
           Whichever you choose, a match is seen only by its two players.
         </Text>
-        <VisibilityChoice value={profile.visibility} saving={saving} onChange={setVisibility} />
+        <VisibilityChoice value={profile.visibility} saving={saving} onChange={choose} />
         <Row
           icon="account-cancel-outline"
           title="Blocked players"
           subtitle={blocked ? countOf(blocked, 'player') : 'None'}
           {...to('Blocked')}
         />
+        <DetailRow label="Your tag, among namesakes" value={playerTag(profile.id)} />
       </Card>
       <Card title="Your record">
         <ExportRows />
+      </Card>
+      <Card title="E-mail and password">
+        <RemindersRow />
+        <Row
+          icon="email-outline"
+          title="Change e-mail"
+          subtitle={profile.email}
+          {...to('ChangeEmail')}
+        />
+        <Row icon="lock-outline" title="Change password" {...to('ChangePassword')} />
       </Card>
       <Card title="Help">
         <Row
@@ -71,14 +75,7 @@ const SettingsScreen = ({ navigation }) => {
         />
       </Card>
       <Card title="Account">
-        <DetailRow label="E-mail" value={profile.email} />
-        <DetailRow label="Your tag, among namesakes" value={playerTag(profile.id)} />
-        <Row
-          icon="logout"
-          title="Sign out"
-          subtitle={unsent > 0 && `${unsentCount(unsent)} will wait for your next sign-in`}
-          onPress={() => dispatch(signOut())}
-        />
+        <SignOutRow />
         <Row icon="delete-outline" tone="danger" title="Delete account" {...to('DeleteAccount')} />
       </Card>
     </Screen>
