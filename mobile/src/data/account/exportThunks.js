@@ -28,19 +28,19 @@ const selectOnlyHere = state => {
   return selectTimeline(state).filter(({ id, unsent }) => unsent && !stored.has(id));
 };
 
-export const exportRecord = thunk('account/export', async (format, tools) => {
-  const { api, dispatch, getState, outboxMutex } = tools;
-  if (selectUnsentCount(getState()) > 0) {
-    await dispatch(sendOutbox());
-    await dispatch(syncHistory());
-  }
+const gather = async ({ api, dispatch, getState, outboxMutex }, format) => {
+  const read = async () => [selectOnlyHere(getState()), await api.account.export(format)];
+  if (selectUnsentCount(getState()) === 0) return read();
+  await dispatch(sendOutbox());
+  await dispatch(syncHistory());
   // Nothing is sent meanwhile, so each match is in exactly one of the two.
-  const [unsent, text] = await outboxMutex(async () => [
-    selectOnlyHere(getState()),
-    await api.account.export(format),
-  ]);
+  return outboxMutex(read);
+};
+
+export const exportRecord = thunk('account/export', async (format, tools) => {
+  const [unsent, text] = await gather(tools, format);
   await shareFile({
     name: `squash-record-${localDay()}.${format}`,
-    ...FORMATS[format](text, unsent, selectPlayerId(getState())),
+    ...FORMATS[format](text, unsent, selectPlayerId(tools.getState())),
   });
 });
