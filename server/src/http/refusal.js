@@ -10,6 +10,7 @@ const REFUSALS = {
   frozen: [409, 'The other player has deleted their account, so this match cannot change.'],
   id_taken: [409, 'That was deleted, or its id is already in use.'],
   no_profile: [409, 'Set up your profile first.'],
+  possible_duplicate: [409, 'A match between you on that day is already validated.'],
   stale_version: [409, 'This match has changed since you opened it.'],
   sync_reset: [409, 'Your matches need to be loaded again.'],
   wrong_status: [409, 'That can no longer be done with this match.'],
@@ -17,6 +18,10 @@ const REFUSALS = {
   bad_code: [422, 'That code is wrong or has expired.'],
   invalid: [422, 'That value is not allowed.'],
   opponent_unavailable: [422, 'This player is not available as an opponent.'],
+  too_many_unanswered: [
+    422,
+    'This player has 1,000 of your results to answer. Send more once they have answered some.',
+  ],
   rate_limited: [429, 'Too many tries. Wait a while, then try again.'],
   server_error: [500, 'Something went wrong. Try again.'],
 };
