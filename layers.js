@@ -44,6 +44,7 @@ const LAYERS = {
     'sync',
     'profile',
     'sending',
+    'launch',
     'requests',
     // State.
     'alerts',
@@ -62,7 +63,6 @@ const LAYERS = {
     'account',
     'reminders',
     'imports',
-    'invitations',
     'guests',
     'blocks',
     'profile',
