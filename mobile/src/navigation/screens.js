@@ -1,3 +1,6 @@
+import ChangeEmailScreen from '../features/account/screens/ChangeEmailScreen';
+import ChangePasswordScreen from '../features/account/screens/ChangePasswordScreen';
+import ConfirmEmailScreen from '../features/account/screens/ConfirmEmailScreen';
 import DeleteAccountScreen from '../features/account/screens/DeleteAccountScreen';
 import ResetPasswordScreen from '../features/account/screens/ResetPasswordScreen';
 import SignInScreen from '../features/account/screens/SignInScreen';
@@ -38,6 +41,9 @@ export const SCREENS = [
   screen('ReviewCorrection', PLAYER, 'match/:id/review', ReviewCorrectionScreen),
   screen('Inbox', PLAYER, 'inbox', InboxScreen),
   screen('EditProfile', PLAYER, 'profile', ProfileScreen),
+  screen('ConfirmEmail', PLAYER, 'confirm-email', ConfirmEmailScreen),
+  screen('ChangeEmail', PLAYER, 'change-email', ChangeEmailScreen),
+  screen('ChangePassword', PLAYER, 'change-password', ChangePasswordScreen),
   screen('Blocked', PLAYER, 'blocked', BlockedScreen),
   screen('Feedback', PLAYER, 'feedback', FeedbackScreen),
 
