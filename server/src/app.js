@@ -7,11 +7,13 @@ import { blockRoutes } from './features/blocks/routes.js';
 import { communityRoutes } from './features/community/routes.js';
 import { feedRoutes } from './features/feed/routes.js';
 import { feedbackRoutes } from './features/feedback/routes.js';
+import { guestRoutes } from './features/guests/routes.js';
 import { inboxRoutes } from './features/inbox/routes.js';
 import { matchRoutes } from './features/matches/routes.js';
 import { profileRoutes } from './features/profile/routes.js';
 import { reminderRoutes } from './features/reminders/routes.js';
 import { venueRoutes } from './features/venues/routes.js';
+import { appLinks } from './http/app-links.js';
 import { createErrorHandler, notFoundHandler } from './http/errors.js';
 import { acceptJsonBodies, MAX_BODY_BYTES } from './http/input.js';
 import { limitRequests } from './http/limits.js';
@@ -28,6 +30,7 @@ const FEATURES = [
   profileRoutes,
   reminderRoutes,
   blockRoutes,
+  guestRoutes,
   venueRoutes,
 ];
 
@@ -71,6 +74,7 @@ export const buildApp = services => {
   app.setErrorHandler(errorHandler);
   app.setNotFoundHandler(notFoundHandler);
   app.register(api, { services });
+  app.register(appLinks, { settings });
   app.register(webApp, { appDir: settings.appDir });
   return app;
 };
