@@ -41,23 +41,30 @@ export const versionSchema = object({ version: fields.version });
 /** As many as fit into one request with room to spare. */
 export const MAX_ANSWERED_AT_ONCE = 250;
 
-const listOf = (isItem, items, options) =>
+const MAX_KNOWN_TWINS = 20;
+
+const listOf = (isItem, items, { max = MAX_ANSWERED_AT_ONCE, ...options } = {}) =>
   fields.field(
     list =>
-      !(Array.isArray(list) && list.length <= MAX_ANSWERED_AT_ONCE && list.every(isItem)) &&
-      `Send a list of at most ${MAX_ANSWERED_AT_ONCE} ${items}.`,
+      !(Array.isArray(list) && list.length <= max && list.every(isItem)) &&
+      `Send a list of at most ${max} ${items}.`,
     options,
   );
+
+const replaces = fields.id('The match to replace must be given by its id.', optional);
+
+export const newMatchSchema = matchSchema.shape({
+  distinct_from: listOf(fields.isId, 'match ids', { ...optional, max: MAX_KNOWN_TWINS }),
+});
 
 const isVersioned = match => fields.isId(match?.id) && Number.isSafeInteger(match.version);
 
 export const acceptanceSchema = object({
   rematch: fields.flag('rematch'),
   distinct_from: listOf(fields.isId, 'match ids', optional),
-  replaces: fields.id('The match to replace must be given by its id.', optional),
 });
 
-export const approvalSchema = acceptanceSchema.shape({ version: fields.version });
+export const approvalSchema = acceptanceSchema.shape({ version: fields.version, replaces });
 
 export const rematchSchema = object({ distinct_from: listOf(fields.isId, 'match ids') });
 
@@ -75,6 +82,7 @@ export const twinPairsSchema = object({
 export const correctionSchema = resultSchema.shape({
   version: fields.version,
   note: fields.paragraphs('Note', 1, MAX_NOTE_LENGTH, optional),
+  replaces,
 });
 
 export const UNCHANGED_CORRECTION_MESSAGE = 'Change the score, the date or the venue.';

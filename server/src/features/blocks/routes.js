@@ -9,7 +9,9 @@ export const blockRoutes = (app, { db }) => {
 
   app.put('/blocks/:id', async (request, reply) => {
     const declinePending = validate(blockSchema, request.body).decline_pending;
-    await blockPlayer(db, request.player.id, pathId(request), { declinePending });
+    const block = using =>
+      blockPlayer(using, request.player.id, pathId(request), { declinePending });
+    await (declinePending ? db.longWrite(block) : block(db));
     return reply.code(204).send();
   });
 

@@ -36,15 +36,17 @@ export const suggestCorrection = async (db, actorId, matchId, proposal) => {
     requireAllowed('correct', match, actorId);
     await requireNotBlockedBy(change, match.recorder_id);
     requireVersion(match, proposal.version);
-    if (changedFields(match, proposal, RESULT_FIELDS).length === 0) {
+    const venue_id = await requireVenue(change.trx, proposal.venue_id, 'venue_id');
+    const correction = { ...proposal, venue_id };
+    if (changedFields(match, correction, RESULT_FIELDS).length === 0) {
       throw invalid('score', UNCHANGED_CORRECTION_MESSAGE);
     }
     if (match.corrections.length >= MAX_CORRECTIONS) {
       throw invalid('corrections', `A match can be corrected at most ${MAX_CORRECTIONS} times.`);
     }
-    await requireVenue(change.trx, proposal.venue_id, 'venue_id');
 
-    if (!(await insertCorrection(change.trx, match, proposal))) throw new Refusal('id_taken');
+    await removeReplaced(change, match, proposal.replaces);
+    if (!(await insertCorrection(change.trx, match, correction))) throw new Refusal('id_taken');
     await storeAnswer(change, match, { status: 'disputed' });
     await raiseAlert(change, match.recorder_id, match.id, 'correction');
   });
@@ -72,13 +74,12 @@ const endCorrection = async (db, { actorId, correctionId, action, closedBy, stat
   });
 };
 
-/** `aboutTwins` is `{ rematch, distinct_from, replaces }`, as for an approval. */
+/** `aboutTwins` is `{ rematch, distinct_from }`, as for an approval. */
 export const acceptCorrection = (db, actorId, correctionId, aboutTwins = {}) =>
   endCorrection(
     db,
     { actorId, correctionId, action: 'accept', closedBy: 'review', state: 'accepted' },
     async (change, match, correction) => {
-      await removeReplaced(change, match, aboutTwins.replaces);
       await agreeOn(change, match, correction, aboutTwins);
       await raiseAlert(change, match.opponent_id, match.id, 'approved');
     },

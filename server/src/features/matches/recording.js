@@ -52,8 +52,8 @@ export const recordMatch = (db, actorId, entry, settings) =>
       const isNew = !(entry.id && (await isRecordedAlready(change, id)));
       if (isNew) {
         if (entry.opponent_id) await requireAskable(change, entry.opponent_id, settings);
-        await requireVenue(change.trx, entry.venue_id, 'venue_id');
-        if (!(await insertMatch(change, { ...entry, id }))) throw new Refusal('id_taken');
+        const venue_id = await requireVenue(change.trx, entry.venue_id, 'venue_id');
+        if (!(await insertMatch(change, { ...entry, id, venue_id }))) throw new Refusal('id_taken');
         await raiseAlert(change, entry.opponent_id, id, 'new_result');
       }
       return { match: await findMatch(change.trx, id), isNew };
@@ -97,6 +97,7 @@ export const editMatch = (db, actorId, matchId, version, edit, settings) => {
   return actOnMatch(db, { actorId, matchId, newcomerId }, async (change, match) => {
     requireRole('edit', match, actorId);
     const entry = editedEntry(match, edit);
+    entry.venue_id = await requireVenue(change.trx, entry.venue_id, 'venue_id');
     const changed = changedFields(match, entry, ENTRY_FIELDS);
     if (changed.length === 0) return;
 
@@ -104,7 +105,6 @@ export const editMatch = (db, actorId, matchId, version, edit, settings) => {
     const isMoved = changed.includes('opponent_id') || changed.includes('guest_name');
     if (!isMoved) await requireNotBlockedBy(change, match.opponent_id);
     requireVersion(match, version);
-    await requireVenue(change.trx, entry.venue_id, 'venue_id');
 
     await (isMoved ? replaceOpponent : askAgain)(change, match, entry, settings);
     await updateMatch(change, match, {

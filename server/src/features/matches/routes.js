@@ -4,16 +4,15 @@ import {
   approvalSchema,
   bulkApprovalSchema,
   correctionSchema,
-  matchSchema,
+  newMatchSchema,
   rematchSchema,
   twinPairsSchema,
   versionSchema,
 } from '../../../../rules/schemas/matches.js';
 import { validate } from '../../../../rules/schemas/validate.js';
 import { pathId } from '../../http/input.js';
-import { cursorFor, pageRequest } from '../../http/paging.js';
 import { withAccountLocked } from '../../players/locks.js';
-import { countUnread, markMatchRead } from '../inbox/alerts.js';
+import { markMatchRead } from '../inbox/alerts.js';
 import { approveMatch } from './approval.js';
 import { approveMatches, settleTwins } from './bulk.js';
 import {
@@ -23,10 +22,7 @@ import {
   withdrawCorrection,
 } from './corrections.js';
 import { declineMatch, keepMatch, undeclineMatch } from './declining.js';
-import { changesSince, syncValue } from './feed.js';
 import { requireMatch } from './guards.js';
-import { HISTORY_CURSOR, historyPage } from './history.js';
-import { jsonWithMatches } from './match-json.js';
 import { deleteMatch, editMatch, linkMatches, recordMatch } from './recording.js';
 import { markRematch } from './twins.js';
 
@@ -34,26 +30,9 @@ const sendSaved = (reply, { match, isNew }) => reply.code(isNew ? 201 : 200).sen
 
 const versionOf = request => validate(versionSchema, request.body).version;
 
-export const matchRoutes = (app, { db, epoch, settings }) => {
-  // `player.seq` was read with the token, before the page, so the feed repeats rather than skips.
-  const listJson = async (player, query) => {
-    const { rows, after } = await historyPage(db, player.id, pageRequest(query, HISTORY_CURSOR));
-    return jsonWithMatches(rows, { next: cursorFor(after), sync: syncValue(epoch, player.seq) });
-  };
-
-  const feedJson = async (player, { since }) => {
-    const { matches, removed, sync, more } = await changesSince(db, epoch, player, since);
-    const unread = await countUnread(db, player.id);
-    return jsonWithMatches(matches, { removed, sync, more, unread });
-  };
-
-  app.get('/matches', async ({ player, query }, reply) => {
-    reply.type('application/json; charset=utf-8');
-    return query.since === undefined ? listJson(player, query) : feedJson(player, query);
-  });
-
+export const matchRoutes = (app, { db, settings }) => {
   app.post('/matches', async ({ player, body }, reply) =>
-    sendSaved(reply, await recordMatch(db, player.id, validate(matchSchema, body), settings)),
+    sendSaved(reply, await recordMatch(db, player.id, validate(newMatchSchema, body), settings)),
   );
 
   app.post('/matches/link', async ({ player, body }) => {

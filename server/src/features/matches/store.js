@@ -68,7 +68,7 @@ export const insertMatch = async (change, entry) => {
     recorder_id: change.actorId,
     status: 'pending',
     declined: false,
-    distinct_from: [],
+    distinct_from: entry.distinct_from ?? [],
     version: 1,
     created_at: now,
     updated_at: now,
