@@ -12,6 +12,7 @@ import FormText from '../../../components/FormText';
 import Screen from '../../../components/Screen';
 import { useLeaveGuard } from '../../../components/useLeaveGuard';
 import { signOut } from '../../../data/account/accountThunks';
+import { useSuggestedProfile } from '../../../data/launch/useSuggestedProfile';
 import { saveProfile } from '../../../data/profile/profileThunks';
 import { useSaving } from '../../../data/requests/useSaving';
 import { selectProfile } from '../../../data/session/sessionSlice';
@@ -38,6 +39,7 @@ const ProfileScreen = ({ navigation, route }) => {
   const profile = useSelector(selectProfile);
   const settingUp = route.name === 'ProfileSetup';
   const form = useSchemaForm(profileSchema, valuesOf(profile));
+  useSuggestedProfile(form, settingUp);
   const { errors, dirtyFields } = form.formState;
   const { save, saving } = useSaving({ form });
   const { leave, confirmSheet } = useLeaveGuard(Object.keys(dirtyFields).length > 0 && !settingUp);
