@@ -7,6 +7,8 @@ import inbox from '../data/alerts/alertsSlice';
 import connection, { reachabilityLearnt } from '../data/connection/connectionSlice';
 import filters from '../data/filters/filtersSlice';
 import history from '../data/history/historySlice';
+import firstLaunch from '../data/launch/firstLaunchSlice';
+import pendingLink from '../data/launch/pendingLinkSlice';
 import outbox from '../data/outbox/outboxSlice';
 import players from '../data/players/playersSlice';
 import { reportThunkBugs } from '../data/requests/reportBug';
@@ -15,6 +17,7 @@ import session, { sessionEnded } from '../data/session/sessionSlice';
 import toasts from '../data/toasts/toastsSlice';
 import venues from '../data/venues/venuesSlice';
 import community from '../features/community/communitySlice';
+import handovers from '../features/guests/handoversSlice';
 import statistics from '../features/statistics/statisticsSlice';
 import { reportCrash } from '../services/crashReports';
 import { SERVER_URL } from '../services/serverAddress';
@@ -42,12 +45,14 @@ const persisted = (config, reducer) =>
 
 const createReducer = (storage, outboxStorage) => {
   const small = { session, inbox, players, venues, community, statistics };
-  const own = clearedAtSignOut({ ...small, history, filters, connection });
+  const own = clearedAtSignOut({ ...small, history, filters, connection, handovers });
+  const device = { firstLaunch, pendingLink };
   const whole = { serialize: false, deserialize: false };
   return persisted(
-    { key: 'app', storage, whitelist: Object.keys(small) },
+    { key: 'app', storage, whitelist: Object.keys({ ...small, ...device }) },
     combineReducers({
       ...own,
+      ...device,
       lastSignOut,
       toasts,
       history: persisted(
