@@ -45,7 +45,7 @@ const tryCase = async (t, browser, { prepare, run }) => {
     return (await seedPlayers(server.db, given)).map(player => playerFor(server.url, player));
   };
   const [me, rival] = await players('Maya Lind', 'Tom Berg');
-  const phone = await openPhone(browser, server.url, { serviceWorkers: 'block' });
+  const phone = await openPhone(browser, server.url);
   const open = () => signIn(phone, me);
   try {
     await run(phone, await prepare({ phone, open, me, rival, players, server }));

@@ -6,7 +6,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import ErrorBoundary from './src/components/ErrorBoundary';
 import TapShield from './src/components/TapShield';
-import Toast from './src/features/toasts/components/Toast';
+import ToastProvider from './src/features/toasts/components/ToastProvider';
 import AppStack from './src/navigation/AppStack';
 import StoreGate from './src/store/StoreGate';
 import { colors, paperTheme } from './src/theme';
@@ -18,8 +18,9 @@ const App = () => (
         <ThemeProvider theme={paperTheme}>
           <ErrorBoundary recovery="Try again">
             <StoreGate>
-              <AppStack />
-              <Toast />
+              <ToastProvider>
+                <AppStack />
+              </ToastProvider>
             </StoreGate>
           </ErrorBoundary>
           <TapShield />

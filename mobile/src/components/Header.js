@@ -1,14 +1,16 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, spacing } from '../theme';
 import IconButton from './IconButton';
 import Text from './Text';
+import ToastSlot from './ToastSlot';
 
 /** The top of a screen. A `root` screen has no way back, and a `solid` one is yellow. */
 const Header = ({ title, subtitle, root, solid, action }) => {
   const navigation = useNavigation();
+  const focused = useIsFocused();
   const insets = useSafeAreaInsets();
   const tone = solid ? 'onAccent' : 'text';
   return (
@@ -21,15 +23,18 @@ const Header = ({ title, subtitle, root, solid, action }) => {
           onPress={() => navigation.goBack()}
         />
       )}
-      <View style={[styles.words, root && styles.indented]}>
-        <Text role="heading" kind={root ? 'headline' : 'title'} tone={tone}>
-          {title}
-        </Text>
-        {subtitle ? (
-          <Text kind="detail" tone="muted">
-            {subtitle}
+      <View style={[styles.middle, root && styles.indented, !action && styles.alone]}>
+        <View style={styles.words}>
+          <Text role="heading" kind={root ? 'headline' : 'title'} tone={tone}>
+            {title}
           </Text>
-        ) : null}
+          {subtitle ? (
+            <Text kind="detail" tone="muted">
+              {subtitle}
+            </Text>
+          ) : null}
+        </View>
+        {focused && <ToastSlot style={styles.overWords} />}
       </View>
       {action}
     </View>
@@ -44,8 +49,12 @@ const styles = StyleSheet.create({
     paddingBottom: spacing[8],
   },
   solid: { backgroundColor: colors.accent },
-  words: { flex: 1, minHeight: 48, justifyContent: 'center' },
-  indented: { paddingLeft: spacing[12] },
+  middle: { flex: 1, flexDirection: 'row' },
+  words: { width: '100%', minHeight: 48, justifyContent: 'center' },
+  // Drawn over the title, yet still in the row, which grows if the toast needs more room.
+  overWords: { width: '100%', marginLeft: '-100%' },
+  alone: { marginRight: spacing[12] },
+  indented: { marginLeft: spacing[12] },
 });
 
 export default Header;

@@ -1,13 +1,16 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../theme';
 import BottomModal from './BottomModal';
+import FormScrollView from './FormScrollView';
 import IconButton from './IconButton';
 import Text from './Text';
+import ToastSlot from './ToastSlot';
 
 /** A titled bottom sheet. A `tall` one fills the screen and leaves scrolling to its children. */
 const Sheet = ({ title, tall, onClose, children }) => (
   <BottomModal label={title} tall={tall} onClose={onClose}>
+    <ToastSlot style={styles.toast} />
     <View style={styles.top}>
       <Text role="heading" kind="title" style={styles.title}>
         {title}
@@ -17,14 +20,13 @@ const Sheet = ({ title, tall, onClose, children }) => (
     {tall ? (
       children
     ) : (
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-        {children}
-      </ScrollView>
+      <FormScrollView contentContainerStyle={styles.content}>{children}</FormScrollView>
     )}
   </BottomModal>
 );
 
 const styles = StyleSheet.create({
+  toast: { marginHorizontal: spacing[16], marginTop: spacing[8] },
   top: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -6,22 +6,28 @@ const DOUBLE_TAP_MS = 400;
 /** How far a thumb strays between the two halves. */
 export const DOUBLE_TAP_REACH = 32;
 
-const listeners = new Set();
+const shieldListeners = new Set();
+const pressListeners = new Set();
 let lastTap = null;
 let shieldedSpot = null;
 let timer;
 
 const shield = spot => {
   shieldedSpot = spot;
-  listeners.forEach(listener => listener());
+  shieldListeners.forEach(listener => listener());
 };
 
 export const getShieldedSpot = () => shieldedSpot;
 
-export const watchShieldedSpot = listener => {
+const watching = listeners => listener => {
   listeners.add(listener);
   return () => listeners.delete(listener);
 };
+
+export const watchShieldedSpot = watching(shieldListeners);
+
+/** The listener hears of each press that counts, just before it acts. */
+export const watchPresses = watching(pressListeners);
 
 // A key or a screen reader presses without a place. The time is the touch's own, since a busy app
 // hears of it late.
@@ -45,5 +51,6 @@ export const guardPress =
     clearTimeout(timer);
     shield(lastTap);
     if (lastTap) timer = setTimeout(() => shield(null), DOUBLE_TAP_MS);
+    pressListeners.forEach(listener => listener());
     onPress();
   };

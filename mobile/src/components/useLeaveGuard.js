@@ -1,7 +1,14 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 
+import { useFormStatus } from '../utils/formStatus';
 import ConfirmSheet from './ConfirmSheet';
+
+const UNSAVED = { title: 'Leave without saving?', message: 'What you entered here will be lost.' };
+const UNCONFIRMED = {
+  title: 'Leave without an answer?',
+  message: 'What you sent may have been saved. If it was not, you will have to enter it again.',
+};
 
 /**
  * Asks before unsaved typing is lost. Render `confirmSheet`, and leave after a save through
@@ -9,6 +16,7 @@ import ConfirmSheet from './ConfirmSheet';
  */
 export const useLeaveGuard = unsaved => {
   const navigation = useNavigation();
+  const { saving, unknown } = useFormStatus();
   const [blocked, setBlocked] = useState(null);
   const [exit, setExit] = useState(null);
 
@@ -21,8 +29,7 @@ export const useLeaveGuard = unsaved => {
   const discard = () => leave(() => navigation.dispatch(blocked));
   const confirmSheet = blocked && (
     <ConfirmSheet
-      title="Leave without saving?"
-      message="What you entered here will be lost."
+      {...(saving || unknown ? UNCONFIRMED : UNSAVED)}
       answers={[{ label: 'Leave', kind: 'danger', onPress: discard }]}
       cancel="Keep editing"
       onClose={() => setBlocked(null)}

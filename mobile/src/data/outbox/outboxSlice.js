@@ -6,6 +6,7 @@ import { selectPlayerId, sessionEnded } from '../session/sessionSlice';
  * What waits to be sent, for every player who has used this phone. An item is
  * `{ id, owner, kind, order, queued_at, body, venue?, revised?, held? }`: its kind is 'match',
  * 'venue' or 'deletion', and `held` is the reason it waits for its player instead of for a signal.
+ * A `revised` match has its `earlier` bodies, and the `seenVersion` that it may overwrite.
  */
 const outboxSlice = createSlice({
   name: 'outbox',

@@ -11,8 +11,10 @@ export const OWN_MESSAGE_AT = {
   bad_code: 'code',
 };
 
-// Sending the same again cannot help with these, so the toast gives the server's reason.
+// Trying again cannot help with these, so the toast gives the reason.
 const LASTING = [
+  'already_approved',
+  'changed_meanwhile',
   'frozen',
   'id_taken',
   'not_found',
@@ -23,8 +25,12 @@ const LASTING = [
   'too_large',
 ];
 
-/** The toast for a change that did not succeed. */
-export const failureText = error => {
+/**
+ * The toast for a change that did not succeed. Trying again does help once a field is `fixable`,
+ * and does not once the match has `movedOn`.
+ */
+export const failureText = (error, { fixable, movedOn } = {}) => {
   if (error.replyLost && !error.seenWithout) return NO_ANSWER;
-  return error.lasting || LASTING.includes(error.code) ? error.message : SAVE_FAILED;
+  const lasting = LASTING.includes(error.code) || (error.code === 'wrong_status' && movedOn);
+  return lasting && !fixable ? error.message : SAVE_FAILED;
 };

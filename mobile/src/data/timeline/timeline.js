@@ -2,6 +2,7 @@ import { createSelector } from '@reduxjs/toolkit';
 
 import { awaitedPlayer } from '../../../../rules/actions';
 import { rivalKey, rivalOf } from '../../../../rules/matches';
+import { playerTag } from '../../../../rules/players';
 import { selectHistory } from '../history/historySlice';
 import { withMatches } from '../history/matchOrder';
 import { selectOutbox } from '../outbox/outboxSlice';
@@ -12,8 +13,14 @@ const opponentOf = ({ body: { opponent_id } }, history, names, me) => {
   if (!opponent_id) return null;
   const earlier = history.find(match => rivalKey(match, me) === opponent_id);
   if (earlier) return rivalOf(earlier, me);
+  // Names go at sign-out, and the queue stays. The tag is the one that a search shows.
   const name = names[opponent_id];
-  return { id: opponent_id, display_name: name ?? 'Your opponent', deleted: false, unnamed: !name };
+  return {
+    id: opponent_id,
+    display_name: name ?? `Player ${playerTag(opponent_id)}`,
+    deleted: false,
+    unnamed: !name,
+  };
 };
 
 /**
@@ -49,6 +56,9 @@ export const selectTimeline = createSelector(
 );
 
 export const selectMatch = (state, id) => selectTimeline(state).find(match => match.id === id);
+
+/** The server's copy of a match, even while a queued version stands in for it. */
+export const selectStoredMatch = (state, id) => selectHistory(state).find(match => match.id === id);
 
 export const selectWaiting = createSelector([selectTimeline, selectPlayerId], (matches, me) =>
   matches.filter(match => awaitedPlayer(match) === me),

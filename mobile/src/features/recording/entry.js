@@ -1,7 +1,7 @@
 import { v7 as timeOrderedId } from 'uuid';
 
 import { localDay } from '../../../../rules/dates';
-import { RESULT_FIELDS, rivalOf, roleOf } from '../../../../rules/matches';
+import { changedFields, RESULT_FIELDS, rivalOf, roleOf } from '../../../../rules/matches';
 import { isValidScore } from '../../../../rules/score';
 import { resultPhrase } from '../../utils/matchText';
 
@@ -13,6 +13,9 @@ export const opponentFields = ({ id, display_name, tag }) => ({
   guest_name: id ? null : display_name,
 });
 
+// The server stores time-ordered ids faster than random ones.
+export const newMatchId = () => timeOrderedId();
+
 /** A new entry has its id from the start, so however often it is sent it is one match. */
 export const newEntry = (me, kept) => ({
   rival: null,
@@ -20,8 +23,7 @@ export const newEntry = (me, kept) => ({
   guest_name: null,
   played_on: localDay(),
   ...kept,
-  // The server stores time-ordered ids faster than random ones.
-  id: timeOrderedId(),
+  id: newMatchId(),
   recorder_id: me,
   venue_id: kept.venue?.id ?? null,
   recorder_games: 0,
@@ -40,15 +42,35 @@ export const entryOf = (match, me) => ({
   venue: match.venue,
 });
 
+const differIn = (fields, a, b) => changedFields(a, b, fields).length > 0;
+
+/** Whether two entries differ in who was played or when. */
+export const isAnotherMeeting = (a, b) =>
+  differIn(['opponent_id', 'guest_name', 'played_on'], a, b);
+
+// Each input of the form: its fields, and what is shown for them.
+const INPUTS = [
+  [['opponent_id', 'guest_name'], 'rival'],
+  [['recorder_games', 'opponent_games']],
+  [['venue_id'], 'venue'],
+  [['played_on']],
+];
+
+/** The inputs of an entry, each one whole, that the player has changed from the match's. */
+export const ownChanges = (match, entry) => {
+  const names = INPUTS.filter(([fields]) => differIn(fields, match, entry)).flat(2);
+  return Object.fromEntries(names.map(name => [name, entry[name]]));
+};
+
 export const entryPhrase = (entry, me) =>
   resultPhrase(roleOf(entry, me), entry, entry.rival.display_name);
 
 /** What saving will record, or what is still missing. */
-export const entrySentence = (entry, me) => {
+export const entrySentence = (entry, me, consequence) => {
   if (!entry.rival) return 'Choose your opponent and the score.';
   if (!isValidScore(entry.recorder_games, entry.opponent_games)) return 'Now the score, in games.';
   let next = 'They will be asked to confirm.';
   if (roleOf(entry, me) === 'opponent') next = 'They will be asked to review this.';
   else if (!entry.opponent_id) next = 'Only you will see it.';
-  return `${entryPhrase(entry, me)}. ${next}`;
+  return `${entryPhrase(entry, me)}. ${consequence || next}`;
 };

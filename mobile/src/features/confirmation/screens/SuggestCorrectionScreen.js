@@ -11,13 +11,13 @@ import Button from '../../../components/Button';
 import FormText from '../../../components/FormText';
 import { useLeaveGuard } from '../../../components/useLeaveGuard';
 import { suggestCorrection } from '../../../data/matches/matchThunks';
-import { useSaving } from '../../../data/requests/useSaving';
 import { toastShown } from '../../../data/toasts/toastsSlice';
 import { useSchemaForm } from '../../../utils/useSchemaForm';
 import { withMatch } from '../../matches/components/withMatch';
 import EntryScreen from '../../recording/components/EntryScreen';
 import { entryOf, resultOf } from '../../recording/entry';
 import { useEditGuard } from '../../recording/useEditGuard';
+import { useEntrySaving } from '../../recording/useEntrySaving';
 
 const SuggestCorrectionScreen = ({ match, me }) => {
   const dispatch = useDispatch();
@@ -28,25 +28,30 @@ const SuggestCorrectionScreen = ({ match, me }) => {
     version: match.version,
     note: '',
   });
-  const { save, saving } = useSaving({ form });
+  const { send, saving } = useEntrySaving(form);
   const { leave, leaving, confirmSheet } = useLeaveGuard(form.formState.isDirty);
-  const editGuard = useEditGuard('correct', match, me, saving || leaving);
+  const editGuard = useEditGuard({ action: 'correct', form, match, me, busy: saving || leaving });
 
-  const submit = form.handleSubmit(({ id, note, ...entry }) => {
+  const finish = (entry, { corrections } = match) => {
+    const stored = corrections.find(({ id }) => id === entry.id);
+    if (stored && changedFields(stored, entry, [...RESULT_FIELDS, 'note']).length > 0) {
+      dispatch(toastShown('Your first correction had arrived after all, so that one stands.'));
+    }
+    leave();
+  };
+
+  const submit = form.handleSubmit(entry => {
     if (changedFields(match, entry, RESULT_FIELDS).length === 0) {
       return form.setError('root', { message: UNCHANGED_CORRECTION_MESSAGE });
     }
-    return save(async () => {
-      const correction = { id, note, version: match.version, ...resultOf(entry) };
-      const { corrections } = await dispatch(
-        suggestCorrection({ matchId: match.id, ...correction }),
-      ).unwrap();
-      const stored = corrections.find(each => each.id === id);
-      if (changedFields(stored, correction, [...RESULT_FIELDS, 'note']).length > 0) {
-        dispatch(toastShown('Your first correction had arrived after all, so that one stands.'));
-      }
-      leave();
-    });
+    const correction = {
+      id: entry.id,
+      note: entry.note,
+      version: match.version,
+      ...resultOf(entry),
+    };
+    const change = suggestCorrection({ matchId: match.id, ...correction });
+    return send({ entry, change, onDone: finish });
   });
 
   return (

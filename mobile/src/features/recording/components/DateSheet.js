@@ -1,16 +1,18 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import { localDay } from '../../../../../rules/dates';
 import { readTypedDay } from '../../../../../rules/typedDay';
 import Button from '../../../components/Button';
+import LiveText from '../../../components/LiveText';
 import Pill from '../../../components/Pill';
 import PillRow from '../../../components/PillRow';
 import Sheet from '../../../components/Sheet';
-import Text from '../../../components/Text';
 import TextField from '../../../components/TextField';
 import Calendar from '../../../services/Calendar';
 import { formatWeekday, yesterday } from '../../../utils/days';
+
+const TYPING_PAUSE_MS = 1500;
 
 /** Any day of a lifetime in seconds. A typed day is spelt back, and taken only once it is tapped. */
 const DateSheet = ({ day, onPick, onClose }) => {
@@ -21,7 +23,12 @@ const DateSheet = ({ day, onPick, onClose }) => {
   const [turnedTo, setTurnedTo] = useState(null);
 
   const { days, problem } = readTypedDay(turnedTo ?? text, today);
-  // Half a date is no mistake yet.
+  useEffect(() => {
+    if (!text.trim()) return undefined;
+    const timer = setTimeout(() => setTried(true), TYPING_PAUSE_MS);
+    return () => clearTimeout(timer);
+  }, [text]);
+  // Half a date is no mistake, until the typing stops.
   const looksFinished = tried || /\d{4}\s*$/.test(text.slice(2)) || Boolean(turnedTo);
   const type = typed => {
     setText(typed);
@@ -62,9 +69,9 @@ const DateSheet = ({ day, onPick, onClose }) => {
         />
       )}
       {days.length > 1 && (
-        <Text aria-live="polite" kind="detail" tone="muted">
+        <LiveText spokenAtOnce kind="detail" tone="muted">
           That can be read two ways. Which do you mean?
-        </Text>
+        </LiveText>
       )}
       {days.map(reading => (
         <Button

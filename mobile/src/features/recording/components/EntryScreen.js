@@ -10,17 +10,13 @@ import { entrySentence } from '../entry';
 import ResultFields from './ResultFields';
 
 /** The layout that recording, editing and correcting share. `disabledReason` is why it cannot be saved. */
-const EntryScreen = ({ form, notice, disabledReason, actions, children, ...screen }) => {
+const EntryScreen = ({ form, consequence, disabledReason, actions, children, ...screen }) => {
   const me = useSelector(selectPlayerId);
   const entry = useWatch({ control: form.control });
-  const { errors, submitCount } = useFormState({ control: form.control });
+  const { errors } = useFormState({ control: form.control });
   const scroll = useRef(null);
 
-  // With large text, Save is a long way below the score: bring back what needs the player next.
-  const needsTheTop = Boolean(errors.score ?? errors.opponent_id ?? notice);
-  useEffect(() => {
-    if (needsTheTop) scroll.current?.scrollTo({ y: 0 });
-  }, [needsTheTop, submitCount]);
+  // With large text, Save is a long way below where the next entry starts.
   useEffect(() => {
     scroll.current?.scrollTo({ y: 0, animated: false });
   }, [entry.id]);
@@ -31,14 +27,13 @@ const EntryScreen = ({ form, notice, disabledReason, actions, children, ...scree
       scrollRef={scroll}
       actionBar={
         <ActionBar
-          sentence={disabledReason || entrySentence(entry, me)}
+          sentence={disabledReason || entrySentence(entry, me, consequence)}
           error={errors.root?.message}
         >
           {actions}
         </ActionBar>
       }
     >
-      {notice}
       <ResultFields form={form} role={roleOf(entry, me)} />
       {children}
     </Screen>

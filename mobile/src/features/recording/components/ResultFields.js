@@ -109,6 +109,11 @@ const ResultFields = ({ form, role }) => {
         error={errors.played_on?.message}
         onPress={() => setSheet('date')}
       />
+      {choosing && (
+        <Text kind="caption" tone="muted">
+          A walkover needs no record. After a retirement, enter the games that were finished.
+        </Text>
+      )}
       {sheet === 'rival' && (
         <OpponentSheet
           onPick={rival => set(opponentFields(rival))}
