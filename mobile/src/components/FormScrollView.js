@@ -6,6 +6,9 @@ const RevealContext = createContext(null);
 // An error stands under its field, which has to be seen too.
 const FIELD_HEIGHT = 80;
 
+// A form's errors appear one after another, and it moves the focus as they do.
+const GATHERING_MS = 50;
+
 const spanOf = view =>
   new Promise(resolve => {
     view.measureInWindow((x, top, width, height) => resolve({ top, bottom: top + height }));
@@ -27,14 +30,13 @@ const FormScrollView = ({ as: Scroller = ScrollView, scrollRef, children, ...pro
   const start = useRef(null);
   const fresh = useRef([]);
 
-  // Errors appear together, so they are gathered for a frame.
   const reveal = useCallback(
     error => {
       if (fresh.current.push(error) > 1) return;
-      requestAnimationFrame(() => {
+      setTimeout(() => {
         const errors = fresh.current.splice(0).flatMap(({ current }) => current ?? []);
         if (errors.length > 0) scrollToFirst(scroll.current, start.current, errors);
-      });
+      }, GATHERING_MS);
     },
     [scroll],
   );

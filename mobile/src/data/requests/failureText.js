@@ -23,6 +23,7 @@ const LASTING = [
   'rate_limited',
   'stale_version',
   'too_large',
+  'too_many_unanswered',
 ];
 
 /**

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useDispatch, useSelector, useStore } from 'react-redux';
 
 import { useReportFormStatus } from '../../utils/formStatus';
@@ -35,15 +35,13 @@ export const useSaving = ({ form, failure, onWentThrough } = {}) => {
   useReportFormStatus('unknown', Boolean(form && unsettled));
 
   const wentThrough = useSelector(state => Boolean(unsettled?.selectDone?.(state)));
-  const settle = useEffectEvent(() => {
+  useEffect(() => {
+    if (!wentThrough || saving) return;
     setUnsettled(null);
     form?.clearErrors('root');
     dispatch(toastShown(WENT_THROUGH));
     onWentThrough?.();
-  });
-  useEffect(() => {
-    if (wentThrough && !saving) settle();
-  }, [saving, wentThrough]);
+  }, [dispatch, form, onWentThrough, saving, wentThrough]);
 
   const report = (error, movedOn) => {
     reportBug(error);

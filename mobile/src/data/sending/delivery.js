@@ -2,6 +2,7 @@ import { changedFields, ENTRY_FIELDS, openCorrectionOf } from '../../../../rules
 import { ApiError } from '../../api/ApiError';
 import { requestMatchChange } from '../history/historySlice';
 import { toastShown } from '../toasts/toastsSlice';
+import { venueAdded } from '../venues/venuesSlice';
 
 export const ALREADY_APPROVED = 'already_approved';
 export const CHANGED_MEANWHILE = 'changed_meanwhile';
@@ -25,7 +26,7 @@ const holdsNoNews = (stored, { seenVersion = 1, earlier = [] }) =>
 
 /** How each kind of item goes to the server. Any of them is safe to send twice. */
 export const deliver = {
-  venue: async ({ id, body, revised }, { api }) => {
+  venue: async ({ id, body, revised }, { api, dispatch }) => {
     const stored = await api.venues.add(body).catch(error => {
       // Resent ahead of a match, and the server has it already.
       if (error.code !== 'id_taken') throw error;
@@ -33,6 +34,7 @@ export const deliver = {
     if (revised && stored && changedFields(stored.venue, body, Object.keys(body)).length > 0) {
       await api.venues.correct(id, body);
     }
+    if (stored) dispatch(venueAdded(body));
   },
 
   match: async (item, tools) => {

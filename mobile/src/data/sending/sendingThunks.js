@@ -5,7 +5,6 @@ import { selectHistory } from '../history/historySlice';
 import { itemsRemoved, matchRecorded, selectItem, selectOutbox } from '../outbox/outboxSlice';
 import { nameRemembered } from '../players/playersSlice';
 import { selectStoredMatch } from '../timeline/timeline';
-import { venueAdded } from '../venues/venuesSlice';
 import { sameEntry } from './delivery';
 import { bodyOf, drain, enqueue, forgetUnneededNames } from './queue';
 
@@ -65,7 +64,6 @@ export const saveVenue = thunk(
       // A server in trouble must not keep the match from being recorded.
       if (!(forMatch && error.unknown)) throw error;
     });
-    if (!selectItem(tools.getState(), venue.id)) tools.dispatch(venueAdded(venue));
   },
 );
 
