@@ -23,7 +23,6 @@ const waitMsIn = query => {
 };
 
 export const feedRoutes = (app, services) => {
-  if (app.hasRoute({ method: 'GET', url: '/matches' })) return;
   const { db, epoch } = services;
   const authenticate = createAuthenticator(services);
   const waiters = createWaiters(db);
