@@ -16,6 +16,7 @@ const Row = ({
   subtitle,
   end,
   endTone,
+  endSize,
   tone,
   busy,
   onPress,
@@ -38,7 +39,11 @@ const Row = ({
           </Text>
         ) : null}
       </View>
-      {busy ? <Spinner label="Working" /> : end && <Icon name={end} tone={endTone} />}
+      {busy ? (
+        <Spinner label="Working" />
+      ) : (
+        end && <Icon name={end} tone={endTone} size={endSize} />
+      )}
     </Container>
   );
 };
