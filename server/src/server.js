@@ -1,11 +1,9 @@
 import { isIPv6 } from 'node:net';
 
-import { sql } from 'kysely';
-
 import { buildApp } from './app.js';
-import { isSqlite } from './db/dialect.js';
 import { readEpoch } from './db/epoch.js';
 import { openForServing } from './db/open.js';
+import { createEraser } from './features/account/erasures.js';
 import { startHousekeeping } from './housekeeping.js';
 import { createLog } from './log.js';
 import { startMailing } from './mailing.js';
@@ -41,10 +39,9 @@ const stopListening = async app => {
  */
 export const startServer = async (settings, { log = createLog(), extend } = {}) => {
   const db = await openForServing(settings);
-  // A commit group's savepoints would spill to a file. Commands keep that, for their large sorts.
-  if (isSqlite(db)) await sql`pragma temp_store = memory`.execute(db);
   const mailer = startMailing({ db, log, settings });
-  const services = { db, epoch: await readEpoch(db), log, mailer, settings };
+  const eraser = createEraser(db, settings);
+  const services = { db, epoch: await readEpoch(db), eraser, log, mailer, settings };
   const stopHousekeeping = await startHousekeeping(services);
   const app = buildApp(services);
 

@@ -20,6 +20,8 @@ const isLoopback = host =>
 
 const hasScheme = (url, schemes) => URL.canParse(url) && schemes.includes(new URL(url).protocol);
 
+export const isPostgresUrl = text => /^postgres(ql)?:\/\//.test(text);
+
 const isNetwork = text => {
   const [, address, bits] = /^([^/]+)(?:\/([1-9]\d*))?$/.exec(text) ?? [];
   const width = { 4: 32, 6: 128 }[isIP(address ?? '')];
@@ -104,7 +106,7 @@ const iosAppIdOf = ({ IOS_APP_ID }) => {
 export const readStorageSettings = env => {
   const dataDir = resolve(env.DATA_DIR || envPaths('squash-match-record', { suffix: '' }).data);
   ensure(
-    !env.DATABASE_URL || /^postgres(ql)?:\/\//.test(env.DATABASE_URL),
+    !env.DATABASE_URL || isPostgresUrl(env.DATABASE_URL),
     'DATABASE_URL must be a postgres:// URL.',
   );
   return {
@@ -113,6 +115,7 @@ export const readStorageSettings = env => {
     databaseFile: join(dataDir, 'squash.sqlite'),
     mailDir: join(dataDir, 'mail'),
     deletedIdsFile: join(dataDir, 'deleted-accounts.txt'),
+    lastDatabaseFile: join(dataDir, 'last-database.txt'),
   };
 };
 

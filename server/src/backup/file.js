@@ -4,9 +4,8 @@
 //   "end"
 
 import { createReadStream, createWriteStream } from 'node:fs';
-import { rename, rm } from 'node:fs/promises';
 import { pipeline } from 'node:stream/promises';
-import { createGunzip, createGzip } from 'node:zlib';
+import { constants, createGunzip, createGzip } from 'node:zlib';
 
 import { syncToDisk } from '../disk.js';
 import { OperatorError, reasonOf } from '../operator-error.js';
@@ -22,22 +21,15 @@ async function* linesOf(header, pages) {
   yield lineOf(END);
 }
 
-/** The file takes its name only once it is whole and on disk, and only its owner can read it. */
+/** Only its owner can read the file. */
 export const writeBackupFile = async (path, header, pages) => {
-  const partial = `${path}.${process.pid}.partial`;
-  const file = createWriteStream(partial, { flags: 'wx', mode: 0o600 });
-  try {
-    await pipeline(linesOf(header, pages), createGzip(), file);
-    await syncToDisk(partial);
-    await rename(partial, path);
-    await syncToDisk(path);
-  } finally {
-    await rm(partial, { force: true });
-  }
+  const file = createWriteStream(path, { flags: 'wx', mode: 0o600 });
+  await pipeline(linesOf(header, pages), createGzip(), file);
+  await syncToDisk(path);
 };
 
-async function* valuesIn(path) {
-  const text = createGunzip().setEncoding('utf8');
+async function* valuesIn(path, options) {
+  const text = createGunzip(options).setEncoding('utf8');
   // Its errors surface in the loop below.
   pipeline(createReadStream(path), text).catch(() => {});
   let rest = '';
@@ -47,6 +39,14 @@ async function* valuesIn(path) {
     for (const line of lines) yield JSON.parse(line);
   }
 }
+
+/** True for a backup, whole or not. */
+export const startsLikeBackup = async path => {
+  const values = valuesIn(path, { finishFlush: constants.Z_SYNC_FLUSH });
+  const first = await values.next().catch(() => null);
+  await values.return();
+  return first?.value?.format === FORMAT;
+};
 
 /** Yields the header, then each page. Only the last step shows that the file was whole. */
 export async function* readBackupFile(path) {

@@ -4,20 +4,26 @@ import { sql } from 'kysely';
 
 import { isSqlite } from '../db/dialect.js';
 import { startNewEpoch } from '../db/epoch.js';
+import { hasPlayers, rememberDatabase } from '../db/last-database.js';
 import { MIGRATIONS } from '../db/migrate.js';
 import { usingDatabase } from '../db/open.js';
-import { rewriteDatabase } from '../db/stale-copies.js';
+import { compact } from '../db/stale-copies.js';
 import { gatherDeletedIds } from '../features/account/deleted-ids.js';
 import { applyDeletionRules } from '../features/account/deletion-rules.js';
-import { finishErasures } from '../features/account/erasures.js';
+import { eraseOutsideDatabase } from '../features/account/erasures.js';
 import { explain, OperatorError } from '../operator-error.js';
 import { withExclusiveAccess } from './exclusive-access.js';
 import { readBackupFile } from './file.js';
-import { countRecords, TABLES } from './tables.js';
+import { applyNewerState, setNewerStateAside } from './newer-state.js';
+import { insertPage } from './pages.js';
+import { openPreviousDatabase } from './previous-database.js';
+import { countRecords, TABLES, UNSAVED_TABLES } from './tables.js';
+
+// A running server never lets go of a SQLite file, so there is no point in waiting long for it.
+const IMPATIENT = { patienceMs: 2000 };
 
 const ensureSafeToFill = async (trx, { deletedIdsFile }, replace) => {
-  const isEmpty = !(await trx.selectFrom('profiles').select('id').limit(1).executeTakeFirst());
-  if (!isEmpty && !replace) {
+  if (!replace && (await hasPlayers(trx))) {
     throw new OperatorError('The database is not empty. Add --replace to discard what it holds.');
   }
   // Making a backup also makes this file, so it is never missing for want of deletions.
@@ -27,10 +33,6 @@ const ensureSafeToFill = async (trx, { deletedIdsFile }, replace) => {
     );
   }
 };
-
-const insertPage = (trx, { table, columns, rows }) =>
-  sql`insert into ${sql.id(table)} (${sql.join(columns.map(column => sql.id(column)))})
-      values ${sql.join(rows.map(row => sql`(${sql.join(row)})`))}`.execute(trx);
 
 /** SQLite builds an index in one go far faster than it keeps one up through a load. */
 const fill = async (trx, pages) => {
@@ -47,7 +49,7 @@ const rebuild = async (trx, migration, pages) => {
   if (!names.includes(migration)) {
     throw new OperatorError('The backup is from a newer release. Upgrade squash-match-record.');
   }
-  for (const table of ['epoch', ...Object.keys(TABLES)].reverse()) {
+  for (const table of [...Object.keys(TABLES), ...UNSAVED_TABLES].reverse()) {
     await trx.schema.dropTable(table).execute();
   }
   for (const name of names) {
@@ -68,37 +70,54 @@ const deleteAgain = async (trx, ids) => {
   return count;
 };
 
-const load = async (trx, settings, path) => {
+const load = async (trx, settings, path, previous) => {
+  if (previous) await gatherDeletedIds(previous, settings.deletedIdsFile);
   const deletedIds = await gatherDeletedIds(trx, settings.deletedIdsFile);
+  // A database that was itself recovered from a copy may have some of them alive again.
+  await (previous?.transaction().execute(other => deleteAgain(other, deletedIds)) ??
+    deleteAgain(trx, deletedIds));
+  await eraseOutsideDatabase(trx, settings);
+  await setNewerStateAside(trx, previous);
+
   const contents = readBackupFile(path);
   try {
     const { migration, made_at: madeAt } = (await contents.next()).value;
     await rebuild(trx, migration, contents);
     await startNewEpoch(trx);
     const deletedAgain = await deleteAgain(trx, deletedIds);
-    return { madeAt, deletedAgain, ...(await countRecords(trx)) };
+    const keptNewerState = await applyNewerState(trx, madeAt);
+    return { madeAt, deletedAgain, keptNewerState, ...(await countRecords(trx)) };
   } finally {
     await contents.return();
   }
 };
 
-/**
- * Makes the database what it was at the backup, but for the accounts deleted since. It is one
- * transaction, so a failure changes nothing. Returns `{ madeAt, accounts, matches, deletedAgain }`.
- */
-export const restore = (settings, path, { replace = false } = {}) =>
-  usingDatabase(
-    settings,
-    async db => {
-      const restored = await withExclusiveAccess(db, async trx => {
-        await ensureSafeToFill(trx, settings, replace);
-        return load(trx, settings, path);
-      }).catch(explain('Nothing was restored'));
+const tidyUp = async (db, settings) => {
+  await rememberDatabase(db, settings);
+  await eraseOutsideDatabase(db, settings);
+  await compact(db);
+  await db.deleteFrom('pending_erasures').execute();
+};
 
-      await finishErasures(db, settings)
-        .then(() => rewriteDatabase(db))
-        .catch(explain('The backup is restored, but "compact" has yet to erase deleted rows'));
-      return restored;
-    },
-    { patienceMs: 2000 },
-  );
+/**
+ * Makes the database what it was at the backup, but for what newer-state.js keeps and the accounts
+ * deleted since. It is one transaction, so a failure changes nothing.
+ * Returns `{ madeAt, accounts, matches, deletedAgain, keptNewerState }`.
+ */
+export const restore = (settings, path, options = {}) => {
+  const work = async db => {
+    const previous = await openPreviousDatabase(db, settings, options.previous);
+    const restored = await withExclusiveAccess(db, async trx => {
+      await ensureSafeToFill(trx, settings, options.replace);
+      return load(trx, settings, path, previous);
+    })
+      .catch(explain('Nothing was restored'))
+      .finally(() => previous?.destroy());
+
+    await tidyUp(db, settings).catch(
+      explain('The backup is restored, but the server has yet to erase deleted rows'),
+    );
+    return restored;
+  };
+  return usingDatabase(settings, work, IMPATIENT);
+};

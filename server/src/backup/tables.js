@@ -1,14 +1,11 @@
 /**
  * What a backup holds: each table with its primary key, after the tables that it refers to. A test
- * fails when the schema differs. The epoch is left out, since a restore starts a new one.
+ * fails when the schema differs.
  */
 export const TABLES = {
   profiles: ['id'],
   accounts: ['id'],
   tokens: ['hash'],
-  reset_codes: ['player_id', 'hash'],
-  address_codes: ['player_id', 'hash'],
-  mail_queue: ['id'],
   reminders: ['id'],
   attempts: ['email_key', 'network_key', 'kind'],
   pending_erasures: ['player_id'],
@@ -24,7 +21,17 @@ export const TABLES = {
   blocks: ['blocker_id', 'blocked_id'],
   feedback: ['id'],
   activity: ['period', 'country'],
+  backups: ['made_at'],
 };
+
+/** Left out: live codes, which would open accounts, and what a restore makes anew. */
+export const UNSAVED_TABLES = [
+  'address_codes',
+  'mail_queue',
+  'reset_codes',
+  'epoch',
+  'write_probes',
+];
 
 const countRows = async (db, table) =>
   (await db.selectFrom(table).select(db.fn.countAll().as('count')).executeTakeFirst()).count;

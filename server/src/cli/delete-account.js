@@ -1,6 +1,7 @@
 import * as fields from '../../../rules/fields.js';
 import { findAccountByEmail } from '../features/account/accounts.js';
 import { deleteAccount } from '../features/account/deletion.js';
+import { createEraser } from '../features/account/erasures.js';
 import { OperatorError, reasonOf } from '../operator-error.js';
 import { withDatabase } from './with-database.js';
 
@@ -15,6 +16,9 @@ export const run = address =>
     const email = fields.email.cast(address);
     const account = await findAccountByEmail(db, email);
     if (!account) throw new OperatorError(`No account has the address ${email}.`);
-    await deleteAccount({ db, settings, log: reportLeftovers }, account.id);
+    await deleteAccount(
+      { db, eraser: createEraser(db, settings), log: reportLeftovers },
+      account.id,
+    );
     console.log(`Deleted the account of ${email}.`);
   });

@@ -12,6 +12,9 @@ Settings, as environment variables:
   DATA_DIR              folder for the SQLite file and mail (a per-user data folder)
   DATABASE_URL          use PostgreSQL in place of SQLite
   SMTP_URL, MAIL_FROM   send mail; without them each mail is a file in DATA_DIR/mail
+  PUBLIC_URL            where players reach this server, for the links in mail
+  REMINDER_DELAY        seconds that a result waits unread before it is mailed (900)
+  CONTACT               how players reach you; shown on the Privacy screen
   TLS_CERT, TLS_KEY     serve HTTPS from these PEM files
   TRUST_PROXY           "true", or the addresses of the HTTPS proxies in front
   RATE_LIMITS           "off" for tests and benchmarks, on loopback only`;
@@ -41,10 +44,19 @@ const buildProgram = () => {
 
   program
     .command('restore')
-    .description('load a backup, but not the accounts deleted since; stop the server first')
+    .description('load a backup, but keep accounts as they are now; stop the server first')
     .argument('<file>', 'a backup of either kind of database')
-    .option('--replace', 'discard what the database holds now')
+    .option('--replace', 'discard the matches, venues and feedback that the database holds now')
+    .option(
+      '--previous <database>',
+      'keep accounts as this SQLite file or postgres:// URL has them',
+    )
     .action(run('./restore.js'));
+
+  program
+    .command('start-afresh')
+    .description('let the server start empty, although its database has gone')
+    .action(run('./start-afresh.js'));
 
   program
     .command('delete-account')

@@ -3,7 +3,7 @@ import { setFlagsFromString } from 'node:v8';
 
 import { startServer } from '../server.js';
 import { readSettings } from '../settings.js';
-import { closeOnSignal } from './signals.js';
+import { closeOnSignal } from '../signals.js';
 
 export const run = async () => {
   // On a large machine V8 lets garbage grow to four times the live heap before it collects.

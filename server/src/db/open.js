@@ -2,6 +2,7 @@ import { mkdirSync } from 'node:fs';
 
 import { OperatorError, reasonOf } from '../operator-error.js';
 import { Database } from './database.js';
+import { ensureFileIsThere, ensureNotEmptied } from './last-database.js';
 import { migrate } from './migrate.js';
 
 // Only the driver in use is loaded, which shortens the start.
@@ -32,16 +33,19 @@ export const openDatabase = async (settings, options = {}) => {
     await db?.destroy();
     if (error instanceof OperatorError) throw error;
     const name = settings.databaseUrl ? 'the database at DATABASE_URL' : settings.databaseFile;
-    throw new OperatorError(`Cannot open ${name}: ${reasonOf(error)}`);
+    throw new OperatorError(`Cannot open ${options.name ?? name}: ${reasonOf(error)}`);
   }
 };
 
-/** As `openDatabase`, but once the migrations have taken their time, no request can hang on it. */
+/** As `openDatabase`, but never an empty one in place of the last, and no request can hang on it. */
 export const openForServing = async settings => {
-  const db = await openDatabase(settings);
-  if (!settings.databaseUrl) return db;
-  // The two overlap, since a restore knows a running server by its connection.
-  return openDatabase(settings, { isServing: true }).finally(() => db.destroy());
+  ensureFileIsThere(settings);
+  // Migrations may take their time, so they have a connection of their own. It closes last, since a
+  // restore knows a running server by its connections.
+  return usingDatabase(settings, async db => {
+    await ensureNotEmptied(db, settings);
+    return openDatabase(settings, { isServing: true });
+  });
 };
 
 /** Runs `work(db)` on a connection of its own. */

@@ -113,6 +113,8 @@ export const createSqliteDriver = ({ sqlite, execute }, patienceMs) => {
     finishWaitingWrites: () => waiting.at(-1)?.turn.promise.catch(() => {}),
     destroy: async () => {
       while (draining) await draining;
+      // Closing copies the log into the file only if no other process, such as a backup, has it open.
+      await executeAlone({ sql: 'pragma wal_checkpoint(passive)' }).catch(() => {});
       sqlite.close();
     },
   };

@@ -23,8 +23,9 @@ class TransactionalAdapter extends SqliteAdapter {
 }
 
 /** The parts of a `Database` on a SQLite file. */
-export const sqliteEngine = (file, { patienceMs = PATIENCE_MS }) => {
-  const connection = connect(file, MAIN);
+export const sqliteEngine = (file, { isServing = false, patienceMs = PATIENCE_MS }) => {
+  // A commit group's savepoints would spill to a file. Commands keep that, for their large sorts.
+  const connection = connect(file, isServing ? [...MAIN, 'temp_store = memory'] : MAIN);
   const main = createSqliteDriver(connection, patienceMs);
 
   const aroundLongWrite = async (job, db) => {

@@ -8,44 +8,46 @@ import { sql } from 'kysely';
 
 import { isSqlite } from './dialect.js';
 
-// A rewrite holds up every request, for about a quarter of a second at this size.
-const MAX_BYTES_TO_REWRITE_AT_ONCE = 32 * 1024 * 1024;
 const CHECKPOINT_TRIES = 20;
-const CHECKPOINT_PAUSE_MS = 50;
+const CHECKPOINT_PAUSE_MS = 25;
 
 const run = async (db, statement) => (await sql.raw(statement).execute(db)).rows[0];
 
-const checkpoint = async (db, mode) => {
+/** Copies SQLite's write-ahead log into its file. False if a reader kept it from copying it all. */
+export const checkpoint = async (db, mode) => {
   const { busy, log, checkpointed } = await run(db, `pragma wal_checkpoint(${mode})`);
   return !busy && checkpointed === log;
 };
 
-// Truncating waits for other processes' readers, such as a backup, and the whole server waits with
-// it. A passive checkpoint shows whether there are any, and waits for nobody.
-const emptyWriteAheadLog = async db => {
+/** False if another process, such as a backup, goes on reading what the log has replaced. */
+export const emptyWriteAheadLog = async db => {
   for (let tries = 0; tries < CHECKPOINT_TRIES; tries += 1) {
-    if ((await checkpoint(db, 'passive')) && (await checkpoint(db, 'truncate'))) return;
+    // Truncating holds up writers, so the passive checkpoint does the copying and finds any readers.
+    if ((await checkpoint(db, 'passive')) && (await checkpoint(db, 'truncate'))) return true;
     await sleep(CHECKPOINT_PAUSE_MS);
   }
-  throw Object.assign(new Error('The database is in use.'), { code: 'SQLITE_BUSY' });
+  return false;
 };
 
-/** As much as a running server can afford. PostgreSQL's dead rows are left to its autovacuum. */
-export const removeStaleCopies = async db => {
-  if (!isSqlite(db)) return;
-  const { bytes } = await run(
-    db,
-    'select page_count * page_size as bytes from pragma_page_count, pragma_page_size',
-  );
-  try {
-    if (bytes <= MAX_BYTES_TO_REWRITE_AT_ONCE) await run(db, 'vacuum');
-  } finally {
-    await emptyWriteAheadLog(db);
-  }
-};
+export const sqliteBytes = async db =>
+  (await run(db, 'select page_count * page_size as bytes from pragma_page_count, pragma_page_size'))
+    .bytes;
 
-/** Rewrites the whole database from its live rows, whatever its size. Writers wait meanwhile. */
+/**
+ * Rewrites the whole database from its live rows. Writers wait meanwhile. False if the old pages
+ * last until `emptyWriteAheadLog` succeeds.
+ */
 export const rewriteDatabase = async db => {
-  await run(db, isSqlite(db) ? 'vacuum' : 'vacuum full');
-  if (isSqlite(db)) await emptyWriteAheadLog(db);
+  if (!isSqlite(db)) return run(db, 'vacuum full').then(() => true);
+  await run(db, 'vacuum').catch(async error => {
+    // A rewrite that ran out of room must give it back.
+    await emptyWriteAheadLog(db);
+    throw error;
+  });
+  return emptyWriteAheadLog(db);
+};
+
+/** `rewriteDatabase` for a command, which cannot come back later. */
+export const compact = async db => {
+  if (!(await rewriteDatabase(db))) throw new Error('The database is in use.');
 };

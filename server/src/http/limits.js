@@ -4,13 +4,14 @@
 import rateLimit, { normalizeIP } from '@fastify/rate-limit';
 
 import { HOUR, MINUTE } from '../db/values.js';
+import { addressOf } from './proxies.js';
 import { Refusal } from './refusal.js';
 
 // Room for a phone that sends a long queue as fast as it can.
 const REQUESTS_PER_MINUTE = 3000;
 
 /** Who is asking, as far as the network tells. One IPv6 subscriber holds a whole /64. */
-export const networkOf = request => normalizeIP(request.ip ?? '', 64);
+export const networkOf = request => normalizeIP(addressOf(request), 64);
 
 export const rateLimited = waitMs =>
   new Refusal('rate_limited', { retryAfter: Math.max(1, Math.ceil(waitMs / 1000)) });

@@ -12,6 +12,7 @@ import { openPhone } from '../support/phone.js';
 import { clientFor, ok, playerFor, resultOf } from '../support/players.js';
 import { createSite } from '../support/site.js';
 import { refused, times } from '../support/suite.js';
+import { until } from '../support/until.js';
 import { useCluster } from './support/databases.js';
 import { openLedger, roundTheTable } from './support/ledger.js';
 
@@ -32,10 +33,6 @@ const MOVES = {
     opponent.put('/profile', { display_name: entry.id, country: 'GB' }),
 };
 const NEED_THE_VERSION = ['approve', 'correct', 'edit', 'move'];
-
-const until = async condition => {
-  while (!(await condition())) await sleep(50);
-};
 
 const statusesOf = async replying => (await Promise.all(replying)).map(({ status }) => status);
 

@@ -4,7 +4,6 @@ import { withPlayersLocked } from '../../players/locks.js';
 import { playedBy, rivalIdsOf } from '../matches/sides.js';
 import { requireAccount } from './accounts.js';
 import { applyDeletionRules, hasDeletedRival, hasNoteBy } from './deletion-rules.js';
-import { finishErasures } from './erasures.js';
 
 /** The player's account, with counts of what deleting it would erase and keep. */
 export const previewDeletion = async (db, playerId) => {
@@ -40,7 +39,7 @@ export const previewDeletion = async (db, playerId) => {
  * Deletes an account in one transaction, then erases its traces outside the tables. The account is
  * gone even if that second step fails, so such a failure is logged and left to housekeeping.
  */
-export const deleteAccount = async ({ db, settings, log }, playerId) => {
+export const deleteAccount = async ({ db, eraser, log }, playerId) => {
   await db.longWrite(lane =>
     withPlayersLocked(
       lane,
@@ -49,5 +48,5 @@ export const deleteAccount = async ({ db, settings, log }, playerId) => {
       async ({ trx }) => applyDeletionRules(trx, await requireAccount(trx, playerId)),
     ),
   );
-  await finishErasures(db, settings).catch(error => log('finishErasures failed', error));
+  await eraser.finish().catch(error => log('erasing deleted accounts failed', error));
 };

@@ -1,19 +1,108 @@
 // The part of a deletion that no transaction can hold. It runs only for deletions that have
 // committed, and stays on record until it is done, so a crash delays it but cannot lose it.
 
-import { removeStaleCopies } from '../../db/stale-copies.js';
+import { isSqlite } from '../../db/dialect.js';
+import { emptyWriteAheadLog, rewriteDatabase, sqliteBytes } from '../../db/stale-copies.js';
+import { MINUTE } from '../../db/values.js';
 import { removeMailOf } from '../../mail/transports.js';
 import { recordDeletedIds } from './deleted-ids.js';
 
-export const finishErasures = async (db, { deletedIdsFile, mailDir }) => {
-  const pending = await db.selectFrom('pending_erasures').select('player_id').execute();
-  const ids = pending.map(row => row.player_id);
-  if (ids.length === 0) return;
+// Writers wait for a rewrite: a quarter of a second at this size, which each deletion can afford.
+const SMALL_FILE_BYTES = 32 * 1024 * 1024;
 
-  await recordDeletedIds(deletedIdsFile, ids);
-  for (const id of ids) await removeMailOf(mailDir, id);
-  await removeStaleCopies(db);
-  for (const id of ids) {
-    await db.deleteFrom('pending_erasures').where('player_id', '=', id).execute();
-  }
+// A larger file waits for a pause in the deletions, so that they share one rewrite.
+const PAUSE_MS = 3000;
+const MAX_GATHERING_MS = MINUTE;
+
+// It then rests, so that no stream of deletions keeps writers waiting much of the time.
+const REST_PER_REWRITE = 50;
+const MAX_REST_MS = 10 * MINUTE;
+
+/** The time within which players are promised that their bytes are gone. */
+const PROMISED_MS = 15 * MINUTE;
+
+const isSmall = async db => (await sqliteBytes(db)) <= SMALL_FILE_BYTES;
+
+const hasWaited = ms => erasure => performance.now() - erasure.noticedAt > ms;
+
+const pendingIds = async db =>
+  (await db.selectFrom('pending_erasures').select('player_id').execute()).map(row => row.player_id);
+
+/** Lists the pending deletions for a later restore and removes their mail. Returns their ids. */
+export const eraseOutsideDatabase = async (db, settings, isDone = () => false) => {
+  const ids = (await pendingIds(db)).filter(id => !isDone(id));
+  if (ids.length > 0) await recordDeletedIds(settings.deletedIdsFile, ids);
+  for (const id of ids) await removeMailOf(settings.mailDir, id);
+  return ids;
+};
+
+/** `finish()` takes every pending erasure as far as it can go now, and is called until none is left. */
+export const createEraser = (database, settings) => {
+  // By player: `{ noticedAt, isOverwritten, isRewritten }`. After a crash every step is repeated.
+  const erasures = new Map();
+  let lastNoticedAt = 0;
+  let restsUntil = 0;
+
+  const isRewriteDue = async (db, waiting) => {
+    if (waiting.length === 0 || performance.now() < restsUntil) return false;
+    const hasPaused = performance.now() - lastNoticedAt > PAUSE_MS;
+    return hasPaused || waiting.some(hasWaited(MAX_GATHERING_MS)) || isSmall(db);
+  };
+
+  const rewrite = async db => {
+    const startedAt = performance.now();
+    const rest = () => {
+      const restMs = REST_PER_REWRITE * (performance.now() - startedAt);
+      restsUntil = performance.now() + Math.min(restMs, MAX_REST_MS);
+    };
+    const isLogEmpty = await rewriteDatabase(db).finally(rest);
+    if (await isSmall(db)) restsUntil = 0;
+    return isLogEmpty;
+  };
+
+  /** Returns the ids of those whose last bytes have gone. */
+  const removeStaleCopies = async db => {
+    // While a backup reads, a rewrite could free nothing and would only fill the disk.
+    if (!(await emptyWriteAheadLog(db))) return [];
+    for (const erasure of erasures.values()) erasure.isOverwritten = true;
+
+    const waiting = [...erasures.values()].filter(({ isRewritten }) => !isRewritten);
+    if (await isRewriteDue(db, waiting)) {
+      const isLogEmpty = await rewrite(db);
+      for (const erasure of waiting) erasure.isRewritten = true;
+      if (!isLogEmpty) return [];
+    }
+    return [...erasures.keys()].filter(id => erasures.get(id).isRewritten);
+  };
+
+  const advance = async db => {
+    for (const id of await eraseOutsideDatabase(db, settings, each => erasures.has(each))) {
+      lastNoticedAt = performance.now();
+      erasures.set(id, { noticedAt: lastNoticedAt });
+    }
+    const finished = isSqlite(db) ? await removeStaleCopies(db) : [...erasures.keys()];
+    if (finished.length === 0) return;
+    await db.transaction().execute(async trx => {
+      for (const id of finished) {
+        await trx.deleteFrom('pending_erasures').where('player_id', '=', id).execute();
+      }
+    });
+    for (const id of finished) erasures.delete(id);
+  };
+
+  const canAdvance = async () => {
+    const pending = (await pendingIds(database)).map(id => erasures.get(id));
+    const onlyAwaitsRewrite = erasure => erasure?.isOverwritten && !erasure.isRewritten;
+    return !pending.every(onlyAwaitsRewrite) || isRewriteDue(database, pending);
+  };
+
+  return {
+    finish: async () => {
+      if (await canAdvance()) await database.longWrite(advance);
+    },
+    isOverdue: async () => {
+      const late = (await pendingIds(database)).map(id => erasures.get(id)).filter(Boolean);
+      return late.some(hasWaited(PROMISED_MS));
+    },
+  };
 };

@@ -1,4 +1,5 @@
-const SIGNALS = ['SIGINT', 'SIGTERM'];
+/** Ctrl-C, a supervisor's stop, and a terminal that closes. */
+export const SIGNALS = ['SIGINT', 'SIGTERM', 'SIGHUP'];
 
 /** Closes once, however many signals come: under npm, Ctrl-C arrives twice. */
 export const closeOnSignal = close => {
