@@ -3,11 +3,19 @@ import { keepingFileCurrent } from './db/current-file.js';
 import { MINUTE } from './db/values.js';
 import { removeExpiredAttempts } from './features/account/attempts.js';
 import { removeExpiredCodes } from './features/account/codes.js';
+import { removeExpiredInvitations } from './features/guests/invitations.js';
+import { removeSettledLinks } from './features/guests/links.js';
 import { removeExpiredTokens } from './http/tokens.js';
 import { everySecond } from './mail/every-second.js';
 
 const EXPIRY_INTERVAL = 5 * MINUTE;
-const EXPIRIES = [removeExpiredAttempts, removeExpiredCodes, removeExpiredTokens];
+const EXPIRIES = [
+  removeExpiredAttempts,
+  removeExpiredCodes,
+  removeExpiredInvitations,
+  removeExpiredTokens,
+  removeSettledLinks,
+];
 
 /** Forgets what has expired. */
 export const runHousekeeping = async ({ db, settings, log }) => {

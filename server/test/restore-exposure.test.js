@@ -44,8 +44,11 @@ const eventfulDay = async (t, options) => {
   scene.unmailed = await pestered.record(mover);
   await ok(anyone.post('/auth/reset', { email: robbed.email }));
   scene.reset = { email: robbed.email, code: await lastCode(site), password: NEW_PASSWORD };
+  await shy.record('Uncle Ray');
+  scene.invitation = await ok(shy.post('/invitations', { guest_name: 'Uncle Ray' }));
   await backUp(site.settings, scene.file);
 
+  await ok(pestered.post('/invitations/accept', scene.invitation));
   scene.owner = await ok(anyone.post('/auth/reset', scene.reset));
   await shy.updateProfile({ visibility: 'private' });
   await ok(pestered.put(`/blocks/${pest.id}`));
@@ -78,6 +81,8 @@ const assertNobodyExposed = async (site, scene) => {
   assert.equal(await finds(as('pest'), 'shy'), false);
   assert.equal(await finds(as('pest'), 'pestered'), false);
   assert.deepEqual((await ok(as('pest').get('/blocks'))).players, []);
+
+  await refused(as('pest').post('/invitations/accept', scene.invitation), 404, 'not_found');
 
   await refused(as('leaver').get('/matches'), 401, 'account_deleted');
   await refused(as('secondPhone').get('/matches'), 401, 'account_deleted');
@@ -138,6 +143,7 @@ describe('a restore with nothing newer to read', { concurrency: true }, () => {
     }
     await refused(playerFor(site.url, scene.leaver).get('/matches'), 401, 'account_deleted');
     await refused(anyone.post('/auth/reset', scene.reset), 422, 'bad_code');
+    await refused(anyone.post('/invitations/preview', scene.invitation), 404, 'not_found');
     const { token } = await ok(anyone.post('/auth/signin', scene.mover));
     assert.equal((await ok(clientFor(site.url, token).get('/profile'))).reminders, false);
   });

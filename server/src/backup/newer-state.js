@@ -14,6 +14,7 @@ const KEPT = [
   'address_codes',
   'attempts',
   'blocks',
+  'invitations',
   'player_fragments',
   'mail_queue',
   'reminders',
@@ -98,6 +99,7 @@ const keepNewerState = async trx => {
 const closeEveryWayIn = async (trx, madeAt) => {
   // Those of deleted accounts stay, to tell their phones to wipe themselves.
   await trx.deleteFrom('tokens').where('player_id', 'is not', null).execute();
+  await trx.deleteFrom('invitations').execute();
   // Anyone may have unsubscribed since.
   await trx
     .updateTable('accounts')

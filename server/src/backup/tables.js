@@ -19,6 +19,8 @@ export const TABLES = {
   deleted_matches: ['id'],
   alerts: ['id'],
   blocks: ['blocker_id', 'blocked_id'],
+  invitations: ['hash'],
+  linked_matches: ['recorder_id', 'match_id'],
   feedback: ['id'],
   activity: ['period', 'country'],
   backups: ['made_at'],
