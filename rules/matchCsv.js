@@ -30,7 +30,7 @@ const FORMULA = /^[=+\-@＝＋－＠\t\r]/;
 const NEEDS_QUOTES = /[",;\r\n]/;
 
 const cellOf = value => {
-  const text = String(value).replace(FORMULA, "'$&");
+  const text = String(value ?? '').replace(FORMULA, "'$&");
   return NEEDS_QUOTES.test(text) ? `"${text.replace(/"/g, '""')}"` : text;
 };
 

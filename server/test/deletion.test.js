@@ -4,11 +4,12 @@ import { describe, test } from 'node:test';
 
 import { digest } from '../src/db/values.js';
 import { DELETION_RULES } from '../src/features/account/deletion-rules.js';
+import { queueReminders } from '../src/features/reminders/schedule.js';
 import { dumpFiles, dumpTables, tableNames } from './support/dump.js';
 import { assertInvariants } from './support/invariants.js';
-import { savedMails } from './support/mail.js';
+import { latestSavedCode, savedMails, untilQueue } from './support/mail.js';
 import { openPhone } from './support/phone.js';
-import { clientFor, ok, signUpPlayer } from './support/players.js';
+import { clientFor, ok, PASSWORD, signUpPlayer } from './support/players.js';
 import { isPostgres, refused, useServer } from './support/suite.js';
 
 const deletedIds = ({ settings }) => readFile(settings.deletedIdsFile, 'utf8').catch(() => '');
@@ -44,6 +45,11 @@ describe('deleting an account', () => {
     await ok(leaver.post('/feedback', { category: 'other', message: `${marker} `.repeat(150) }));
     await anyone().post('/auth/signin', { email: leaver.email, password: 'wrong' });
     await ok(anyone().post('/auth/reset', { email: leaver.email }));
+    await ok(leaver.post('/account/email'));
+    await ok(
+      leaver.post('/account/email/confirm', { code: await latestSavedCode(server.dataDir) }),
+    );
+    await ok(leaver.post('/account/email', { email: `new.${leaver.email}`, password: PASSWORD }));
     return { leaver, bob, cy };
   };
 
@@ -71,6 +77,8 @@ describe('deleting an account', () => {
   test('nothing of the player is left in a table, a file or the log', async () => {
     const { leaver, bob } = await playerWithEverything('zqxmarker');
     await ok(anyone().post('/auth/reset', { email: bob.email }));
+    await queueReminders({ db: server.db, settings: { reminderDelayMs: 0 } }, { everyone: true });
+    await untilQueue(server.db);
     const account = server.db.selectFrom('accounts').selectAll().where('id', '=', leaver.id);
     const { password_hash } = await account.executeTakeFirst();
     const traces = ['zqxmarker', password_hash, digest(leaver.email)];
@@ -116,7 +124,7 @@ describe('deleting an account', () => {
       }),
       corrections: match.corrections.map(correction => ({
         ...correction,
-        state: correction.state === 'open' ? 'rejected' : correction.state,
+        ...(correction.state === 'open' && { state: 'rejected', closed_by: 'deletion' }),
         note: correction.proposed_by === bob.id ? 'Note by Bob' : null,
       })),
     }));

@@ -32,6 +32,14 @@ describe('exports', () => {
     ]);
   });
 
+  test('a match that the player declined is not their loss', async () => {
+    const [ann, bob] = await server.players('Ann', 'Bob');
+    await bob.decline(await ann.record(bob));
+    const [[anns], [bobs]] = [await csvOf(ann), await csvOf(bob)];
+    assert.deepEqual([bobs.result, bobs.declined_by], ['declined', 'me']);
+    assert.deepEqual([anns.result, anns.declined_by], ['win', 'opponent']);
+  });
+
   test('the CSV is a UTF-8 file with a byte order mark, even with no matches', async () => {
     const [{ token }] = await server.players('Ann');
     const response = await fetch(`${server.url}/account/export?format=csv`, {

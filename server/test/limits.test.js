@@ -85,6 +85,40 @@ describe('rate limits', () => {
     assert.equal(mails.filter(mail => mail.includes(email)).length, 5);
   });
 
+  test('a stranger who uses up the mails and spoils their codes cannot keep the owner out', async () => {
+    const [{ id, email }] = await server.players('Ann');
+    const [owner, ...strangers] = [20, 21, 22].map(host => from(`192.0.2.${host}`));
+    const ask = client => ok(client.post('/auth/reset', { email }));
+    const reset = (client, code) => client.post('/auth/reset', { email, code, password: PASSWORD });
+    const mails = async () =>
+      (await savedMails(server.dataDir)).filter(mail => mail.includes(email));
+
+    for (const stranger of strangers) await Promise.all(times(12, () => ask(stranger)));
+    await ask(owner);
+    assert.equal((await mails()).length, 10);
+
+    const codes = server.db.updateTable('reset_codes').where('player_id', '=', id);
+    await codes.set({ expires_at: timestamp(60_000) }).execute();
+    await Promise.all([ask(owner), ask(owner)]);
+    assert.equal((await mails()).length, 11);
+
+    while ((await reset(strangers[0], '12345678')).status === 422) await ask(strangers[0]);
+    await ask(owner);
+    await ok(reset(owner, codeIn((await mails()).at(-1))));
+  });
+
+  test("a flood of wrong passwords from a club's wifi leaves each player a few tries", async () => {
+    const network = '192.0.2.30';
+    const flood = index =>
+      spendAttempt(server, 'signIn', { email: `${index}@example.com`, network });
+    await Promise.all(times(320, flood));
+
+    const [ann, bob] = await server.players('Ann', 'Bob');
+    await guess(from(network), ann);
+    await ok(from(network).post('/auth/signin', ann));
+    assert.equal(await guessMany(10, from(network), bob), 3);
+  });
+
   test('sign-ups and resets from one network are capped', async () => {
     const network = '192.0.2.6';
     for (const kind of ['signUp', 'reset']) {

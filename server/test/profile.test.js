@@ -2,7 +2,9 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { describe, test } from 'node:test';
 
+import { openPhone } from './support/phone.js';
 import { ok, signUpPlayer } from './support/players.js';
+import { seedCareer } from './support/seed.js';
 import { idsOf, refused, times, useServer } from './support/suite.js';
 
 describe('profiles', () => {
@@ -38,6 +40,41 @@ describe('profiles', () => {
     const [hid] = await server.players({ name: 'Hid', visibility: 'private' });
     const saved = await ok(hid.put('/profile', { display_name: 'Hidden', country: 'GB' }));
     assert.equal(saved.visibility, 'private');
+  });
+
+  test('a change leaves alone what it does not name', async () => {
+    const [hid] = await server.players({ name: 'Hid', visibility: 'private' });
+    const change = values => ok(hid.patch('/profile', values));
+    const before = await change({ home_venue_id: (await hid.addVenue()).id });
+
+    assert.deepEqual(await change({ region: ' Fife ' }), { ...before, region: 'Fife' });
+    assert.deepEqual(await change({ region: '', visibility: null }), before);
+    assert.deepEqual(await change(), before);
+    assert.equal((await change({ home_venue_id: null })).home_venue, null);
+    for (const field of ['display_name', 'country']) {
+      await refused(hid.patch('/profile', { [field]: null }), 422, 'invalid', field);
+    }
+    const newcomer = await signUpPlayer(server.url, { name: null });
+    await refused(newcomer.patch('/profile', { display_name: 'Zoë' }), 409, 'no_profile');
+  });
+
+  test('renames of a long career wait their turn without holding anyone up', async () => {
+    const [pro, rival] = await server.players('Pro', 'Rival');
+    const venues = [await pro.addVenue()];
+    await seedCareer(server.db, { player: pro, opponents: [rival], venues, count: 300 });
+    const phone = await openPhone(rival);
+
+    let endJob;
+    const ended = new Promise(resolve => (endJob = resolve));
+    const job = server.db.longWrite(() => ended);
+    const renames = times(20, index => ok(pro.patch('/profile', { display_name: `Pro ${index}` })));
+    await Promise.all(times(20, () => ok(rival.get('/alerts'))));
+    const { display_name } = await ok(pro.get('/profile'));
+    endJob();
+    await Promise.all([job, ...renames]);
+
+    assert.equal(display_name, 'Pro');
+    await phone.assertCatchesUp();
   });
 
   test('a bad value is named', async () => {

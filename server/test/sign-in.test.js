@@ -1,7 +1,14 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 
+import Sqlite from 'better-sqlite3';
+import { Kysely, SqliteDialect } from 'kysely';
+
+import { MIGRATIONS } from '../src/db/migrate.js';
 import { DAY, timestamp } from '../src/db/values.js';
+import { updateAccount } from '../src/features/account/accounts.js';
+import { hashPassword } from '../src/features/account/passwords.js';
+import { signIn, signUp } from '../src/features/account/sign-in.js';
 import { clientFor, ok, PASSWORD, signUpPlayer } from './support/players.js';
 import { refused, useServer } from './support/suite.js';
 
@@ -19,6 +26,30 @@ describe('signing up and in', () => {
     assert.deepEqual([signedUp.status, signedIn.profile_id], [201, signedUp.body.profile_id]);
     assert.notEqual(signedIn.token, signedUp.body.token);
     await refused(post('/auth/signup', again), 409, 'email_taken');
+  });
+
+  test('an address is the same however it was pasted, or its domain rewritten', async () => {
+    const SPELLINGS = [
+      ['\u200Bzoe@example.com\u200E', 'zoe@example.com', '\u202Azoe@exam\u00ADple.com\u202C\u00A0'],
+      ['zoe@xn--bcher-kva.example', 'Zoe@BÜCHER.example', 'zoe@bu\u0308cher.example'],
+      ['zoe@пример.example', '\uFEFF zoe@xn--e1afmkfd.example'],
+    ];
+    for (const [first, ...others] of SPELLINGS) {
+      const { id } = await signUpPlayer(server.url, { email: first });
+      for (const email of others) {
+        assert.equal(
+          (await ok(post('/auth/signin', { email, password: PASSWORD }))).profile_id,
+          id,
+        );
+        await refused(post('/auth/signup', { email, password: PASSWORD }), 409, 'email_taken');
+      }
+    }
+  });
+
+  test('a common password that was set earlier still signs in', async () => {
+    const [{ id, email }] = await server.players('Ann');
+    await updateAccount(server.db, id, { password_hash: await hashPassword('password') });
+    await ok(post('/auth/signin', { email, password: 'password' }));
   });
 
   test('a bad address or password is named', async () => {
@@ -88,4 +119,27 @@ describe('signing up and in', () => {
     for (const path of ['/venues', '/account', '/account/export']) await ok(newcomer.get(path));
     assert.equal((await newcomer.delete('/account')).status, 204);
   });
+});
+
+test('every account of release 0.1.0 opens, also where two spelt one address', async t => {
+  const db = new Kysely({ dialect: new SqliteDialect({ database: new Sqlite(':memory:') }) });
+  t.after(() => db.destroy());
+  const services = { db, settings: { rateLimits: false } };
+  const [released, ...later] = Object.values(MIGRATIONS);
+  const ACCOUNTS = [
+    ['ann@xn--bcher-kva.example', 'ann@bücher.example', 'her own words'],
+    ['\u200Bbob@example.com', 'bob@example.com', 'his first account'],
+    ['bob@example.com', 'bob@example.com', 'his second account'],
+  ];
+
+  await released.up(db);
+  const ids = [];
+  for (const [email, , password] of ACCOUNTS) {
+    ids.push((await signUp(services, { email, password })).profile_id);
+  }
+  for (const migration of later) await migration.up(db);
+
+  for (const [index, [, email, password]] of ACCOUNTS.entries()) {
+    assert.equal((await signIn(services, { email, password }, '192.0.2.1')).profile_id, ids[index]);
+  }
 });
