@@ -15,6 +15,28 @@ const COLUMNS = [
   'updated_at',
 ];
 
+const SHARED_FIELDS = ['recorder', 'opponent', 'venue'];
+
+const PLACED_FIELDS = new Set([...COLUMNS, ...SHARED_FIELDS.flatMap(name => [name, `${name}_id`])]);
+
+const NONE = Object.freeze([]);
+
+/**
+ * Any other field follows the columns by name, and only where it differs from its default here. So
+ * a page from before a field opens with that default, and a field unknown to this release is kept.
+ */
+const DEFAULTS = { edits: NONE, distinct_from: NONE, kept: false };
+
+const isDefault = (field, value) =>
+  DEFAULTS[field] === NONE ? value.length === 0 : DEFAULTS[field] === value;
+
+const otherFieldsOf = match => {
+  const others = Object.entries(match).filter(
+    ([field, value]) => !PLACED_FIELDS.has(field) && !isDefault(field, value),
+  );
+  return others.length > 0 ? [Object.fromEntries(others)] : [];
+};
+
 export const packPage = matches => {
   const shared = new Map();
   const indexOf = value => {
@@ -23,8 +45,9 @@ export const packPage = matches => {
     return shared.get(text);
   };
   const rows = matches.map(match => [
-    ...[match.recorder, match.opponent, match.venue].map(indexOf),
+    ...SHARED_FIELDS.map(field => indexOf(match[field])),
     ...COLUMNS.map(column => match[column]),
+    ...otherFieldsOf(match),
   ]);
   return `[[${[...shared.keys()]}],${JSON.stringify(rows)}]`;
 };
@@ -54,6 +77,8 @@ export const unpackPage = text => {
       opponent_id: opponent?.id ?? null,
       venue,
       venue_id: venue.id,
+      ...DEFAULTS,
+      ...row[14],
     };
   });
 };

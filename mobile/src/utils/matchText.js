@@ -1,5 +1,6 @@
 import { awaitedPlayer, isFrozen } from '../../../rules/actions';
 import { changedFields, rivalOf, scoreFor } from '../../../rules/matches';
+import { fold } from '../../../rules/text';
 import { formatDay } from './days';
 
 /** "You beat Tom 3-1": always the reader's games first, with a verb that says who won. */
@@ -13,18 +14,26 @@ export const resultPhrase = (role, result, rivalName, subject = 'You') => {
   }[outcome];
 };
 
-/** The recorder and the opponent of a match, each with their games in `result`. */
-export const sidesOf = (match, result) =>
-  ['recorder', 'opponent'].map(role => ({
+export const markedAsYou = name => `${name} (you)`;
+
+/**
+ * The recorder and the opponent of a match, each with their games in `result`. Where they share a
+ * name, that of `me` is marked.
+ */
+export const sidesOf = (match, result, me) => {
+  const names = [match.recorder.display_name, match.opponent?.display_name ?? match.guest_name];
+  const areNamesakes = me && fold(names[0]) === fold(names[1]);
+  return ['recorder', 'opponent'].map((role, index) => ({
     role,
     id: match[role]?.id,
-    name: match[role]?.display_name ?? match.guest_name,
+    name: areNamesakes && match[role]?.id === me ? markedAsYou(names[index]) : names[index],
     games: result[`${role}_games`],
   }));
+};
 
 /** "Maya 3, Tom 1": each number beside its player. */
-const namedScore = (match, result) =>
-  sidesOf(match, result)
+export const namedScore = (match, result, me) =>
+  sidesOf(match, result, me)
     .map(({ name, games }) => `${name} ${games}`)
     .join(', ');
 
@@ -49,7 +58,7 @@ const ASPECTS = [
 ];
 
 /** What differs between two versions of a match's result, as `{ label, from, to }`. */
-export const differences = (match, before, after) =>
+export const differences = (match, before, after, me) =>
   ASPECTS.filter(({ fields }) => changedFields(before, after, fields).length > 0).map(
-    ({ label, show }) => ({ label, from: show(match, before), to: show(match, after) }),
+    ({ label, show }) => ({ label, from: show(match, before, me), to: show(match, after, me) }),
   );

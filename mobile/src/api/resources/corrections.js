@@ -1,4 +1,7 @@
+import { A_MATCH } from './matches';
+
 export const corrections = client => ({
-  accept: id => client.post(`/corrections/${id}/accept`),
-  reject: id => client.post(`/corrections/${id}/reject`),
+  accept: (id, body) => client.post(`/corrections/${id}/accept`, body, A_MATCH),
+  reject: id => client.post(`/corrections/${id}/reject`, {}, A_MATCH),
+  withdraw: id => client.delete(`/corrections/${id}`, A_MATCH),
 });

@@ -52,7 +52,7 @@ const BlockPlayer = ({ player: { id, display_name: name } }) => {
       {asking && (
         <ConfirmSheet
           title={`Block ${name}?`}
-          message="They will not be able to find you, name you in a result or change your shared matches. They are not told. You can undo this in Settings."
+          message="They will not be able to find you, name you in a new result, or edit or correct the matches you share, and you get no alerts from them. They can still answer your results and corrections, and delete or move their own unvalidated ones. They are not told. You can undo this in Settings."
           answers={[
             asking.pending > 0 && {
               label: `Block and decline ${countOf(asking.pending, 'pending result')}`,

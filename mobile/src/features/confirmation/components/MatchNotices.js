@@ -1,10 +1,25 @@
-import { useNavigation } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
 
 import { isFrozen } from '../../../../../rules/actions';
 import { rivalOf, roleOf } from '../../../../../rules/matches';
 import Notice from '../../../components/Notice';
-import { selectTwins } from '../../../data/timeline/twins';
+import { areDistinct, selectAllTwins } from '../../../data/timeline/twins';
+import { resultPhrase } from '../../../utils/matchText';
+import { isTakenUp, stepsOf } from '../history';
+
+/** What became of the opponent's correction, while that is the last thing to have happened. */
+const explainCorrection = (match, name) => {
+  const steps = stepsOf(match);
+  if (steps.at(-1)?.closed_by === 'review') {
+    return {
+      message: `${name} did not take your correction. Approve their version or suggest another.`,
+    };
+  }
+  if (steps.at(-2)?.closed_by !== 'edit') return null;
+  return isTakenUp(match, steps.at(-2))
+    ? { tone: 'good', message: `${name} changed the match to what you suggested.` }
+    : { message: `${name} edited the match after your correction. Approve it or suggest another.` };
+};
 
 const explain = (match, me) => {
   const name = rivalOf(match, me).display_name;
@@ -13,6 +28,9 @@ const explain = (match, me) => {
   if (match.unsent)
     return { tone: 'muted', message: 'It will be sent as soon as there is a connection.' };
   if (match.status === 'approved') return null;
+  if (match.declined && !recorded) {
+    return { message: 'You declined this. It is left out of your list and statistics.' };
+  }
   if (isFrozen(match)) {
     return {
       tone: 'muted',
@@ -20,37 +38,31 @@ const explain = (match, me) => {
         'The other player deleted their account, so this match can no longer be confirmed. It stays in your record.',
     };
   }
+  if (match.kept) {
+    return { tone: 'muted', message: `${name} declined this, and you kept it in your own record.` };
+  }
   if (match.declined) {
     return {
-      message: recorded
-        ? `${name} says they didn't play this. Changing it asks them again. If it is right as it is, they can undo that under Declined on their Home.`
-        : "You said you didn't play this. It is left out of your list and statistics.",
+      title: `${name} says they didn't play this`,
+      message:
+        'Edit it to ask again or to name someone else, or delete it. If you keep it, it counts in your statistics as Not Validated.',
     };
   }
-  if (!recorded && match.corrections.at(-1)?.state === 'rejected') {
-    return {
-      message: `${name} did not take your correction. Approve their version or suggest another.`,
-    };
-  }
-  return null;
+  return recorded ? null : explainCorrection(match, name);
 };
 
 /** Why a match stands as it does, when its status alone would leave the player wondering. */
 const MatchNotices = ({ match, me }) => {
-  const navigation = useNavigation();
-  const twinId = useSelector(state => selectTwins(state).get(match.id));
+  const twins = useSelector(selectAllTwins).get(match.id);
+  const other = match.status !== 'approved' && twins?.find(twin => areDistinct(match, twin));
   const explanation = explain(match, me);
   return (
     <>
       {explanation && <Notice {...explanation} />}
-      {twinId && (
+      {other && (
         <Notice
-          title="Recorded by both of you?"
-          message="You each recorded a match against the other that day. If it is the same one, validate one record and delete or decline the other."
-          action={{
-            label: 'Open the other record',
-            onPress: () => navigation.replace('MatchDetail', { id: twinId }),
-          }}
+          tone="muted"
+          message={`One of you said that you played twice that day. In the other match, ${resultPhrase(roleOf(other, me), other, rivalOf(other, me).display_name, 'you')}.`}
         />
       )}
     </>

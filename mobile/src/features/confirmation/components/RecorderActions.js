@@ -8,16 +8,20 @@ import ActionBar from '../../../components/ActionBar';
 import Button from '../../../components/Button';
 import ConfirmSheet from '../../../components/ConfirmSheet';
 import { selectOffline } from '../../../data/connection/connectionSlice';
-import { deleteMatch } from '../../../data/matches/matchThunks';
+import { deleteMatch, keepMatch } from '../../../data/matches/matchThunks';
 import { useSaving } from '../../../data/requests/useSaving';
 import { discardMatch } from '../../../data/sending/sendingThunks';
 import { spacing } from '../../../theme';
 import LinkGuest from '../../guests/components/LinkGuest';
 import HeldActions from '../../outbox/components/HeldActions';
+import { stepsOf } from '../history';
 import NextWaiting from './NextWaiting';
 
-/** What the recorder can do about a match that is not yet validated, sent or not. */
-const RecorderActions = ({ match, me }) => {
+/**
+ * What the recorder can do about a match that is not yet validated, sent or not. These are
+ * `secondary` while a question about its twin is open.
+ */
+const RecorderActions = ({ match, me, secondary }) => {
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const { id, unsent } = match;
@@ -30,8 +34,9 @@ const RecorderActions = ({ match, me }) => {
     save(async () => {
       await dispatch(unsent ? discardMatch(id) : deleteMatch({ id })).unwrap();
       navigation.goBack();
-    });
-  const justRejected = match.status === 'pending' && match.corrections.at(-1)?.state === 'rejected';
+    }, 'remove');
+  const canKeep = may('keep', match, me) && !match.kept && !secondary;
+  const isAnswered = match.declined ? match.kept : stepsOf(match).at(-1)?.closed_by === 'review';
 
   if (match.held?.code === 'already_approved') {
     return (
@@ -52,7 +57,16 @@ const RecorderActions = ({ match, me }) => {
           onPress={() => navigation.navigate('ReviewCorrection', { id })}
         />
       )}
-      {justRejected && <NextWaiting match={match} me={me} />}
+      {isAnswered && !secondary && <NextWaiting match={match} me={me} />}
+      {canKeep && (
+        <Button
+          kind="outline"
+          label="Keep it in my record"
+          busy={saving === 'keep'}
+          disabled={cutOff}
+          onPress={() => save(() => dispatch(keepMatch({ id })).unwrap(), 'keep')}
+        />
+      )}
       {match.held && <HeldActions match={match} me={me} />}
       {!match.opponent_id && !unsent && <LinkGuest match={match} me={me} disabled={cutOff} />}
       <View style={styles.pair}>
@@ -68,7 +82,7 @@ const RecorderActions = ({ match, me }) => {
         <Button
           kind="danger"
           label={verb}
-          busy={Boolean(saving)}
+          busy={saving === 'remove'}
           disabled={cutOff}
           onPress={() => setRemoving(true)}
           style={styles.half}

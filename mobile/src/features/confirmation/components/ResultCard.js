@@ -5,7 +5,7 @@ import Text from '../../../components/Text';
 import { useAnnouncement } from '../../../components/useAnnouncement';
 import { spacing } from '../../../theme';
 import { useLargeText } from '../../../theme/useLargeText';
-import { sidesOf, standingOf } from '../../../utils/matchText';
+import { markedAsYou, sidesOf, standingOf } from '../../../utils/matchText';
 import ScoreLine from '../../matches/components/ScoreLine';
 import StatusChip, { chipLabel } from '../../matches/components/StatusChip';
 
@@ -16,7 +16,7 @@ const ResultCard = ({ match, me }) => {
 
   const sides = sidesOf(match, match).map((side, index, both) => ({
     ...side,
-    name: side.id === me ? `${side.name} (you)` : side.name,
+    name: side.id === me ? markedAsYou(side.name) : side.name,
     marked: side.games > both[1 - index].games,
   }));
 

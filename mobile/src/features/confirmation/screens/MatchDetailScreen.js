@@ -9,6 +9,7 @@ import IconButton from '../../../components/IconButton';
 import Screen from '../../../components/Screen';
 import { useSaving } from '../../../data/requests/useSaving';
 import { selectWaiting } from '../../../data/timeline/timeline';
+import { selectTwinQuestions } from '../../../data/timeline/twins';
 import { toastShown } from '../../../data/toasts/toastsSlice';
 import { shareText } from '../../../services/sharing';
 import { useLargeText } from '../../../theme/useLargeText';
@@ -19,12 +20,14 @@ import { shareMessage } from '../../guests/shareMessage';
 import { useAlertsRead } from '../../inbox/useAlertsRead';
 import { withMatch } from '../../matches/components/withMatch';
 import { useSeenVersion } from '../../matches/useSeenVersion';
-import CorrectionHistory from '../components/CorrectionHistory';
+import MatchHistory from '../components/MatchHistory';
 import MatchNotices from '../components/MatchNotices';
 import NextWaiting from '../components/NextWaiting';
 import OpponentActions from '../components/OpponentActions';
 import RecorderActions from '../components/RecorderActions';
 import ResultCard from '../components/ResultCard';
+import TwinActions from '../components/TwinActions';
+import TwinQuestion from '../components/TwinQuestion';
 
 const LONGEST_TITLE = 44;
 
@@ -33,6 +36,7 @@ const MatchDetailScreen = ({ match, me }) => {
   const largeText = useLargeText();
   const othersWaiting = useSelector(selectWaiting).length > 0;
   const { save } = useSaving({ failure: "Couldn't share — try again" });
+  const pair = useSelector(selectTwinQuestions).get(match.id);
   const changeNotice = useSeenVersion(match, me, { resultOnly: true });
   const unseenChange = may('approve', match, me) && changeNotice;
   useAlertsRead(match);
@@ -44,10 +48,13 @@ const MatchDetailScreen = ({ match, me }) => {
       }
     });
 
+  const OwnActions = match.recorder_id === me ? RecorderActions : OpponentActions;
   const actions = () => {
-    if (unseenChange) return null;
-    if (may('delete', match, me)) return <RecorderActions match={match} me={me} />;
-    if (may('decline', match, me)) return <OpponentActions match={match} me={me} />;
+    // In the very place of Approve, so that it cannot be out of view while that is in view.
+    if (unseenChange) return unseenChange;
+    if (pair)
+      return <TwinActions key={pair.own.id + pair.theirs.id} pair={pair} match={match} me={me} />;
+    if (match.status !== 'approved') return <OwnActions match={match} me={me} />;
     return (
       othersWaiting && (
         <ActionBar>
@@ -58,9 +65,8 @@ const MatchDetailScreen = ({ match, me }) => {
   };
 
   const rival = rivalOf(match, me);
-  const names = sidesOf(match, match)
-    .map(({ name }) => name)
-    .join(' vs ');
+  const [recorder, opponent] = sidesOf(match, match, me);
+  const names = `${recorder.name} vs ${opponent.name}`;
   return (
     <Screen
       solid
@@ -68,18 +74,18 @@ const MatchDetailScreen = ({ match, me }) => {
       action={<IconButton icon="share-variant" label="Share" tone="onAccent" onPress={share} />}
       actionBar={actions()}
     >
-      {unseenChange}
-      <ResultCard match={match} me={me} />
+      {pair ? <TwinQuestion pair={pair} me={me} /> : <ResultCard match={match} me={me} />}
       <MatchNotices match={match} me={me} />
       <Card title="Details">
         <DetailRow label="Date" value={formatWeekday(match.played_on)} />
         <DetailRow label="Venue" value={venueLabel(match.venue)} />
-        <DetailRow label="Recorded by" value={match.recorder.display_name} />
+        <DetailRow label="Recorded by" value={recorder.name} />
       </Card>
-      {match.opponent_id && !match.unsent && <CorrectionHistory match={match} me={me} />}
+      {!match.unsent && <MatchHistory match={match} me={me} />}
+      {pair && <OwnActions secondary match={match} me={me} />}
       {rival.id && !rival.deleted && !match.unsent && <BlockPlayer player={rival} />}
     </Screen>
   );
 };
 
-export default withMatch(MatchDetailScreen);
+export default withMatch(MatchDetailScreen, { followsTwin: true });

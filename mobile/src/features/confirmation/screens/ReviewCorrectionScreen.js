@@ -1,6 +1,4 @@
 import { useEffect, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useDispatch, useSelector } from 'react-redux';
 
 import { may } from '../../../../../rules/actions';
 import { openCorrectionOf } from '../../../../../rules/matches';
@@ -10,25 +8,19 @@ import Card from '../../../components/Card';
 import EmptyState from '../../../components/EmptyState';
 import Screen from '../../../components/Screen';
 import Text from '../../../components/Text';
-import { selectOffline } from '../../../data/connection/connectionSlice';
-import { acceptCorrection, rejectCorrection } from '../../../data/matches/matchThunks';
-import { useSaving } from '../../../data/requests/useSaving';
-import { spacing } from '../../../theme';
-import { useLargeText } from '../../../theme/useLargeText';
+import { acceptCorrection, deleteMatch, rejectCorrection } from '../../../data/matches/matchThunks';
 import { differences, resultPhrase, standingOf } from '../../../utils/matchText';
 import { listOf } from '../../../utils/words';
 import { useAlertsRead } from '../../inbox/useAlertsRead';
 import { withMatch } from '../../matches/components/withMatch';
 import { useSameDayWarning } from '../../matches/useSameDayWarning';
-import VersionCard from '../components/VersionCard';
+import Versions from '../components/Versions';
+import { useAnswering } from '../useAnswering';
 
 const HOW_MANY = [null, 'one change', 'two changes', 'three changes'];
 
 const ReviewCorrectionScreen = ({ match, me, navigation }) => {
-  const dispatch = useDispatch();
-  const offline = useSelector(selectOffline);
-  const stacked = useLargeText();
-  const { save, saving } = useSaving();
+  const { answer, saving, stateOf, sentence } = useAnswering();
   const sameDay = useSameDayWarning();
   const [answered, setAnswered] = useState(false);
   // The correction that the screen opened with. A later one is never answered in its place.
@@ -42,11 +34,12 @@ const ReviewCorrectionScreen = ({ match, me, navigation }) => {
   }, [navigation, answered, id]);
 
   if (!correction || (correction.state !== 'open' && !saving && !answered)) {
+    const withdrawn = correction?.closed_by === 'withdrawal';
     return (
       <Screen solid title="Review correction">
         <EmptyState
           icon="swap-horizontal"
-          title="This correction is no longer open"
+          title={`This correction ${withdrawn ? 'was withdrawn' : 'is no longer open'}`}
           message={`The match is now: ${standingOf(match, me)}.`}
           action={{ label: 'See the match', onPress: () => setAnswered(true) }}
         />
@@ -54,39 +47,36 @@ const ReviewCorrectionScreen = ({ match, me, navigation }) => {
     );
   }
 
-  const answer = (name, change) =>
-    save(async () => {
-      await dispatch(change(correction.id)).unwrap();
-      setAnswered(true);
-    }, name);
+  const review = (name, verdict, aboutTwins) =>
+    answer(name, verdict({ matchId: id, id: correctionId, aboutTwins }), () => setAnswered(true));
   const accept = () =>
-    sameDay.beforeValidating({ ...match, played_on: correction.played_on }, () =>
-      answer('accept', acceptCorrection),
+    sameDay.beforeValidating(
+      { ...match, played_on: correction.played_on },
+      aboutTwins => review('accept', acceptCorrection, aboutTwins),
+      {
+        label: 'No, delete this one',
+        onPress: () => answer('delete', deleteMatch({ id }), navigation.goBack),
+      },
     );
 
   const name = match.opponent.display_name;
   const changes = differences(match, correction.previous, correction);
-  const column = !stacked && styles.column;
   return (
     <Screen
       solid
       title="Review correction"
       actionBar={
         <ActionBar
-          decisive
-          sentence={
-            offline
-              ? 'Answering needs a connection.'
-              : `Accepting validates it: ${resultPhrase('recorder', correction, name, 'you')}.`
-          }
+          sentence={sentence(
+            `Accepting validates it: ${resultPhrase('recorder', correction, name, 'you')}.`,
+          )}
         >
-          <Button label="Accept" busy={saving === 'accept'} disabled={offline} onPress={accept} />
+          <Button {...stateOf('accept')} label="Accept" onPress={accept} />
           <Button
+            {...stateOf('reject')}
             kind="outline"
             label="Reject"
-            busy={saving === 'reject'}
-            disabled={offline}
-            onPress={() => answer('reject', rejectCorrection)}
+            onPress={() => review('reject', rejectCorrection)}
           />
         </ActionBar>
       }
@@ -98,16 +88,13 @@ const ReviewCorrectionScreen = ({ match, me, navigation }) => {
         </Text>
         {`: ${listOf(changes.map(({ label }) => `the ${label.toLowerCase()}`))}.`}
       </Text>
-      <View style={[styles.versions, !stacked && styles.sideBySide]}>
-        <VersionCard title="Original" match={match} result={correction.previous} style={column} />
-        <VersionCard
-          title="Proposed"
-          match={match}
-          result={correction}
-          against={correction.previous}
-          style={column}
-        />
-      </View>
+      <Versions
+        match={match}
+        me={me}
+        differs="changed"
+        first={{ title: 'Original', result: correction.previous }}
+        second={{ title: 'Proposed', result: correction }}
+      />
       {correction.note ? (
         <Card title="Their note">
           <Text>{correction.note}</Text>
@@ -117,11 +104,5 @@ const ReviewCorrectionScreen = ({ match, me, navigation }) => {
     </Screen>
   );
 };
-
-const styles = StyleSheet.create({
-  versions: { gap: spacing[8] },
-  sideBySide: { flexDirection: 'row' },
-  column: { flex: 1 },
-});
 
 export default withMatch(ReviewCorrectionScreen);

@@ -1,31 +1,36 @@
+import { useEffect, useState } from 'react';
 import { useSelector } from 'react-redux';
 
-import EmptyState from '../../../components/EmptyState';
 import Screen from '../../../components/Screen';
-import { selectHistoryComplete } from '../../../data/history/historySlice';
 import { selectPlayerId } from '../../../data/session/sessionSlice';
 import { selectMatch } from '../../../data/timeline/timeline';
-import HistoryLoading from './HistoryLoading';
+import { selectTwins } from '../../../data/timeline/twins';
+import MissingMatch from './MissingMatch';
 
-/** Hands a screen the match that its route names, or shows why there is none. */
-export const withMatch = MatchScreen => {
+/**
+ * Hands a screen the match that its route names, or shows why there is none. With `followsTwin`, a
+ * copy that goes while it is shown gives way to the twin that stays.
+ */
+export const withMatch = (MatchScreen, { followsTwin = false } = {}) => {
   const WithMatch = ({ navigation, route }) => {
-    const match = useSelector(state => selectMatch(state, route.params.id));
+    const { id } = route.params;
     const me = useSelector(selectPlayerId);
-    const complete = useSelector(selectHistoryComplete);
-    if (match) return <MatchScreen match={match} me={me} navigation={navigation} />;
+    const named = useSelector(state => selectMatch(state, id));
+    const twinId = useSelector(state => followsTwin && selectTwins(state).get(id));
+    const [shown, setShown] = useState({});
+    if (named && (shown.id !== id || shown.twinId !== twinId)) setShown({ id, twinId });
+
+    const wasShown = shown.id === id;
+    const twin = useSelector(state => !named && wasShown && selectMatch(state, shown.twinId));
+    useEffect(() => {
+      if (twin) navigation.setParams({ id: twin.id });
+    }, [navigation, twin]);
+
+    const match = named || twin;
+    if (match) return <MatchScreen key={match.id} match={match} me={me} navigation={navigation} />;
     return (
       <Screen title="Match">
-        {complete ? (
-          <EmptyState
-            icon="file-remove-outline"
-            title="This match is no longer available"
-            message="It was deleted, or now names another opponent."
-            action={{ label: 'Back to Home', onPress: () => navigation.popToTop() }}
-          />
-        ) : (
-          <HistoryLoading />
-        )}
+        <MissingMatch key={id} wasShown={wasShown} />
       </Screen>
     );
   };

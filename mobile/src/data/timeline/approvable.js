@@ -1,0 +1,18 @@
+import { createSelector } from '@reduxjs/toolkit';
+
+import { selectPlayerId } from '../session/sessionSlice';
+import { selectWaiting } from './timeline';
+import { selectAllTwins } from './twins';
+
+/** The results that wait for the player's approval, newest first. */
+export const selectResultsToConfirm = createSelector(
+  [selectWaiting, selectPlayerId],
+  (waiting, me) => waiting.filter(match => match.opponent_id === me),
+);
+
+/** Those that can be approved together. One with a twin, or that the player disputed, needs a look. */
+export const selectApprovable = createSelector(
+  [selectResultsToConfirm, selectAllTwins],
+  (results, twins) =>
+    results.filter(match => !twins.has(match.id) && match.corrections.length === 0),
+);

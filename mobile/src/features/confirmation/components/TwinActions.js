@@ -1,0 +1,66 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { may } from '../../../../../rules/actions';
+import { changedFields, RESULT_FIELDS } from '../../../../../rules/matches';
+import ActionBar from '../../../components/ActionBar';
+import Button from '../../../components/Button';
+import {
+  answerPlayedTwice,
+  answerSameMatch,
+  suggestOwnVersion,
+} from '../../../data/matches/twinThunks';
+import { mirrored } from '../../../data/timeline/twins';
+import { resultPhrase } from '../../../utils/matchText';
+import { useSameDayWarning } from '../../matches/useSameDayWarning';
+import { useSeenVersion } from '../../matches/useSeenVersion';
+import { useAnswering } from '../useAnswering';
+
+const consequenceOf = ({ own, theirs }, validates) => {
+  if (own.status === 'approved')
+    return '“Same match” keeps your validated record and declines theirs.';
+  if (!validates) return '“Same match” keeps their record and deletes yours.';
+  const result = resultPhrase('opponent', theirs, theirs.recorder.display_name, 'you');
+  return `“Same match” deletes your record and validates theirs: ${result}.`;
+};
+
+/** The answers to a TwinQuestion that is asked on the screen of `match`, one of the pair. */
+const TwinActions = ({ pair, match, me }) => {
+  const { own, theirs } = pair;
+  const navigation = useNavigation();
+  const { answer, stateOf, sentence } = useAnswering();
+  const sameDay = useSameDayWarning();
+  const twinChange = useSeenVersion(match === own ? theirs : own, me, { resultOnly: true });
+  if (twinChange) return twinChange;
+
+  const validates = own.status !== 'approved' && may('approve', theirs, me);
+  const differs = changedFields(theirs, mirrored(own), RESULT_FIELDS).length > 0;
+  const showOwn = own.status === 'approved' ? () => navigation.setParams({ id: own.id }) : null;
+  const merge = aboutTwins => answer('same', answerSameMatch({ own, theirs, aboutTwins }), showOwn);
+
+  return (
+    <ActionBar sentence={sentence(consequenceOf(pair, validates))}>
+      <Button
+        {...stateOf('same')}
+        label="Same match"
+        onPress={() => (validates ? sameDay.beforeValidating(theirs, merge) : merge())}
+      />
+      {validates && differs && may('correct', theirs, me) && (
+        <Button
+          {...stateOf('suggest')}
+          kind="outline"
+          label="Suggest mine as a correction"
+          onPress={() => answer('suggest', suggestOwnVersion(pair))}
+        />
+      )}
+      <Button
+        {...stateOf('twice')}
+        kind="outline"
+        label="We played twice"
+        onPress={() => answer('twice', answerPlayedTwice(pair))}
+      />
+      {sameDay.confirmSheet}
+    </ActionBar>
+  );
+};
+
+export default TwinActions;
