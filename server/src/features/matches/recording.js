@@ -1,4 +1,4 @@
-// What a recorder does with their own entry: record, edit, link and delete.
+// What a recorder does with their own entry: record, edit and delete.
 
 import { isId } from '../../../../rules/fields.js';
 import { changedFields, ENTRY_FIELDS } from '../../../../rules/matches.js';
@@ -15,7 +15,6 @@ import {
   requireAllowed,
   requireAskable,
   requireMatch,
-  requireNameable,
   requireNotBlockedBy,
   requireRole,
   requireVersion,
@@ -116,31 +115,6 @@ export const editMatch = (db, actorId, matchId, version, edit, settings) => {
     await raiseAlert(change, entry.opponent_id, match.id, 'new_result');
   });
 };
-
-/** Gives the actor's guest matches to a player who has joined: all of them, or none. */
-export const linkMatches = (db, actorId, opponentId, matchIds) =>
-  withPlayersLocked(
-    db,
-    actorId,
-    () => [opponentId],
-    async change => {
-      const ids = new Set(matchIds);
-      const unlinked = [];
-      for (const id of ids) {
-        const match = await requireMatch(change.trx, id, actorId);
-        requireRole('edit', match, actorId);
-        if (match.opponent_id === null) unlinked.push(match);
-        else if (match.opponent_id !== opponentId) throw new Refusal('stale_version');
-      }
-
-      if (unlinked.length > 0) await requireNameable(change, opponentId);
-      for (const match of unlinked) {
-        await updateMatch(change, match, { opponent_id: opponentId, guest_name: null });
-        await raiseAlert(change, opponentId, match.id, 'new_result');
-      }
-      return ids.size;
-    },
-  );
 
 export const deleteMatch = (db, actorId, matchId) =>
   withPlayersLocked(

@@ -1,4 +1,3 @@
-import { linkSchema } from '../../../../rules/schemas/guests.js';
 import {
   acceptanceSchema,
   approvalSchema,
@@ -23,7 +22,7 @@ import {
 } from './corrections.js';
 import { declineMatch, keepMatch, undeclineMatch } from './declining.js';
 import { requireMatch } from './guards.js';
-import { deleteMatch, editMatch, linkMatches, recordMatch } from './recording.js';
+import { deleteMatch, editMatch, recordMatch } from './recording.js';
 import { markRematch } from './twins.js';
 
 const sendSaved = (reply, { match, isNew }) => reply.code(isNew ? 201 : 200).send(match);
@@ -34,11 +33,6 @@ export const matchRoutes = (app, { db, settings }) => {
   app.post('/matches', async ({ player, body }, reply) =>
     sendSaved(reply, await recordMatch(db, player.id, validate(newMatchSchema, body), settings)),
   );
-
-  app.post('/matches/link', async ({ player, body }) => {
-    const { opponent_id, match_ids } = validate(linkSchema, body);
-    return { linked: await linkMatches(db, player.id, opponent_id, match_ids) };
-  });
 
   app.get('/matches/:id', async request => requireMatch(db, pathId(request), request.player.id));
 
