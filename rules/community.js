@@ -1,2 +1,2 @@
-/** A country's month is published only from this many approved matches, so nobody stands out. */
+/** A country's month is published only from this many approved matches. */
 export const PUBLISHING_THRESHOLD = 5;

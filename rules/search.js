@@ -49,6 +49,8 @@ export const searchWords = query => {
     .map(([key, other]) => [key, other || key]);
 };
 
+export const isExactName = (name, query) => spellingsOf(query).includes(searchKey(name));
+
 /** The items that a query finds, an exact name first. `textsOf(item)` begins with the name. */
 export const filterByQuery = (items, query, textsOf) => {
   const words = searchWords(query);
@@ -57,8 +59,5 @@ export const filterByQuery = (items, query, textsOf) => {
     const text = searchText(textsOf(item));
     return words.every(spellings => spellings.some(spelling => text.includes(spelling)));
   });
-  const exact = spellingsOf(query);
-  return [
-    ...new Set([...found.filter(item => exact.includes(searchKey(textsOf(item)[0]))), ...found]),
-  ];
+  return [...new Set([...found.filter(item => isExactName(textsOf(item)[0], query)), ...found])];
 };

@@ -1,1 +1,4 @@
-export const aggregate = client => ({ get: period => client.get('/aggregate', { period }) });
+export const aggregate = client => ({
+  get: period => client.get('/aggregate', { period }, { expect: 'rows' }),
+  latest: () => client.get('/aggregate/latest', undefined, { expect: 'period' }),
+});

@@ -1,1 +1,4 @@
-export const feedback = client => ({ send: body => client.post('/feedback', body) });
+export const feedback = client => ({
+  send: body => client.post('/feedback', body, { expect: 'category' }),
+  contact: () => client.get('/contact', undefined, { expect: 'contact' }),
+});

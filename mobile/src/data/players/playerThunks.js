@@ -1,5 +1,5 @@
 import { thunk } from '../../utils/thunk';
-import { blockedReceived } from './playersSlice';
+import { blockedReceived, unavailableReceived } from './playersSlice';
 
 export const searchPlayers = thunk(
   'players/search',
@@ -10,4 +10,9 @@ export const loadBlocked = thunk('players/loadBlocked', async (_, { api, dispatc
   const { players } = await api.players.blocked();
   dispatch(blockedReceived(players.map(({ id }) => id)));
   return players;
+});
+
+/** Learns which past opponents can no longer be named, so that no picker offers them, offline too. */
+export const loadUnavailable = thunk('players/loadUnavailable', async (_, { api, dispatch }) => {
+  dispatch(unavailableReceived((await api.players.unavailable()).ids));
 });

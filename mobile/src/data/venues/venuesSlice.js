@@ -1,9 +1,7 @@
 import { createSelector, createSlice } from '@reduxjs/toolkit';
 
 import { isDeclinedBy } from '../../../../rules/matches';
-import { fold } from '../../../../rules/text';
-import { thunk } from '../../utils/thunk';
-import { selectOffline } from '../connection/connectionSlice';
+import { NO_VENUE } from '../../../../rules/venues';
 import { selectOutbox } from '../outbox/outboxSlice';
 import { selectPlayerId, selectProfile } from '../session/sessionSlice';
 import { selectTimeline } from '../timeline/timeline';
@@ -14,25 +12,11 @@ const MATCHES_THAT_MAKE_A_HABIT = 10;
 /** What a match needs of a venue. A distance would say where the phone has been. */
 export const briefVenue = ({ id, name, city, country }) => ({ id, name, city, country });
 
-const distinct = venues => [...new Map(venues.map(venue => [venue.id, venue])).values()];
-
-export const searchVenues = thunk('venues/search', (params, { api }) => api.venues.search(params));
-
-/** Venues of the same name in the same city: the server's, or with no signal the phone's. */
-export const findSimilarVenues = thunk('venues/similar', async (venue, { api, getState }) => {
-  try {
-    if (!selectOffline(getState()))
-      return (await api.venues.add({ ...venue, dry_run: true })).similar;
-  } catch (error) {
-    if (!error.unanswered) throw error;
-  }
-  return selectKnownVenues(getState()).filter(known =>
-    ['name', 'city'].every(field => fold(known[field]) === fold(venue[field])),
-  );
-});
-
-const remember = (state, venues) => {
-  state.seen = distinct([...venues.map(briefVenue), ...state.seen]).slice(0, VENUES_KEPT);
+/** The first copy of each venue. */
+export const distinctVenues = venues => {
+  const byId = new Map();
+  for (const venue of venues) if (!byId.has(venue.id)) byId.set(venue.id, venue);
+  return [...byId.values()];
 };
 
 const venuesSlice = createSlice({
@@ -43,16 +27,18 @@ const venuesSlice = createSlice({
     venueChosen: (state, { payload }) => {
       state.chosen = payload;
     },
-    venueAdded: (state, { payload }) => remember(state, [payload]),
+    venuesReceived: (state, { payload: { venues, goneIds = [] } }) => {
+      const kept = state.seen.filter(({ id }) => !goneIds.includes(id));
+      state.seen = distinctVenues([...venues.map(briefVenue), ...kept]).slice(0, VENUES_KEPT);
+    },
   },
-  extraReducers: builder =>
-    builder.addCase(searchVenues.fulfilled, (state, { payload }) =>
-      remember(state, payload.venues),
-    ),
 });
 
-export const { venueAdded, venueChosen } = venuesSlice.actions;
+export const { venueChosen, venuesReceived } = venuesSlice.actions;
+export const venueAdded = venue => venuesReceived({ venues: [venue] });
+
 export const selectChosenVenue = state => state.venues.chosen;
+export const selectSeenVenues = state => state.venues.seen;
 
 /** Where the player has played, the latest first. */
 export const selectPlayedVenues = createSelector(
@@ -64,19 +50,20 @@ export const selectPlayedVenues = createSelector(
         venues.set(match.venue_id, match.venue);
       }
     }
+    venues.delete(NO_VENUE.id);
     return [...venues.values()];
   },
 );
 
-/** Every venue that the phone can offer with no signal, A–Z. */
+export const selectUnsentVenues = createSelector([selectOutbox], outbox =>
+  outbox.filter(({ kind }) => kind === 'venue').map(({ body }) => ({ ...body, unsent: true })),
+);
+
+/** Every venue that the phone can offer with no signal. Matches and the profile are the best synced. */
 export const selectKnownVenues = createSelector(
-  [selectPlayedVenues, selectOutbox, selectProfile, state => state.venues.seen],
-  (played, outbox, profile, seen) => {
-    const queued = outbox.filter(({ kind }) => kind === 'venue').map(({ body }) => body);
-    return distinct([...played, ...queued, ...seen, profile?.home_venue].filter(Boolean))
-      .map(venue => ({ ...briefVenue(venue), keys: [fold(venue.name), fold(venue.city)] }))
-      .sort((a, b) => (a.keys[0] < b.keys[0] ? -1 : 1));
-  },
+  [selectUnsentVenues, selectPlayedVenues, selectProfile, selectSeenVenues],
+  (unsent, played, profile, seen) =>
+    distinctVenues([...unsent, ...played, profile?.home_venue, ...seen].filter(Boolean)),
 );
 
 /** The venue that a new match most likely has: the commonest lately, or else the home venue. */
@@ -85,6 +72,7 @@ export const selectUsualVenue = state => {
   const lately = selectTimeline(state)
     // A stranger's unconfirmed results say nothing of this player's habits.
     .filter(match => match.recorder_id === me || match.status === 'approved')
+    .filter(match => match.venue_id !== NO_VENUE.id)
     .slice(0, MATCHES_THAT_MAKE_A_HABIT)
     .map(({ venue }) => venue);
   const candidates = home ? [home, ...lately] : lately;

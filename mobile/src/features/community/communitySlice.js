@@ -15,16 +15,28 @@ export const loadActivity = thunk('community/load', async (period, { api }) => {
     .sort((a, b) => b.matches - a.matches);
 });
 
+/** The latest month that has anything to show, or null. */
+export const loadLatestMonth = thunk(
+  'community/latest',
+  async (_, { api }) => (await api.aggregate.latest()).period,
+);
+
 const communitySlice = createSlice({
   name: 'community',
-  initialState: { seen: [] },
+  initialState: { seen: [], latestMonth: null },
   reducers: {},
   extraReducers: builder =>
-    builder.addCase(loadActivity.fulfilled, (state, { payload: rows, meta: { arg: period } }) => {
-      const others = state.seen.filter(entry => entry.period !== period);
-      state.seen = [{ period, rows }, ...others].slice(0, PERIODS_KEPT);
-    }),
+    builder
+      .addCase(loadLatestMonth.fulfilled, (state, { payload }) => {
+        state.latestMonth = payload;
+      })
+      .addCase(loadActivity.fulfilled, (state, { payload: rows, meta: { arg: period } }) => {
+        const others = state.seen.filter(entry => entry.period !== period);
+        state.seen = [{ period, rows }, ...others].slice(0, PERIODS_KEPT);
+      }),
 });
+
+export const selectLatestMonth = state => state.community.latestMonth;
 
 export const selectActivity = (state, period) =>
   state.community.seen.find(entry => entry.period === period)?.rows;

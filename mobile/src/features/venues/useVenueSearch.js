@@ -1,57 +1,67 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
+import { createSelector } from '@reduxjs/toolkit';
+import { useMemo, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { fold } from '../../../../rules/text';
+import { searchKey } from '../../../../rules/search';
 import { useRemote } from '../../data/requests/useRemote';
-import { searchVenues, selectKnownVenues } from '../../data/venues/venuesSlice';
-import { locate } from '../../services/location';
+import { distinctVenues, selectKnownVenues } from '../../data/venues/venuesSlice';
+import { usePosition } from './usePosition';
+import { searchVenues, venuesFoundBy } from './venueThunks';
 
 const TYPING_PAUSE_MS = 250;
 
-// About 100 m: enough to sort by, and no more than the server needs to know.
-const roughly = position =>
-  position && { lat: Number(position.lat.toFixed(3)), lng: Number(position.lng.toFixed(3)) };
+const selectKnownByName = createSelector([selectKnownVenues], venues =>
+  venues
+    .map(venue => ({ venue, key: searchKey(venue.name) }))
+    .sort((a, b) => (a.key < b.key ? -1 : 1))
+    .map(({ venue }) => venue),
+);
 
-/** Venues for a query, nearest first once the phone knows where it is, and A–Z until then. */
-export const useVenueSearch = query => {
+/** Adds later pages to the `first`. `remote` tells of whichever page was asked for last. */
+const usePages = (first, params) => {
   const dispatch = useDispatch();
-  const [position, setPosition] = useState(null);
-  const [locating, setLocating] = useState('unasked');
-  const [more, setMore] = useState(null);
-
-  // On every visit, since the player may have travelled since the last.
-  useFocusEffect(
-    useCallback(() => {
-      locate({ ask: false }).then(found => setPosition(roughly(found)));
-    }, []),
-  );
-
-  const askForPosition = async () => {
-    setLocating('asking');
-    setPosition(roughly(await locate({ ask: true })));
-    setLocating('asked');
-  };
-
-  const wanted = fold(query);
-  const params = { q: wanted ? query : undefined, ...position };
-  const remote = useRemote(searchVenues, params, { delay: wanted ? TYPING_PAUSE_MS : 0 });
-  const known = useSelector(selectKnownVenues);
-
+  const [later, setLater] = useState(null);
   // Later pages belong to the first page that they follow.
-  const pages = more?.after === remote.data ? more : remote.data;
-  const loadMore = async () => {
-    if (!pages?.next) return;
-    const { payload, error } = await dispatch(searchVenues({ ...params, cursor: pages.next }));
-    if (error) return;
-    setMore({
-      after: remote.data,
-      venues: [...pages.venues, ...payload.venues],
-      next: payload.next,
-    });
+  const pages = later?.after === first.data ? later : first.data;
+
+  const loadNext = async () => {
+    const loaded = { after: first.data, venues: pages.venues, next: pages.next };
+    const loading = { ...loaded, loading: true };
+    setLater(loading);
+    const { payload, error } = await dispatch(searchVenues({ ...params, cursor: loaded.next }));
+    const outcome = error
+      ? { failed: true }
+      : { venues: distinctVenues([...loaded.venues, ...payload.venues]), next: payload.next };
+    setLater(current => (current === loading ? { ...loaded, ...outcome } : current));
   };
 
-  const remembered = () => known.filter(({ keys }) => keys.some(key => key.includes(wanted)));
-  const venues = (remote.offline ? null : pages?.venues) ?? remembered();
-  return { venues, remote, loadMore, position, locating, askForPosition };
+  const { venues, next, loading, failed } = pages ?? {};
+  return {
+    venues,
+    remote: loading || failed ? { loading, failed, reload: loadNext } : first,
+    loadMore: next && !loading && !failed ? loadNext : undefined,
+  };
+};
+
+/**
+ * Venues for a query, nearest first once the phone knows where it is, and A–Z until then. Without the
+ * server's answer they are those `onPhone`.
+ */
+export const useVenueSearch = query => {
+  const location = usePosition();
+  const q = searchKey(query) ? query : undefined;
+  const params = { q, ...location.position };
+  const first = useRemote(searchVenues, params, { delay: q ? TYPING_PAUSE_MS : 0 });
+  const pages = usePages(first, params);
+
+  const known = useSelector(selectKnownByName);
+  const held = useMemo(() => venuesFoundBy(known, q), [known, q]);
+  const onPhone = first.offline || !pages.venues;
+  return {
+    ...location,
+    ...(onPhone ? { venues: held, remote: first } : pages),
+    query,
+    onPhone,
+    reload: first.reload,
+  };
 };

@@ -1,4 +1,3 @@
-import { useFocusEffect } from '@react-navigation/native';
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
 
@@ -17,11 +16,23 @@ import { useRemote } from '../../../data/requests/useRemote';
 import { useLargeText } from '../../../theme/useLargeText';
 import { countryName } from '../../../utils/countries';
 import { formatMonth } from '../../../utils/days';
-import { loadActivity, selectActivity } from '../communitySlice';
+import {
+  loadActivity,
+  loadLatestMonth,
+  selectActivity,
+  selectLatestMonth,
+} from '../communitySlice';
+import { useKeptFresh } from '../useKeptFresh';
 
 const TITLE = 'Approved matches per country';
 const COUNTRIES_CHARTED = 6;
-const THRESHOLD_NOTE = `A country appears once it has ${PUBLISHING_THRESHOLD} approved matches in a month, so that no player can be picked out.`;
+const THRESHOLD_NOTE = `A country appears once it has ${PUBLISHING_THRESHOLD} approved matches in a month.`;
+const COUNTING_NOTE = "A match counts for its recorder's country, and no names are shown.";
+
+const NOTES = {
+  month: `${THRESHOLD_NOTE} ${COUNTING_NOTE}`,
+  year: `${THRESHOLD_NOTE} A year leaves out the hidden months, so its true total may be higher. ${COUNTING_NOTE}`,
+};
 
 const UNITS = [
   ['month', 'Month'],
@@ -31,13 +42,19 @@ const UNITS = [
 const CommunityScreen = () => {
   const largeText = useLargeText();
   const thisMonth = monthOf(localDay());
+  const latest = useRemote(loadLatestMonth, null);
+  const latestMonth = useSelector(selectLatestMonth);
+  // Further east, next month may have begun.
+  const lastMonth = latestMonth > thisMonth ? latestMonth : thisMonth;
   const [unit, setUnit] = useState('month');
-  const [month, setMonth] = useState(thisMonth);
+  const [chosenMonth, setMonth] = useState(null);
+  const month = chosenMonth ?? latestMonth ?? thisMonth;
   const periodOf = value => (unit === 'month' ? value : value.slice(0, 4));
   const period = periodOf(month);
 
   const remote = useRemote(loadActivity, period);
-  useFocusEffect(remote.reload);
+  useKeptFresh(latest.reload);
+  useKeptFresh(remote.reload);
   const bars = useSelector(state => selectActivity(state, period))?.map(({ country, matches }) => ({
     name: countryName(country),
     short: country,
@@ -46,7 +63,7 @@ const CommunityScreen = () => {
 
   const step = direction => {
     const next = shiftMonth(month, direction * (unit === 'month' ? 1 : 12));
-    setMonth(next > thisMonth ? thisMonth : next);
+    setMonth(next > lastMonth ? lastMonth : next);
   };
 
   return (
@@ -56,21 +73,21 @@ const CommunityScreen = () => {
         text={unit === 'month' ? formatMonth(month) : period}
         unit={unit}
         onEarlier={() => step(-1)}
-        onLater={period < periodOf(thisMonth) ? () => step(1) : undefined}
+        onLater={period < periodOf(lastMonth) ? () => step(1) : undefined}
       />
       {bars?.length > 0 && (
         <Card title={TITLE}>
           {!largeText && <ColumnChart title={TITLE} bars={bars.slice(0, COUNTRIES_CHARTED)} />}
           <BarList bars={bars} />
           <Text kind="caption" tone="muted">
-            {THRESHOLD_NOTE}
+            {NOTES[unit]}
           </Text>
         </Card>
       )}
       {bars?.length === 0 && (
-        <EmptyState icon="earth" title="Nothing to show for this period" message={THRESHOLD_NOTE} />
+        <EmptyState icon="earth" title="Nothing to show for this period" message={NOTES[unit]} />
       )}
-      {!bars && (
+      {(!bars || remote.failed) && (
         <ListStatus remote={remote} note={remote.offline && 'This period needs a connection.'} />
       )}
     </Screen>

@@ -1,4 +1,6 @@
+import { useState } from 'react';
 import { useDispatch } from 'react-redux';
+import { v4 as uuid } from 'uuid';
 
 import { FEEDBACK_CATEGORIES, feedbackSchema } from '../../../../../rules/schemas/feedback';
 import ActionBar from '../../../components/ActionBar';
@@ -7,15 +9,26 @@ import FormText from '../../../components/FormText';
 import Pill from '../../../components/Pill';
 import PillRow from '../../../components/PillRow';
 import Screen from '../../../components/Screen';
+import Text from '../../../components/Text';
 import { useLeaveGuard } from '../../../components/useLeaveGuard';
 import { useSaving } from '../../../data/requests/useSaving';
 import { toastShown } from '../../../data/toasts/toastsSlice';
 import { useSchemaForm } from '../../../utils/useSchemaForm';
 import { sendFeedback } from '../feedbackThunks';
 
-const FeedbackScreen = () => {
+/** Given the id and `name` of a player or a venue, it is a report about them. */
+const FeedbackScreen = ({ route: { params: { player_id, venue_id, name } = {} } }) => {
   const dispatch = useDispatch();
-  const form = useSchemaForm(feedbackSchema, { category: FEEDBACK_CATEGORIES[0], message: '' });
+  const reporting = Boolean(player_id ?? venue_id);
+  const [id] = useState(uuid);
+  const form = useSchemaForm(feedbackSchema, {
+    id,
+    category: reporting ? 'other' : FEEDBACK_CATEGORIES[0],
+    message: '',
+    player_id,
+    venue_id,
+  });
+  const noun = reporting ? 'report' : 'feedback';
   const { save, saving } = useSaving({ form });
   const [chosen, message] = form.watch(['category', 'message']);
   const { leave, confirmSheet } = useLeaveGuard(Boolean(message));
@@ -23,7 +36,7 @@ const FeedbackScreen = () => {
   const submit = form.handleSubmit(values =>
     save(async () => {
       await dispatch(sendFeedback(values)).unwrap();
-      dispatch(toastShown('Thank you. Your feedback was sent.'));
+      dispatch(toastShown(`Thank you. Your ${noun} was sent.`));
       leave();
     }),
   );
@@ -34,20 +47,29 @@ const FeedbackScreen = () => {
       title="Feedback"
       actionBar={
         <ActionBar error={form.formState.errors.root?.message}>
-          <Button label="Send feedback" busy={Boolean(saving)} onPress={submit} />
+          <Button label={`Send ${noun}`} busy={Boolean(saving)} onPress={submit} />
         </ActionBar>
       }
     >
-      <PillRow title="Category">
-        {FEEDBACK_CATEGORIES.map(category => (
-          <Pill
-            key={category}
-            text={category[0].toUpperCase() + category.slice(1)}
-            selected={category === chosen}
-            onPress={() => form.setValue('category', category)}
-          />
-        ))}
-      </PillRow>
+      {reporting ? (
+        <>
+          <Text kind="strong">Report {name}</Text>
+          <Text kind="detail" tone="muted">
+            Say what is wrong. This goes only to whoever runs the server, with your e-mail address.
+          </Text>
+        </>
+      ) : (
+        <PillRow title="Category">
+          {FEEDBACK_CATEGORIES.map(category => (
+            <Pill
+              key={category}
+              text={category[0].toUpperCase() + category.slice(1)}
+              selected={category === chosen}
+              onPress={() => form.setValue('category', category)}
+            />
+          ))}
+        </PillRow>
+      )}
       <FormText
         multiline
         form={form}

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useSelector } from 'react-redux';
 
 import { MAX_PLAYERS_FOUND } from '../../../../../rules/players';
 import { fold } from '../../../../../rules/text';
@@ -8,7 +7,9 @@ import Row from '../../../components/Row';
 import SearchSheet from '../../../components/SearchSheet';
 import { searchPlayers } from '../../../data/players/playerThunks';
 import { useRemote } from '../../../data/requests/useRemote';
-import { namedLike, selectPickableRivals, withTags } from '../../../data/timeline/rivals';
+import { withTags } from '../../../data/timeline/rivals';
+import { namedLike } from '../namedLike';
+import { usePickableRivals } from '../usePickableRivals';
 import GuestSheet from './GuestSheet';
 import PlayerRow from './PlayerRow';
 
@@ -36,7 +37,7 @@ const noteFor = ({ searching, offline, count }) => {
 };
 
 const OpponentSheet = ({ title = 'Opponent', startWith = '', playersOnly, onPick, onClose }) => {
-  const rivals = useSelector(selectPickableRivals);
+  const rivals = usePickableRivals();
   const [query, setQuery] = useState(startWith);
   const [namingGuest, setNamingGuest] = useState(false);
   const searching = Boolean(fold(query));

@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useId, useState } from 'react';
+import { useEffect, useId, useRef, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
 import PickerField from '../../../components/PickerField';
+import { dropUnusedVenue } from '../../../data/sending/sendingThunks';
 import { briefVenue, selectChosenVenue, venueChosen } from '../../../data/venues/venuesSlice';
 import { venueLabel } from '../../../utils/matchText';
 import VenueSheet from './VenueSheet';
@@ -20,6 +21,16 @@ const VenueField = ({ label, venue, country, error, onChange }) => {
     dispatch(venueChosen(null));
     onChange(chosen.venue);
   }, [dispatch, chosen, field, onChange]);
+
+  // A venue that was added offline for this form is not published unless something was saved there.
+  const shownIds = useRef(new Set()).current;
+  useEffect(() => {
+    if (venue) shownIds.add(venue.id);
+  }, [shownIds, venue]);
+  useEffect(
+    () => () => shownIds.forEach(id => dispatch(dropUnusedVenue(id))),
+    [dispatch, shownIds],
+  );
 
   const pick = picked => {
     setOpen(false);

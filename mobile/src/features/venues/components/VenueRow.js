@@ -1,16 +1,17 @@
 import Row from '../../../components/Row';
-import { countryName } from '../../../utils/countries';
 import { formatNumber, joinDetails } from '../../../utils/words';
+import { venuePlace } from '../venueText';
 
 const formatDistance = km => `${km < 10 ? km.toFixed(1) : formatNumber(Math.round(km))} km`;
 
-const VenueRow = ({ venue: { name, city, country, distance_km }, onPress }) => (
+const VenueRow = ({ venue, onPress }) => (
   <Row
     icon="map-marker"
-    title={name}
+    title={venue.name}
     subtitle={joinDetails(
-      `${city}, ${countryName(country)}`,
-      Number.isFinite(distance_km) && formatDistance(distance_km),
+      venuePlace(venue),
+      Number.isFinite(venue.distance_km) && formatDistance(venue.distance_km),
+      venue.unsent && 'Not synced',
     )}
     onPress={onPress}
   />

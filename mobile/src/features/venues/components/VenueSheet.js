@@ -8,6 +8,7 @@ import Row from '../../../components/Row';
 import SearchSheet from '../../../components/SearchSheet';
 import { selectPlayedVenues } from '../../../data/venues/venuesSlice';
 import { useVenueSearch } from '../useVenueSearch';
+import { ONLY_ON_PHONE } from '../venueText';
 import VenueOrder from './VenueOrder';
 import VenueRow from './VenueRow';
 
@@ -49,7 +50,10 @@ const VenueSheet = ({ title, chosenId, onPick, onAdd, onClose }) => {
         </>
       }
       ListFooterComponent={
-        <ListStatus remote={search.remote} note={search.venues.length === 0 && nothing} />
+        <ListStatus
+          remote={search.remote}
+          note={search.venues.length === 0 && (search.remote.offline ? ONLY_ON_PHONE : nothing)}
+        />
       }
       footer={
         <Row

@@ -1,101 +1,104 @@
-import { useState } from 'react';
-import { useDispatch, useSelector } from 'react-redux';
+import { useRef, useState } from 'react';
+import { useDispatch, useSelector, useStore } from 'react-redux';
 import { v4 as uuid } from 'uuid';
 
 import { venueSchema } from '../../../../../rules/schemas/venues';
-import ActionBar from '../../../components/ActionBar';
-import Button from '../../../components/Button';
 import ConfirmSheet from '../../../components/ConfirmSheet';
-import CountryField from '../../../components/CountryField';
-import FormText from '../../../components/FormText';
-import Screen from '../../../components/Screen';
 import { useLeaveGuard } from '../../../components/useLeaveGuard';
+import { selectItem } from '../../../data/outbox/outboxSlice';
 import { useSaving } from '../../../data/requests/useSaving';
 import { saveVenue } from '../../../data/sending/sendingThunks';
 import { selectProfile } from '../../../data/session/sessionSlice';
 import { toastShown } from '../../../data/toasts/toastsSlice';
-import { briefVenue, findSimilarVenues, venueChosen } from '../../../data/venues/venuesSlice';
-import { venueLabel } from '../../../utils/matchText';
+import { briefVenue, venueChosen } from '../../../data/venues/venuesSlice';
 import { useSchemaForm } from '../../../utils/useSchemaForm';
-import VenueLocationToggle from '../components/VenueLocationToggle';
+import VenueForm from '../components/VenueForm';
+import { useVenuePosition } from '../useVenuePosition';
+import { venuePlace } from '../venueText';
+import { findSimilarVenues } from '../venueThunks';
 
 const SIMILAR_SHOWN = 3;
 
-const AddVenueScreen = ({ route: { params: { field, name = '', country } = {} } }) => {
+const inFull = venue => `${venue.name}, ${venuePlace(venue)}`;
+
+// Two that read the same would be no choice.
+const toShow = similar =>
+  similar
+    .filter((venue, index) => similar.findIndex(other => inFull(other) === inFull(venue)) === index)
+    .slice(0, SIMILAR_SHOWN);
+
+const AddVenueScreen = ({ route: { params: { field, name = '', city = '', country } = {} } }) => {
   const dispatch = useDispatch();
+  const store = useStore();
   const profile = useSelector(selectProfile);
+  const [id] = useState(uuid);
   const form = useSchemaForm(venueSchema, {
+    id,
     name,
-    city: '',
+    city,
     country: country ?? profile?.country,
     lat: null,
     lng: null,
   });
+  const position = useVenuePosition(form);
   const { save, saving } = useSaving({ form });
   const { leave, confirmSheet } = useLeaveGuard(form.formState.isDirty);
   const [warning, setWarning] = useState(null);
+  const tried = useRef(false);
 
   const finish = venue => {
     if (field) dispatch(venueChosen({ field, venue: briefVenue(venue) }));
     leave();
   };
-  const add = async values => {
-    // A retry that finds the first attempt was stored after all is warned of it as a similar venue.
-    const venue = { ...values, id: uuid() };
-    await dispatch(saveVenue(venue)).unwrap();
-    if (!field) dispatch(toastShown(`${venue.name} was added.`));
+  const add = async venue => {
+    const revised = tried.current;
+    tried.current = true;
+    await dispatch(saveVenue({ venue, forMatch: Boolean(field), revised })).unwrap();
+    const outcome = selectItem(store.getState(), id)
+      ? 'is saved on this phone, and will sync when the server answers'
+      : 'was added';
+    if (!field) dispatch(toastShown(`${venue.name} ${outcome}.`));
     finish(venue);
   };
-  const submit = form.handleSubmit(values =>
+  const submit = form.handleSubmit(() =>
     save(async () => {
-      const similar = await dispatch(findSimilarVenues(values)).unwrap();
-      if (similar.length > 0) setWarning({ values, similar: similar.slice(0, SIMILAR_SHOWN) });
-      else await add(values);
+      if (!(await position.settled())) return;
+      const venue = venueSchema.cast(form.getValues());
+      const similar = await dispatch(findSimilarVenues(venue)).unwrap();
+      if (similar.length > 0) setWarning({ venue, similar: toShow(similar) });
+      else await add(venue);
     }),
   );
 
   return (
-    <Screen
-      typed
+    <VenueForm
       title="Add venue"
-      actionBar={
-        <ActionBar
-          sentence="Every player will be able to find this venue."
-          error={form.formState.errors.root?.message}
-        >
-          <Button label="Save venue" busy={Boolean(saving)} onPress={submit} />
-        </ActionBar>
-      }
+      sentence="Every player will be able to find this venue."
+      form={form}
+      position={position}
+      saving={saving}
+      onSave={submit}
     >
-      <FormText
-        form={form}
-        name="name"
-        label="Name"
-        autoCapitalize="words"
-        autoComplete="off"
-        enterKeyHint="next"
-        onSubmitEditing={() => form.setFocus('city')}
-      />
-      <FormText form={form} name="city" label="City" autoCapitalize="words" autoComplete="off" />
-      <CountryField form={form} />
-      <VenueLocationToggle form={form} />
       {warning && (
         <ConfirmSheet
           title="A similar venue is already listed"
-          message={`${warning.similar.map(venueLabel).join('; ')}. Add yours only if it is another place.`}
+          message={`${warning.similar.map(inFull).join('; ')}. Add yours only if it is another place.`}
           answers={[
-            { label: 'Use the listed venue', onPress: () => finish(warning.similar[0]) },
+            ...warning.similar.map(venue => ({
+              label: warning.similar.length === 1 ? 'Use the listed venue' : `Use ${inFull(venue)}`,
+              onPress: () => finish(venue),
+            })),
             {
               label: 'Save anyway',
               kind: 'outline',
-              onPress: () => save(() => add(warning.values)),
+              onPress: () => save(() => add(warning.venue)),
             },
           ]}
           onClose={() => setWarning(null)}
         />
       )}
       {confirmSheet}
-    </Screen>
+    </VenueForm>
   );
 };
 

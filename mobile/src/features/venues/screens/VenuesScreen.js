@@ -8,15 +8,18 @@ import ListStatus from '../../../components/ListStatus';
 import ScreenContainer from '../../../components/ScreenContainer';
 import SearchBox from '../../../components/SearchBox';
 import { spacing } from '../../../theme';
+import VenueActionsSheet from '../components/VenueActionsSheet';
 import VenueOrder from '../components/VenueOrder';
 import VenueRow from '../components/VenueRow';
 import { useVenueSearch } from '../useVenueSearch';
+import { ONLY_ON_PHONE } from '../venueText';
 
 const VenuesScreen = ({ navigation }) => {
   const [query, setQuery] = useState('');
   const search = useVenueSearch(query);
   const { venues, remote } = search;
-  useFocusEffect(remote.reload);
+  const [opened, setOpened] = useState(null);
+  useFocusEffect(search.reload);
   const add = () => navigation.navigate('AddVenue', { name: query });
 
   return (
@@ -31,9 +34,9 @@ const VenuesScreen = ({ navigation }) => {
       <FlatList
         tabIndex={0}
         data={venues}
-        renderItem={({ item }) => <VenueRow venue={item} />}
+        renderItem={({ item }) => <VenueRow venue={item} onPress={() => setOpened(item)} />}
         onEndReached={search.loadMore}
-        onRefresh={remote.reload}
+        onRefresh={search.reload}
         refreshing={false}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
@@ -46,14 +49,17 @@ const VenuesScreen = ({ navigation }) => {
           !remote.failed && (
             <EmptyState
               icon="map-marker-plus"
-              title={query ? 'No venue found' : 'No venues yet'}
-              message="Add it once, and every player can find it."
+              title={query || remote.offline ? 'No venue found' : 'No venues yet'}
+              message={
+                remote.offline ? ONLY_ON_PHONE : 'Add it once, and every player can find it.'
+              }
               action={{ label: 'Add a venue', onPress: add }}
             />
           )
         }
         ListFooterComponent={<ListStatus remote={remote} />}
       />
+      {opened && <VenueActionsSheet venue={opened} onClose={() => setOpened(null)} />}
     </ScreenContainer>
   );
 };
