@@ -40,6 +40,13 @@ describe('the aggregate', () => {
     ]);
   });
 
+  test('the latest month to show is a published one', async () => {
+    const [ann, bob] = await server.players('Ann', 'Bob');
+    await play(5, ann, bob, '2010-02-01');
+    await play(4, ann, bob, '2010-03-01');
+    assert.deepEqual(await ok(ann.get('/aggregate/latest')), { period: '2010-02' });
+  });
+
   test('the period must be a month or a year', async () => {
     const [ann] = await server.players('Ann');
     for (const query of [

@@ -5,9 +5,10 @@ import { beforeEach, describe, test } from 'node:test';
 import fc from 'fast-check';
 
 import { distanceKm } from '../../rules/distance.js';
-import { ok } from './support/players.js';
+import { ok, signUpPlayer } from './support/players.js';
 import { seedVenues } from './support/seed.js';
 import { idsOf, refused, useServer } from './support/suite.js';
+import { listVenues } from './support/venues.js';
 
 describe('venues', () => {
   const server = useServer();
@@ -20,16 +21,7 @@ describe('venues', () => {
       server.db,
       venues.map(venue => ({ name: 'Club', city: 'Town', country: 'GB', ...venue })),
     );
-  const listAll = async query => {
-    const venues = [];
-    let next;
-    do {
-      const page = await ok(bob.get(`/venues?${query}${next ? `&cursor=${next}` : ''}`));
-      venues.push(...page.venues);
-      next = page.next;
-    } while (next);
-    return venues;
-  };
+  const listAll = query => listVenues(bob, query);
   const namesOf = async query => (await listAll(query)).map(venue => venue.name);
 
   beforeEach(async () => {
@@ -58,6 +50,19 @@ describe('venues', () => {
     assert.equal((await listAll('')).length, 2);
     assert.deepEqual((await ok(bob.post('/venues', twin))).similar, [first]);
     assert.equal((await listAll('')).length, 3);
+  });
+
+  test('a similar name is a warning too, also in a city of many venues', async () => {
+    await seed(
+      Array.from({ length: 400 }, (_, index) => ({ name: `Hall ${index}`, city: 'Leeds' })),
+    );
+    const riverside = await ann.addVenue();
+    const similarTo = async (name, city = 'Leeds') =>
+      (await ok(bob.post('/venues', { name, city, country: 'GB', dry_run: true }))).similar;
+    assert.deepEqual(await similarTo('The Riverside Club'), [riverside]);
+    assert.deepEqual(await similarTo('Riverside', 'Leeds, Yorkshire'), [riverside]);
+    assert.deepEqual(await similarTo('Hilltop Squash Club'), []);
+    assert.deepEqual(await similarTo('The Riverside Club', 'York'), []);
   });
 
   test("repeating one's own id returns the stored venue; another's is refused", async () => {
@@ -121,5 +126,28 @@ describe('venues', () => {
       assert.ok(km.every((each, index) => index === 0 || km[index - 1] <= each + slack(each)));
     });
     await fc.assert(property, { seed: 180, numRuns: 30 });
+  });
+});
+
+describe('an account with no profile', () => {
+  const server = useServer({ env: { RATE_LIMITS: '' } });
+
+  test('adds a handful of venues, and more once it has one', async () => {
+    const newcomer = await signUpPlayer(server.url, { name: null });
+    const venues = Array.from({ length: 8 }, () => ({
+      id: randomUUID(),
+      name: 'Old Mill',
+      city: 'York',
+      country: 'GB',
+    }));
+    const addAll = async () =>
+      (await Promise.all(venues.map(venue => newcomer.post('/venues', venue))))
+        .map(({ status }) => status)
+        .sort();
+
+    assert.deepEqual(await addAll(), [201, 201, 201, 201, 201, 429, 429, 429]);
+    assert.deepEqual(await addAll(), [200, 200, 200, 200, 200, 429, 429, 429]);
+    await ok(newcomer.put('/profile', { display_name: 'Ann', country: 'GB' }));
+    assert.deepEqual(await addAll(), [200, 200, 200, 200, 200, 201, 201, 201]);
   });
 });
