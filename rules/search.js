@@ -31,10 +31,13 @@ const inLatin = letter =>
 export const searchKey = text => respell(wordsOf(text).join(''), inLatin);
 
 /** A text's key and its other spelling, which may be the same: `['muller', 'mueller']`. */
-export const spellingsOf = text => [
-  searchKey(text),
-  respell(wordsOf(text).join(''), letter => OTHER_SPELLING[letter] ?? inLatin(letter)),
-];
+export const spellingsOf = text => {
+  const letters = wordsOf(text).join('');
+  return [
+    respell(letters, inLatin),
+    respell(letters, letter => OTHER_SPELLING[letter] ?? inLatin(letter)),
+  ];
+};
 
 /** What a search looks through for something with these texts, such as a name and a city. */
 export const searchText = texts => [...new Set(texts.flatMap(spellingsOf))].join(' ');

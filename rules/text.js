@@ -13,6 +13,7 @@ const LOOK_ALIKES = {
   l: 'ł',
   o: 'øоο',
   p: 'рρ',
+  ss: 'ß',
   y: 'у',
 };
 const PLAIN_LETTER = new Map(

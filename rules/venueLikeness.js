@@ -1,6 +1,6 @@
 // Whether two venues' names mean one place: loosely, for a warning, and strictly, for a correction.
 
-import { searchKey, spellingsOf } from './search.js';
+import { isExactName, spellingsOf } from './search.js';
 import { wordsOf } from './text.js';
 
 const FILLERS = new Set('the and of at in de del la le les el der die das und s'.split(' '));
@@ -32,67 +32,81 @@ const slipsAllowedIn = length => {
   return length < 10 ? 1 : 2;
 };
 
+/** A text as it is compared below: its one or two spellings. */
+const spelt = text => [...new Set(spellingsOf(text))];
+
 /** Whether two texts are the same but for a typo. A different number is never one. */
 const isAlike = (one, other, mostSlips = 2) =>
-  spellingsOf(one).some(a =>
-    spellingsOf(other).some(b => {
+  one.some(a =>
+    other.some(b => {
       const slips = Math.min(mostSlips, slipsAllowedIn(Math.max(a.length, b.length)));
-      return digitsOf(a) === digitsOf(b) && isWithinSlips(a, b, slips);
+      return isWithinSlips(a, b, slips) && digitsOf(a) === digitsOf(b);
     }),
   );
 
-const meaningfulWords = text =>
-  wordsOf(text)
+const phraseOf = text => ({
+  whole: spelt(text),
+  words: wordsOf(text)
     .filter(word => !FILLERS.has(word))
-    .map(word => SHORT_FORMS.get(word) ?? word);
+    .map(word => spelt(SHORT_FORMS.get(word) ?? word)),
+});
 
-const isGeneric = word => {
-  const key = searchKey(word);
-  return GENERIC_WORDS.some(generic => isWithinSlips(key, generic, generic.length > 5 ? 1 : 0));
-};
+const isGeneric = ([key]) =>
+  GENERIC_WORDS.some(generic => isWithinSlips(key, generic, generic.length > 5 ? 1 : 0));
 
-const notAmong = (words, others) =>
-  words.filter(word => !others.some(other => isAlike(word, other)));
+const isAmong = words => word => words.some(other => isAlike(word, other));
+
+const notAmong = (words, others) => words.filter(word => !isAmong(others)(word));
+
+const runTogether = words => [words.map(([key]) => key).join('')];
 
 /** Whether one list of words holds all of the other, perhaps run together. */
 const overlaps = (a, b) =>
   a.length > 0 &&
   b.length > 0 &&
-  (notAmong(a, b).length === 0 ||
-    notAmong(b, a).length === 0 ||
-    isAlike(a.join(''), b.join(''), 1));
+  (a.every(isAmong(b)) || b.every(isAmong(a)) || isAlike(runTogether(a), runTogether(b), 1));
+
+const isMuchTheSame = (a, b) => isAlike(a.whole, b.whole, 1) || overlaps(a.words, b.words);
+
+const tellingIn = (name, city) => notAmong(name.words, city.words).filter(word => !isGeneric(word));
 
 /** The words that tell a venue from the others of its city. */
 export const tellingWords = ({ name, city }) =>
-  notAmong(meaningfulWords(name), meaningfulWords(city)).filter(word => !isGeneric(word));
-
-const isSameCity = (a, b) => isAlike(a, b, 1) || overlaps(meaningfulWords(a), meaningfulWords(b));
-
-const isSimilar = (a, b) => {
-  if (!isSameCity(a.city, b.city)) return false;
-  if (isAlike(a.name, b.name, 1)) return true;
-  const telling = [a, b].map(tellingWords);
-  if (telling.some(words => words.length > 0)) return overlaps(...telling);
-  // "Leeds Squash Club" is "Leeds Squash & Racketball Club", but not "Leeds Leisure Centre".
-  return overlaps(meaningfulWords(a.name), meaningfulWords(b.name));
-};
+  tellingIn(phraseOf(name), phraseOf(city)).map(([key]) => key);
 
 /**
  * Those of `others` that may be this venue, the same name first. The country is not compared, since a
  * visitor often leaves it as their own.
  */
 export const similarAmong = (others, venue) => {
-  const similar = others.filter(other => other.id !== venue.id && isSimilar(venue, other));
-  return [...new Set([...similar.filter(({ name }) => isAlike(name, venue.name, 0)), ...similar])];
+  const [name, city] = [venue.name, venue.city].map(phraseOf);
+  const telling = tellingIn(name, city);
+
+  const isSimilar = otherName => {
+    const otherTelling = tellingIn(otherName, city);
+    // "Leeds Squash Club" is "Leeds Squash & Racketball Club", but not "Leeds Leisure Centre".
+    if (telling.length + otherTelling.length === 0) return isMuchTheSame(name, otherName);
+    return isAlike(name.whole, otherName.whole, 1) || overlaps(telling, otherTelling);
+  };
+
+  const similar = others.filter(
+    other =>
+      other.id !== venue.id &&
+      isMuchTheSame(city, phraseOf(other.city)) &&
+      isSimilar(phraseOf(other.name)),
+  );
+  return [
+    ...new Set([...similar.filter(other => isExactName(other.name, venue.name)), ...similar]),
+  ];
 };
 
 /** Whether a new name only mends typos, and either adds or drops words such as "Squash Club". */
 export const isRespelling = (before, after) => {
-  if (isAlike(before, after, 1)) return true;
-  const [old, fresh] = [before, after].map(meaningfulWords);
-  const [dropped, added] = [notAmong(old, fresh), notAmong(fresh, old)];
+  const [old, fresh] = [before, after].map(phraseOf);
+  if (isAlike(old.whole, fresh.whole, 1)) return true;
+  const [dropped, added] = [notAmong(old.words, fresh.words), notAmong(fresh.words, old.words)];
   return (
-    dropped.length < old.length &&
+    dropped.length < old.words.length &&
     (dropped.length === 0 || added.length === 0) &&
     [...dropped, ...added].every(isGeneric)
   );

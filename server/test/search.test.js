@@ -15,7 +15,7 @@ import { dumpFiles, dumpTables } from './support/dump.js';
 import { ok, signUpPlayer } from './support/players.js';
 import { seedPlayers, seedVenues } from './support/seed.js';
 import { createSite } from './support/site.js';
-import { idsOf, times, useServer } from './support/suite.js';
+import { idsOf, useServer } from './support/suite.js';
 import { listVenues } from './support/venues.js';
 
 const playersFound = async (player, q) =>

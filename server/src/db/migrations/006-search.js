@@ -46,6 +46,8 @@ const INDEXES = [
   'create index matches_by_venue on matches (venue_id)',
   'create index corrections_by_venue on corrections (venue_id)',
   'create index corrections_by_previous_venue on corrections (previous_venue_id)',
+  'create index edits_by_venue on edits (venue_id)',
+  'create index edits_by_previous_venue on edits (previous_venue_id)',
 ];
 
 const rewriteRows = async (db, table, columnsFor) => {

@@ -4,7 +4,6 @@ import { MAX_PLAYERS_FOUND } from '../../../../rules/players.js';
 import { searchKey, searchText } from '../../../../rules/search.js';
 import { prepared } from '../../db/prepared.js';
 import { hasEveryWord, hasExactName, nameIndex, startsWith } from '../../name-index.js';
-import { matchSides } from '../matches/sides.js';
 
 export const playerIndex = nameIndex('profiles', 'player_fragments');
 
@@ -22,10 +21,23 @@ export const indexPlayerName = async (trx, playerId, name) => {
   await playerIndex.add(trx, isPlayer);
 };
 
-const selectRivals = (db, $) =>
-  db.selectFrom(matchSides(db)).select('rival_id').where('player_id', '=', $.playerId);
+const IS_APPROVED = sql`status = 'approved'`;
 
-const selectConfirmedRivals = (db, $) => selectRivals(db, $).where('status', '=', 'approved');
+/** The ids of the player's rivals in the matches that fit a condition. */
+const rivalIds = ($, matches = sql`true`) => sql`(
+  select opponent_id as id from matches
+  where recorder_id = ${$.playerId} and opponent_id is not null and ${matches}
+  union
+  select recorder_id from matches where opponent_id = ${$.playerId} and ${matches}
+)`;
+
+// Asked of each candidate, so that it costs the same however long the player's career is.
+const hasPlayed = $ => {
+  const confirmed = (recorder, opponent) =>
+    sql`(select 1 from matches where recorder_id = ${recorder} and opponent_id = ${opponent} and ${IS_APPROVED} limit 1)`;
+  const other = sql.ref('profiles.id');
+  return sql`coalesce(${confirmed($.playerId, other)}, ${confirmed(other, $.playerId)}, 0)`;
+};
 
 const isNameable = $ => sql`(
   visibility <> 'private' and id <> ${$.playerId}
@@ -46,7 +58,7 @@ const selectBest = (db, $, candidates) =>
   selectFound(db, $)
     .select(['id', 'display_name', 'country', 'region', 'visibility', 'home_venue_id'])
     .select([homeVenue('name'), homeVenue('city')])
-    .select(eb => eb('id', 'in', selectConfirmedRivals(db, $)).as('has_played'))
+    .select(hasPlayed($).as('has_played'))
     .where('id', 'in', candidates)
     .orderBy(hasExactName($), 'desc')
     // Among many namesakes, the one already played must not fall off the list.
@@ -64,7 +76,7 @@ const findAmongMany = prepared((db, $) => {
     select id from ${first.where(startsWith('name_key', $.key))} as beginning
     union all select id from ${first.where('name_key', '=', $.otherKey)} as respelt
     union all select id from ${first} as anywhere
-    union all select rival_id from ${selectConfirmedRivals(db, $)} as played
+    union all select id from ${rivalIds($, IS_APPROVED)} as played
   )`;
   return selectBest(db, $, candidates);
 });
@@ -73,7 +85,7 @@ const findUnavailable = prepared((db, $) =>
   db
     .selectFrom('profiles')
     .select('id')
-    .where('id', 'in', selectRivals(db, $))
+    .where('id', 'in', rivalIds($))
     .where(sql`not ${isNameable($)}`)
     .orderBy('id'),
 );

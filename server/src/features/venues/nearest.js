@@ -15,7 +15,7 @@ import {
   WHOLE_GLOBE,
 } from '../../grid.js';
 import { startsWith } from '../../name-index.js';
-import { inListOrder, selectSorted } from './order.js';
+import { distanceOf, inListOrder, selectSorted, UNPLACED } from './order.js';
 import { chordOf } from './position.js';
 import { isListed } from './venues.js';
 
@@ -39,7 +39,9 @@ const countParts = prepared((db, $) => {
     .select(['column1 as digit', sql`(select count(*) from ${some} as some_venues)`.as('count')]);
 });
 
-const findInCell = prepared((db, $) => selectSorted(db, $).where(startsWith('cell', $.cell)));
+const findInCell = prepared((db, $) =>
+  selectSorted(db, $).where(startsWith('cell', $.cell)).where(distanceOf($), '<=', $.reach),
+);
 
 /** The parts of a cell that may hold venues beyond the cursor, each with its least `metres`. */
 const split = async (db, cell, from, { key, distance }) => {
@@ -58,15 +60,15 @@ const split = async (db, cell, from, { key, distance }) => {
 export const findNearest = async (db, values, from) => {
   const cells = [{ ...WHOLE_GLOBE, isCrowded: true, metres: 0 }];
   let rows = [];
-  const reach = () => Math.sqrt(rows[values.limit - 1]?.distance ?? Infinity);
+  const reach = () => rows[values.limit - 1]?.distance ?? UNPLACED;
 
-  while (cells.length > 0 && cells[0].metres <= reach()) {
+  while (cells.length > 0 && cells[0].metres <= Math.sqrt(reach())) {
     const cell = cells.shift();
     if (cell.isCrowded) {
       cells.push(...(await split(db, cell, from, values)));
       cells.sort((a, b) => a.metres - b.metres);
     } else {
-      const found = await findInCell(db, { ...values, cell: cell.name });
+      const found = await findInCell(db, { ...values, cell: cell.name, reach: reach() });
       rows = [...rows, ...found].sort(inListOrder).slice(0, values.limit);
     }
     // SQLite answers without leaving the thread, so other requests would get no turn.

@@ -29,7 +29,7 @@ export const inListOrder = (a, b) =>
 export const rankOf = $ =>
   sql`case when ${hasExactName($)} then ${sql.lit(EXACT)} else ${sql.lit(INEXACT)} end`;
 
-const distanceOf = $ => {
+export const distanceOf = $ => {
   const gaps = ['x', 'y', 'z'].map(axis => sql`(${sql.ref(axis)} - ${$[axis]})`);
   const squares = gaps.map(gap => sql`${gap} * ${gap}`);
   return sql`coalesce(${sql.join(squares, sql` + `)}, ${sql.lit(UNPLACED)})`;

@@ -5,10 +5,10 @@ import { sql } from 'kysely';
 import { announceProfiles } from '../../players/news.js';
 
 /** The columns by which a match's history names a venue. */
-const HISTORY = [
-  ['corrections', 'venue_id'],
-  ['corrections', 'previous_venue_id'],
-];
+const HISTORY = ['corrections', 'edits'].flatMap(table => [
+  [table, 'venue_id'],
+  [table, 'previous_venue_id'],
+]);
 
 const showsVenue = venueId => {
   const mentions = HISTORY.map(

@@ -7,7 +7,7 @@ import { venuePage } from './search.js';
 import { isListed, VENUE_FIELDS } from './venues.js';
 
 const MAX_SIMILAR = 10;
-const MAX_OF_THE_CITY = 300;
+const MAX_OF_THE_CITY = 200;
 const MAX_PER_SEARCH = 20;
 
 const findInCity = prepared((db, $) =>
