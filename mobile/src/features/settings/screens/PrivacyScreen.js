@@ -2,6 +2,7 @@ import { PUBLISHING_THRESHOLD } from '../../../../../rules/community';
 import Card from '../../../components/Card';
 import Screen from '../../../components/Screen';
 import Text from '../../../components/Text';
+import ContactCard from '../../feedback/components/ContactCard';
 
 const SECTIONS = {
   'What is stored': [
@@ -29,6 +30,7 @@ const PrivacyScreen = () => (
         ))}
       </Card>
     ))}
+    <ContactCard />
   </Screen>
 );
 

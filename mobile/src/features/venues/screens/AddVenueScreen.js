@@ -53,7 +53,7 @@ const AddVenueScreen = ({ route: { params: { field, name = '', city = '', countr
   const add = async venue => {
     const revised = tried.current;
     tried.current = true;
-    await dispatch(saveVenue({ venue, forMatch: Boolean(field), revised })).unwrap();
+    await dispatch(saveVenue({ ...venue, forMatch: Boolean(field), revised })).unwrap();
     const outcome = selectItem(store.getState(), id)
       ? 'is saved on this phone, and will sync when the server answers'
       : 'was added';
