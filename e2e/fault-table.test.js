@@ -9,7 +9,8 @@
 // - `timesDone()`: how often the server has done it;
 // - `done`: words, or a control, that show only once it is done;
 // - if they apply, `typed` (values by field), `chosen` (radio buttons), `queued` (words that show
-//   while it waits on the phone) and `endsInSheet`.
+//   while it waits on the phone), `inBackground` (it is done on the phone first, and the server
+//   follows) and `endsInSheet`.
 
 import assert from 'node:assert/strict';
 import { readdir } from 'node:fs/promises';

@@ -1,4 +1,5 @@
 import * as moves from '../support/moves.js';
+import { afterCommit, intercept, status } from '../support/network.js';
 
 const RECORD = /^POST \/matches$/;
 const DELETE = /^DELETE \/matches\//;
@@ -29,6 +30,33 @@ export default {
     done: 'Pending · waiting for Tom Berg',
     queued: 'Not synced',
   }),
+
+  'Save and add another': async scene => ({
+    ...(await enterWin(scene)),
+    send: 'Save and add another',
+    // The form moves on once the match is on the phone, so only the server can tell the rest.
+    done: 'Now the score, in games.',
+    inBackground: true,
+  }),
+
+  'Discard a match that had arrived': async scene => {
+    const { phone, me } = scene;
+    await enterWin(scene);
+    // Neither the reply nor the feed tells the phone, which goes on trying.
+    await intercept(phone, /^GET \/matches/, status(500));
+    await phone.refresh();
+    await intercept(phone, RECORD, afterCommit(status(500)));
+    await phone.tap('Save');
+    await phone.tap('Send later');
+    await phone.sees('Not synced');
+    return {
+      request: DELETE,
+      send: ['Discard', 'Discard match'],
+      done: 'Record match',
+      inBackground: true,
+      timesDone: async () => 2 - (await me.matches()).length,
+    };
+  },
 
   'Edit a match': async scene => {
     const match = await openOwnMatch(scene);

@@ -2,7 +2,15 @@
 
 import assert from 'node:assert/strict';
 
-import { afterCommit, breakFrom, intercept, lineOf, loseReply, noReply } from './network.js';
+import {
+  afterCommit,
+  breakFrom,
+  intercept,
+  lineOf,
+  loseReply,
+  noReply,
+  status,
+} from './network.js';
 import { eventually } from './waiting.js';
 
 const SAYS_NOT_DONE = /Couldn't save|will be lost|\bnot (been )?(saved|sent|deleted)\b/i;
@@ -12,7 +20,6 @@ const WENT_THROUGH = 'That went through after all.';
 // Long enough for the screen to be drawn, and too short for an untrue toast to pass unseen.
 const SETTLING_MS = 2500;
 
-const status = code => route => route.fulfill({ status: code });
 const portal = route => route.fulfill({ contentType: 'text/plain', body: 'Sign in to the wifi' });
 
 const shows = async (phone, words) =>
@@ -51,7 +58,9 @@ const saysDone = async (phone, { done }) =>
 const assertTrueMeanwhile = async (phone, action) => {
   const times = Number(await action.timesDone());
   assert.ok(times <= 1, `It was done ${times} times.`);
-  if (await saysDone(phone, action)) return assert.equal(times, 1, 'It claims to be done.');
+  if (await saysDone(phone, action)) {
+    return assert.ok(times === 1 || action.inBackground, 'It claims to be done.');
+  }
   const saysNotDone = await shows(phone, SAYS_NOT_DONE);
   assert.ok(!(saysNotDone && times === 1), 'It was done, and the screen says otherwise.');
   if (await shows(phone, action.queued)) return undefined;
@@ -99,7 +108,7 @@ const doubleTap = async (phone, action) => {
   const strays = [];
   phone.page.on('request', request => {
     const line = lineOf(request);
-    if (!/^GET |\/read$/.test(line) && !action.request.test(line)) strays.push(line);
+    if (!/^GET |\/read$|dry_run/.test(line) && !action.request.test(line)) strays.push(line);
   });
   await phone.doubleTap(last);
   await eventually(async () => assert.ok(await saysDone(phone, action), 'It never ends.'));

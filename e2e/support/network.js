@@ -3,10 +3,11 @@
 
 const isApi = ({ pathname }) => !pathname.startsWith('/app/');
 
-/** A request as "METHOD /path?query". */
+/** A request as "METHOD /path?query", with " dry_run" after one whose body says so. */
 export const lineOf = request => {
   const { pathname, search } = new URL(request.url());
-  return `${request.method()} ${pathname}${search}`;
+  const dryRun = request.postData()?.includes('"dry_run":true') ? ' dry_run' : '';
+  return `${request.method()} ${pathname}${search}${dryRun}`;
 };
 
 /** Handles the API requests whose line fits. Returns a way to stop. */
@@ -44,6 +45,8 @@ export const afterCommit = answer => async route => {
 };
 
 export const noReply = route => route.abort();
+
+export const status = code => route => route.fulfill({ status: code });
 
 /**
  * The next request that fits meets `first`, and every request after it `rest`.

@@ -1,27 +1,15 @@
+import assert from 'node:assert/strict';
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import { MIDDAY_ZONE } from './calendar.js';
-import { PATIENCE_MS } from './waiting.js';
+import { eventually, PATIENCE_MS } from './waiting.js';
 
-/**
- * One phone: a browser context of its own, driven by what a player can see. Screens beneath the
- * top one stay in the page, so every look-up keeps to what is visible and not hidden from readers.
- * `textScale` enlarges text as a reader's own font size does, `prepare(context)` runs before the app
- * first opens at `path`, and other options go to Playwright.
- */
-export const openPhone = async (browser, url, settings = {}) => {
-  const { textScale = 1, path = '', prepare, ...options } = settings;
-  const context = await browser.newContext({
-    viewport: { width: 390, height: 844 },
-    hasTouch: true,
-    // Caching the app afresh on every phone would only slow the tests that are not about it.
-    serviceWorkers: 'block',
-    locale: 'en-GB',
-    timezoneId: MIDDAY_ZONE,
-    ...options,
-  });
-  context.setDefaultTimeout(PATIENCE_MS);
-  await prepare?.(context);
+const isOnTop = node => {
+  const { x, y, width, height } = node.getBoundingClientRect();
+  return node.contains(document.elementFromPoint(x + width / 2, y + height / 2));
+};
+
+const openTab = async (context, url, { textScale, path }) => {
   const page = await context.newPage();
   const crashes = [];
   page.on('pageerror', error => crashes.push(error));
@@ -57,23 +45,30 @@ export const openPhone = async (browser, url, settings = {}) => {
       phone.taps += 1;
       await (name.click ? name : control(name).last()).click();
     },
-    /** Taps one spot twice. Each tap carries its own time, so a busy machine cannot part them. */
+    /** A tap that carries its own time, so that a busy machine cannot make it a later one. */
+    tapAt: async (spot, time) => {
+      await sleep(Math.max(0, time - Date.now()));
+      const press = { ...spot, button: 'left', clickCount: 1, timestamp: time / 1000 };
+      for (const type of ['mousePressed', 'mouseReleased']) {
+        await devtools.send('Input.dispatchMouseEvent', { type, ...press });
+      }
+    },
     doubleTap: async (name, gapMs = 200) => {
       const target = name.click ? name : control(name).last();
       await target.click({ trial: true });
       const { x, y, width, height } = await target.boundingBox();
-      const spot = { x: x + width / 2, y: y + height / 2, button: 'left', clickCount: 1 };
+      const spot = { x: x + width / 2, y: y + height / 2 };
       const start = Date.now();
-      for (const at of [start, start + gapMs]) {
-        await sleep(Math.max(0, at - Date.now()));
-        for (const type of ['mousePressed', 'mouseReleased']) {
-          await devtools.send('Input.dispatchMouseEvent', { type, ...spot, timestamp: at / 1000 });
-        }
-      }
+      for (const time of [start, start + gapMs]) await phone.tapAt(spot, time);
     },
     type: (name, value) => phone.field(name).fill(value),
     sees: words => text(words).first().waitFor(),
     loses: words => text(words).first().waitFor({ state: 'detached' }),
+    /** Waits until the words are scrolled into view, with nothing over them. */
+    hasInView: words =>
+      eventually(async () =>
+        assert.ok(await text(words).first().evaluate(isOnTop), `${words} is out of view.`),
+      ),
     hears: words =>
       page.locator('#announcer').getByText(words).first().waitFor({ state: 'attached' }),
     offers: name => control(name).first().waitFor(),
@@ -81,10 +76,33 @@ export const openPhone = async (browser, url, settings = {}) => {
     disables: name => control(name).and(page.locator('[aria-disabled="true"]')).waitFor(),
     /** Brings the app to the front, which makes it sync at once. */
     refresh: () => page.evaluate(() => document.dispatchEvent(new Event('visibilitychange'))),
+    newTab: () => openTab(context, url, { textScale, path: '' }),
     close: () => context.close(),
   };
   await phone.open(path);
   return phone;
+};
+
+/**
+ * One phone: a browser context of its own, driven by what a player can see. Screens beneath the
+ * top one stay in the page, so every look-up keeps to what is visible and not hidden from readers.
+ * `textScale` enlarges text as a reader's own font size does, `prepare(context)` runs before the app
+ * first opens at `path`, and other options go to Playwright.
+ */
+export const openPhone = async (browser, url, settings = {}) => {
+  const { textScale = 1, path = '', prepare, ...options } = settings;
+  const context = await browser.newContext({
+    viewport: { width: 390, height: 844 },
+    hasTouch: true,
+    // Caching the app afresh on every phone would only slow the tests that are not about it.
+    serviceWorkers: 'block',
+    locale: 'en-GB',
+    timezoneId: MIDDAY_ZONE,
+    ...options,
+  });
+  context.setDefaultTimeout(PATIENCE_MS);
+  await prepare?.(context);
+  return openTab(context, url, { textScale, path });
 };
 
 /** The settings of a small phone whose owner reads at twice the usual size. */
