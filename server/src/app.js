@@ -1,7 +1,6 @@
 import compress from '@fastify/compress';
 import Fastify from 'fastify';
 
-import { readEpoch } from './db/epoch.js';
 import { accountRoutes } from './features/account/routes.js';
 import { blockRoutes } from './features/blocks/routes.js';
 import { communityRoutes } from './features/community/routes.js';
@@ -13,6 +12,7 @@ import { matchRoutes } from './features/matches/routes.js';
 import { profileRoutes } from './features/profile/routes.js';
 import { reminderRoutes } from './features/reminders/routes.js';
 import { venueRoutes } from './features/venues/routes.js';
+import { healthRoutes } from './health.js';
 import { appLinks } from './http/app-links.js';
 import { createErrorHandler, notFoundHandler } from './http/errors.js';
 import { acceptJsonBodies, MAX_BODY_BYTES } from './http/input.js';
@@ -51,14 +51,11 @@ const api = async (app, { services }) => {
     globalDecompression: false,
   });
 
-  app.get('/health', { config: { access: 'open', rateLimit: false } }, async () => {
-    await readEpoch(services.db);
-    return { status: 'ok' };
-  });
+  healthRoutes(app, services);
   for (const addRoutes of FEATURES) addRoutes(app, services);
 };
 
-/** The HTTP side, not yet listening. `services` is `{ db, epoch, log, mailer, settings }`. */
+/** The HTTP side, not yet listening. `services` is `{ db, epoch, eraser, log, mailer, settings }`. */
 export const buildApp = services => {
   const { settings, log } = services;
   const errorHandler = createErrorHandler(log);
