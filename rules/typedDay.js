@@ -16,11 +16,13 @@ const MONTHS = [
 ];
 
 const FILLER = /^(st|nd|rd|th|of|the|(mon|tue|wed|thu|fri|sat|sun)[a-z]*)$/;
+// Arabic and Persian digits, whose code points each end in their value.
+const EASTERN_DIGIT = /[\u0660-\u0669\u06F0-\u06F9]/g;
 const HINT = 'Type the day, month and year, such as 14 Mar 1985.';
 
 const monthNamed = word => (word.length < 3 ? 0 : MONTHS.findIndex(m => m.startsWith(word)) + 1);
 
-/** Each order in which people write these parts, as [year, month, day]. */
+/** Each order in which people write these parts, as [year, month, day, order?]. */
 const ordersOf = (numbers, words) => {
   const [a, b, c] = numbers;
   if (words.length === 1 && numbers.length === 2 && monthNamed(words[0])) {
@@ -37,8 +39,8 @@ const ordersOf = (numbers, words) => {
   if (numbers.length !== 3) return [];
   if (a.length === 4) return [[a, b, c]];
   return [
-    [c, b, a],
-    [c, a, b],
+    [c, b, a, 'dmy'],
+    [c, a, b, 'mdy'],
   ];
 };
 
@@ -50,15 +52,29 @@ const fullYear = (digits, today) => {
 };
 
 /**
+ * Each way to read the text as a date, whether or not that day exists: `{ day, order }`. `order` is
+ * 'dmy' or 'mdy' where the reading depends on which comes first.
+ */
+export const dayReadings = (text, today) => {
+  const plain = text
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(EASTERN_DIGIT, digit => digit.charCodeAt(0) % 16);
+  const words = (plain.match(/\p{L}+/gu) ?? []).filter(word => !FILLER.test(word));
+  return ordersOf(plain.match(/\d+/g) ?? [], words)
+    .filter(([year]) => year.length === 2 || year.length === 4)
+    .map(([year, month, day, order]) => ({
+      day: dayFromParts(fullYear(year, today), Number(month), Number(day)),
+      order,
+    }));
+};
+
+/**
  * Every day up to `today` that the text could mean, or the reason there is none. "3/4/1985" gives
  * two, and the player chooses: nothing is guessed.
  */
 export const readTypedDay = (text, today) => {
-  const plain = text.normalize('NFKC').toLowerCase();
-  const words = (plain.match(/\p{L}+/gu) ?? []).filter(word => !FILLER.test(word));
-  const readings = ordersOf(plain.match(/\d+/g) ?? [], words)
-    .filter(([year]) => year.length === 2 || year.length === 4)
-    .map(([year, month, day]) => dayFromParts(fullYear(year, today), Number(month), Number(day)));
+  const readings = dayReadings(text, today).map(({ day }) => day);
   if (readings.length === 0) return { days: [], problem: HINT };
 
   const days = [...new Set(readings)].filter(day => !dayProblem(day, today));

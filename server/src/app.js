@@ -7,6 +7,7 @@ import { communityRoutes } from './features/community/routes.js';
 import { feedRoutes } from './features/feed/routes.js';
 import { feedbackRoutes } from './features/feedback/routes.js';
 import { guestRoutes } from './features/guests/routes.js';
+import { importRoutes } from './features/imports/routes.js';
 import { inboxRoutes } from './features/inbox/routes.js';
 import { matchRoutes } from './features/matches/routes.js';
 import { profileRoutes } from './features/profile/routes.js';
@@ -24,6 +25,7 @@ const FEATURES = [
   accountRoutes,
   communityRoutes,
   feedbackRoutes,
+  importRoutes,
   inboxRoutes,
   matchRoutes,
   feedRoutes,

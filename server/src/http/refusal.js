@@ -28,13 +28,15 @@ const REFUSALS = {
 
 /** The answer "no", by its code. Thrown inside a transaction, it also undoes that. */
 export class Refusal extends Error {
-  constructor(code, { message, status, field, retryAfter } = {}) {
+  constructor(code, { message, status, field, details, retryAfter } = {}) {
     super(message ?? REFUSALS[code][1]);
-    Object.assign(this, { code, status: status ?? REFUSALS[code][0], field, retryAfter });
+    Object.assign(this, { code, status: status ?? REFUSALS[code][0], field, details, retryAfter });
   }
 }
 
-export const invalid = (field, message) => new Refusal('invalid', { field, message });
+/** `details` holds the choices where the refusal is a question. */
+export const invalid = (field, message, details) =>
+  new Refusal('invalid', { field, message, details });
 
 /** For `catch`: answers one kind of refusal with `instead()`, and lets every other error pass. */
 export const whenRefused = (code, instead) => error => {

@@ -1,0 +1,5 @@
+/** The items in runs of `size`, each short enough to handle without keeping other requests waiting. */
+export const batchesOf = (items, size) =>
+  Array.from({ length: Math.ceil(items.length / size) }, (_, index) =>
+    items.slice(index * size, (index + 1) * size),
+  );

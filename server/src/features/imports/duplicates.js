@@ -1,0 +1,68 @@
+import { sql } from 'kysely';
+
+import { guestKey } from '../../../../rules/guests.js';
+import { FORMER_PLAYER } from '../../../../rules/imports.js';
+import { roleOf, scoreFor } from '../../../../rules/matches.js';
+import { prepared } from '../../db/prepared.js';
+import { isAmong } from '../matches/id-lists.js';
+import { memoize } from './memoize.js';
+
+const selectSide = (db, $, mine, theirs) =>
+  db
+    .selectFrom('matches')
+    .leftJoin('profiles', 'profiles.id', theirs)
+    .select(['recorder_id', 'opponent_id', 'played_on', 'recorder_games', 'opponent_games'])
+    .select(sql`coalesce(guest_name, display_name)`.as('name'))
+    .where(mine, '=', $.playerId)
+    .where(isAmong(db, 'played_on', $.days));
+
+const findOnDays = prepared((db, $) =>
+  selectSide(db, $, 'recorder_id', 'opponent_id')
+    .select('imported_name')
+    .unionAll(
+      selectSide(db, $, 'opponent_id', 'recorder_id')
+        .select(sql`null`.as('imported_name'))
+        .where('declined', '=', 0),
+    ),
+);
+
+/**
+ * Returns a function that takes a file's rows, batch by batch, and marks those that the record
+ * already holds. Each stored match answers for one row, so two equal rows need two.
+ */
+export const createDuplicateMarker = (db, playerId) => {
+  const nameKey = memoize(guestKey);
+  const keyOf = (day, mine, theirs, name) => `${day}${mine}${theirs}${nameKey(name)}`;
+  const daysSeen = new Set();
+  const stored = new Map();
+
+  const remember = match => {
+    const { mine, theirs } = scoreFor(roleOf(match, playerId), match);
+    const place = { isTaken: false };
+    for (const name of new Set([match.name ?? FORMER_PLAYER, match.imported_name])) {
+      if (!name) continue;
+      const key = keyOf(match.played_on, mine, theirs, name);
+      if (!stored.has(key)) stored.set(key, []);
+      stored.get(key).push(place);
+    }
+  };
+
+  const take = row => {
+    const places = stored.get(keyOf(row.played_on, row.my_games, row.their_games, row.opponent));
+    while (places?.at(-1)?.isTaken) places.pop();
+    const place = places?.pop();
+    if (place) place.isTaken = true;
+    return Boolean(place);
+  };
+
+  return async rows => {
+    const fresh = rows.filter(({ state }) => state === 'new');
+    // A day is read before its first row is stored, so the file never meets itself.
+    const days = [...new Set(fresh.map(row => row.played_on))].filter(day => !daysSeen.has(day));
+    days.forEach(day => daysSeen.add(day));
+    (await findOnDays(db, { playerId, days: JSON.stringify(days) })).forEach(remember);
+    for (const row of fresh.filter(take)) {
+      Object.assign(row, { state: 'duplicate', message: 'Your record already has this match.' });
+    }
+  };
+};
