@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { statisticsOf, twelveMonths } from '../statistics.js';
+import { statisticsOf, totalsOf, twelveMonths } from '../statistics.js';
 
 const player = (id, display_name = id) => ({ id, display_name, deleted: false });
 const [me, tom] = [player('me'), player('tom')];
@@ -20,7 +20,7 @@ const match = (recorder, opponent, score, rest) => ({
 });
 
 test('results count from the player’s side, whoever recorded them', () => {
-  const { perMonth, firstMonth, lastMonth, headToHead, ...totals } = statisticsOf(
+  const totals = totalsOf(
     [match(me, tom, '3-1'), match(tom, me, '0-3'), match(tom, me, '3-2'), match(me, tom, '2-2')],
     'me',
   );
