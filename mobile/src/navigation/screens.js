@@ -5,8 +5,10 @@ import DeleteAccountScreen from '../features/account/screens/DeleteAccountScreen
 import ResetPasswordScreen from '../features/account/screens/ResetPasswordScreen';
 import SignInScreen from '../features/account/screens/SignInScreen';
 import BlockedScreen from '../features/blocks/screens/BlockedScreen';
+import ApproveManyScreen from '../features/confirmation/screens/ApproveManyScreen';
 import MatchDetailScreen from '../features/confirmation/screens/MatchDetailScreen';
 import ReviewCorrectionScreen from '../features/confirmation/screens/ReviewCorrectionScreen';
+import SettleTwinsScreen from '../features/confirmation/screens/SettleTwinsScreen';
 import SuggestCorrectionScreen from '../features/confirmation/screens/SuggestCorrectionScreen';
 import FeedbackScreen from '../features/feedback/screens/FeedbackScreen';
 import InboxScreen from '../features/inbox/screens/InboxScreen';
@@ -39,6 +41,8 @@ export const SCREENS = [
   screen('EditMatch', PLAYER, 'match/:id/edit', EditMatchScreen),
   screen('SuggestCorrection', PLAYER, 'match/:id/correct', SuggestCorrectionScreen),
   screen('ReviewCorrection', PLAYER, 'match/:id/review', ReviewCorrectionScreen),
+  screen('ApproveMany', PLAYER, 'confirm', ApproveManyScreen),
+  screen('SettleTwins', PLAYER, 'recorded-by-both', SettleTwinsScreen),
   screen('Inbox', PLAYER, 'inbox', InboxScreen),
   screen('EditProfile', PLAYER, 'profile', ProfileScreen),
   screen('ConfirmEmail', PLAYER, 'confirm-email', ConfirmEmailScreen),
