@@ -17,6 +17,7 @@ import EditMatchScreen from '../features/recording/screens/EditMatchScreen';
 import RecordMatchScreen from '../features/recording/screens/RecordMatchScreen';
 import PrivacyScreen from '../features/settings/screens/PrivacyScreen';
 import AddVenueScreen from '../features/venues/screens/AddVenueScreen';
+import CorrectVenueScreen from '../features/venues/screens/CorrectVenueScreen';
 import TabsNavigator from './TabsNavigator';
 
 // The stages of a sign-in at which a screen can be shown. A newcomer has no profile yet.
@@ -50,6 +51,7 @@ export const SCREENS = [
   screen('ChangePassword', PLAYER, 'change-password', ChangePasswordScreen),
   screen('Blocked', PLAYER, 'blocked', BlockedScreen),
   screen('Feedback', PLAYER, 'feedback', FeedbackScreen),
+  screen('CorrectVenue', PLAYER, 'venues/:id/correct', CorrectVenueScreen),
 
   screen('AddVenue', SIGNED_IN, 'add-venue', AddVenueScreen),
   screen('DeleteAccount', SIGNED_IN, 'delete-account', DeleteAccountScreen),
