@@ -15,9 +15,10 @@ const refusalFor = error => {
 export const createErrorHandler = log => (error, request, reply) => {
   const refusal = refusalFor(error);
   if (!refusal) log(`${request.method} ${request.routeOptions.url} failed`, error);
-  const { status, code, message, field, retryAfter } = refusal ?? new Refusal('server_error');
+  const { status, code, message, field, details, retryAfter } =
+    refusal ?? new Refusal('server_error');
   if (retryAfter) reply.header('retry-after', retryAfter);
-  reply.code(status).type('application/json').send({ error: { code, message, field } });
+  reply.code(status).type('application/json').send({ error: { code, message, field, details } });
 };
 
 export const notFoundHandler = async () => {
