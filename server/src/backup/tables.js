@@ -12,6 +12,7 @@ export const TABLES = {
   player_fragments: ['fragment', 'id'],
   venues: ['id'],
   venue_fragments: ['fragment', 'id'],
+  imports: ['id'],
   matches: ['id'],
   corrections: ['id'],
   edits: ['match_id', 'position'],
