@@ -30,7 +30,7 @@ export const previewDeletion = async (db, playerId) => {
     },
     kept: {
       matches: (await count('matches', playedBy(playerId))) - guest - orphaned,
-      venues: await count('venues', isPlayer('created_by')),
+      venues: await count('venues', isPlayer('created_by'), sql`listed = 1`),
     },
   };
 };
