@@ -13,7 +13,7 @@ export const partsOfDay = day => day.split('-').map(Number);
 export const isRealDay = day => {
   if (typeof day !== 'string' || !/^\d{4}-\d\d-\d\d$/.test(day)) return false;
   // Date rolls 30 February over into March, which the comparison catches.
-  return new Date(`${day}T00:00:00Z`).toJSON()?.startsWith(day) ?? false;
+  return new Date(`${day}T00:00:00Z`).getUTCDate() === Number(day.slice(8));
 };
 
 /** The day that this device's own calendar shows at that moment. */

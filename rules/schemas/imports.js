@@ -12,6 +12,11 @@ const areNames = names =>
 const areRoles = roles =>
   roles.length <= MAX_IMPORT_COLUMNS && roles.every(role => !role || COLUMN_ROLES.includes(role));
 
+const isVenueChoice = choice => {
+  const [, id] = choice.split(':');
+  return id === '' || fields.isId(id);
+};
+
 /** The query that goes with a file. */
 export const importSchema = object({
   id: clientId,
@@ -34,7 +39,7 @@ export const importSchema = object({
   venue_id: fields.id('Choose a venue from the list.', optional),
   venues: fields.field(
     list =>
-      !(typeof list === 'string' && list.split(',').every(p => fields.isId(p.split(':')[1]))) &&
+      !(typeof list === 'string' && list.split(',').every(isVenueChoice)) &&
       'List the chosen venues as key:id, with commas between them.',
     optional,
   ),

@@ -115,7 +115,7 @@ test('titles and totals among the results are skipped', async () => {
 
 test('dates that disagree on their order are asked about', async () => {
   const file = sheet('14/3/1985,Tom,3-1', '3/15/1985,Tom,3-1', '3/4/1985,Tom,3-1');
-  const details = { text: '3/4/1985', dmy: '1985-04-03', mdy: '1985-03-04' };
+  const details = { date_example: { text: '3/4/1985', dmy: '1985-04-03', mdy: '1985-03-04' } };
   await assert.rejects(read(file), { field: 'date_order', details });
   const [first, second, third] = await rowsOf(file, { dateOrder: 'dmy' });
   assert.deepEqual([first, third], ['1985-03-14 Tom 3-1', '1985-04-03 Tom 3-1']);

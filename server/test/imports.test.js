@@ -190,6 +190,15 @@ test("the player picks a venue for a file's, and for rows with none", async () =
   );
 });
 
+test('a namesake in the shared list can be turned down', async () => {
+  const [ann] = await server.players('Ann');
+  await ann.addVenue({ name: 'The Barn', city: 'Sydney', country: 'AU' });
+  const file = sheet('1985-03-04,Tom,3-1,The Barn');
+  const [{ key, venue }] = (await ok(send(ann, file, { dry_run: true }))).venues;
+  await ok(send(ann, file, { venues: `${key}:` }));
+  assert.deepEqual([venue.city, (await venuesOf(ann))[0].city], ['Sydney', '']);
+});
+
 test("an export leaves out what was declined, and keeps a deleted player's matches", async () => {
   const [ann, bob, gone, newAnn] = await server.players('Ann', 'Bob', 'Gone', 'Ann');
   await ann.decline(await bob.record(ann));

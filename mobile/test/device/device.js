@@ -10,6 +10,8 @@ const newPhone = () => ({
   /** Path → Buffer. */
   files: new Map(),
   folders: new Set(),
+  /** What the player will choose in the document picker: { name, bytes }, or null to cancel. */
+  document: null,
 
   /** 'granted', 'denied', or 'undecided' until the app asks. */
   permissions: { location: 'undecided', notifications: 'undecided' },

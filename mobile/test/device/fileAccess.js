@@ -15,7 +15,9 @@ export const fileAccess = {
       if (!device.folders.has(dirname(path))) throw new Error(`No folder for '${path}'.`);
       device.files.set(path, Buffer.from(data, encoding));
     },
+    readFile: async (path, encoding) => device.files.get(path).toString(encoding),
     unlink: async folder => {
+      if (device.files.delete(folder)) return;
       if (!device.folders.delete(folder)) throw new Error(`Failed to unlink '${folder}'.`);
       [...device.files.keys()]
         .filter(path => dirname(path) === folder)

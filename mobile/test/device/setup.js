@@ -4,6 +4,7 @@ import { appState } from './appState';
 import { asyncStorage } from './asyncStorage';
 import { dateDialog } from './dateDialog';
 import { resetDevice } from './device';
+import { documentPicker } from './documentPicker';
 import { fileAccess } from './fileAccess';
 import { androidPermissions, geolocation } from './geolocation';
 import { keychain } from './keychain';
@@ -19,6 +20,7 @@ const FAKES = {
   '@notifee/react-native': notifee,
   '@react-native-async-storage/async-storage': asyncStorage,
   '@react-native-community/netinfo': netinfo,
+  '@react-native-documents/picker': documentPicker,
   '@sentry/react-native': sentry,
   'react-native-file-access': fileAccess,
   'react-native-geolocation-service': geolocation,

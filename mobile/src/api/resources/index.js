@@ -6,6 +6,7 @@ export { corrections } from './corrections';
 export { feedback } from './feedback';
 export { guests } from './guests';
 export { history } from './history';
+export { imports } from './imports';
 export { matches } from './matches';
 export { players } from './players';
 export { profile } from './profile';

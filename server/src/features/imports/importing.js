@@ -28,7 +28,7 @@ const publicPlace = ({ key, name, city, country, venue }) => ({ key, name, city,
  * `keep`. Returns `{ rows, venues, added }`, with `rows` as JSON text.
  */
 const review = async (db, playerId, career, { venueId, venueChoices }, keep) => {
-  const fallback = venueId ? await chosenVenue(db, venueId, 'venue_id') : NO_VENUE;
+  const fallback = (await chosenVenue(db, venueId, 'venue_id')) ?? NO_VENUE;
   const places = await matchPlaces(db, playerId, career.places, venueChoices);
   const placeOf = row => places.get(row.place);
   const markDuplicates = createDuplicateMarker(db, playerId);

@@ -50,11 +50,12 @@ const onlyMatch = (place, namesakes) => {
 };
 
 export const chosenVenue = async (db, id, field) =>
-  findVenueSummary(db, await requireVenue(db, id, field));
+  id ? findVenueSummary(db, await requireVenue(db, id, field)) : null;
 
 /**
  * A file's places by their keys. Each gains `venue`, the one that it stands for or null, and `id`,
- * which its matches will name. `choices` maps a key to the id of a venue that the player picked.
+ * which its matches will name. `choices` maps a key to the id of a venue that the player picked, or
+ * to nothing where they keep the place as written.
  */
 export const matchPlaces = async (db, playerId, places, choices) => {
   const matched = new Map();

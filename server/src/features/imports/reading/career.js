@@ -55,7 +55,10 @@ export const readCareer = async (bytes, { answers, profileName, today }) => {
     givenNames,
     profileName,
   );
-  const order = answers.dateOrder ?? settleDateOrder(allNotes.map(note => note.date));
+  const dates = settleDateOrder(
+    allNotes.map(note => note.date),
+    answers.dateOrder,
+  );
   const myKeys = new Set(me.map(({ key }) => key));
 
   const rows = tables.flatMap((table, at) => {
@@ -63,7 +66,12 @@ export const readCareer = async (bytes, { answers, profileName, today }) => {
       notes[at].map(note => note.date),
       table.sheet !== undefined,
     );
-    const file = { order, doubtAbout, myKeys, myNames: [profileName, ...givenNames] };
+    const file = {
+      order: dates.date_order,
+      doubtAbout,
+      myKeys,
+      myNames: [profileName, ...givenNames],
+    };
     return table.rows.map(({ line }, index) => ({
       line,
       sheet: sheetsRead.size > 1 ? table.sheet : undefined,
@@ -80,7 +88,7 @@ export const readCareer = async (bytes, { answers, profileName, today }) => {
     rows,
     reading: {
       columns: found.columns,
-      date_order: order,
+      ...dates,
       me: me.map(({ name }) => name),
       players,
       unread_sheets: unread.map(({ name }) => name),

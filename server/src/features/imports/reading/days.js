@@ -35,19 +35,22 @@ export const possibleDays = (text, today) => {
 };
 
 /**
- * Whether the file puts the day or the month first, from all its `{ line, text, days }`. Asks where
- * that matters and the dates do not say, or disagree.
+ * Whether the file puts the day or the month first, from all its `{ line, text, days }`, with an
+ * example of a date to which that matters. Asks where the dates do not say, or disagree.
  */
-export const settleDateOrder = dates => {
+export const settleDateOrder = (dates, answer) => {
   const open = dates.find(({ days }) => days.length > 1);
-  if (!open) return null;
+  if (!open) return { date_order: null, date_example: null };
+  const readings = Object.fromEntries(open.days.map(({ order, day }) => [order, day]));
+  const date_example = { text: open.text, ...readings };
+
   const shown = new Set(dates.filter(({ days }) => days.length === 1).map(d => d.days[0].order));
   shown.delete(undefined);
-  if (shown.size === 1) return [...shown][0];
+  if (answer || shown.size === 1) return { date_order: answer ?? [...shown][0], date_example };
   throw invalid(
     'date_order',
     `The date ${quoted(open.text)} on line ${open.line} can be read two ways. Say whether the day or the month comes first.`,
-    { text: open.text, ...Object.fromEntries(open.days.map(({ order, day }) => [order, day])) },
+    { date_example },
   );
 };
 

@@ -4,6 +4,9 @@ import { Refusal } from '../../../http/refusal.js';
 import { batchesOf } from '../batches.js';
 import { readCareer } from './career.js';
 
+// csv-parse makes an Error of every row that is longer or shorter than the first, as under a title.
+Error.stackTraceLimit = 1;
+
 const ROWS_PER_BATCH = 500;
 
 // As text, rows cost the server nothing until it turns to them.

@@ -92,13 +92,11 @@ export const createRowReader = (layout, today) => {
       const problem = [unclear, day, opponent.problem, games, place].find(
         part => part instanceof Problem,
       );
-      const known = {
-        played_on: day instanceof Problem ? null : day,
-        opponent: (!unclear && opponent.name) || null,
-      };
-      if (problem) return { ...known, state: 'problem', message: problem.message };
-      const [mine, theirs] = isFirst ? games : games.toReversed();
-      return { ...known, state: 'new', my_games: mine, their_games: theirs, place };
+      const played_on = day instanceof Problem ? null : day;
+      const name = (!unclear && opponent.name) || null;
+      if (problem) return { state: 'problem', played_on, opponent: name, message: problem.message };
+      const [my_games, their_games] = isFirst ? games : games.toReversed();
+      return { state: 'new', played_on, opponent: name, my_games, their_games, place };
     },
   };
 };

@@ -22,6 +22,7 @@ const DURATION = /(?<!\d)\d{1,3} ?(?:minutes|mins?|m|')(?!\p{L})/gu;
 const TIE_BREAK = /(11-10|10-11) ?\(\d+-\d+\)/g;
 const PAIR = /(?<!\d)(\d{1,2}) ?(?:[-:/\\x]|(?:games? )?to|a|à|zu) ?(\d{1,2})(?!\d)/g;
 const FILLER = /^(games?|sets?|by|in|to|i|match)$/;
+const NUMBER_AND_WORD = /^\d\d?[-/. ]*\p{L}+[-/. \d]*$|^\p{L}+[-/. ]+\d\d?$/u;
 const DATE_OR_TIME =
   /^\d{1,4}([-/.:])\d\d?\1\d{1,4}(?: [\d: apm]+| ?[ap]m)?$|^0\d[-/.:]0\d$|^\d{5}$/;
 
@@ -45,7 +46,7 @@ const unreadable = text =>
   );
 
 const isDateOrTime = plain =>
-  DATE_OR_TIME.test(plain) || (/\d/.test(plain) && !plain.match(PAIR) && namesMonth(plain));
+  DATE_OR_TIME.test(plain) || (NUMBER_AND_WORD.test(plain) && namesMonth(plain));
 
 export const isTally = pair => Math.max(...pair) <= MAX_GAMES;
 

@@ -12,6 +12,8 @@ import { invalid } from '../../../http/refusal.js';
 import { anotherKind, tooManyRows } from './refusals.js';
 
 const SEPARATORS = [',', ';', '\t', '|'];
+// Excel can save a million of these under a table.
+const EMPTY_ROW = /^[,;\t ]+$/gm;
 const OPENING_LENGTH = 8192;
 // Titles and headings come on top of the rows that count.
 const MAX_LINES = 1.5 * MAX_IMPORT_ROWS;
@@ -45,7 +47,7 @@ const separatorOf = opening => {
 const readCsv = bytes => {
   const encoding = isUtf8(bytes) ? 'utf8' : chardet.detect(bytes.subarray(0, 16 * OPENING_LENGTH));
   if (!iconv.encodingExists(encoding)) throw anotherKind();
-  const text = iconv.decode(bytes, encoding).replace(/\r\n?/g, '\n');
+  const text = iconv.decode(bytes, encoding).replace(/\r\n?/g, '\n').replace(EMPTY_ROW, '');
   const opening = text.slice(0, OPENING_LENGTH);
   if (NOT_A_TABLE.test(opening)) throw anotherKind();
 
