@@ -16,6 +16,7 @@ import { useLargeText } from '../../../theme/useLargeText';
 import { formatWeekday } from '../../../utils/days';
 import { sidesOf, venueLabel } from '../../../utils/matchText';
 import BlockPlayer from '../../blocks/components/BlockPlayer';
+import ReportPlayer from '../../feedback/components/ReportPlayer';
 import { shareMessage } from '../../guests/shareMessage';
 import { useAlertsRead } from '../../inbox/useAlertsRead';
 import { withMatch } from '../../matches/components/withMatch';
@@ -83,7 +84,12 @@ const MatchDetailScreen = ({ match, me }) => {
       </Card>
       {!match.unsent && <MatchHistory match={match} me={me} />}
       {pair && <OwnActions secondary match={match} me={me} />}
-      {rival.id && !rival.deleted && !match.unsent && <BlockPlayer player={rival} />}
+      {rival.id && !rival.deleted && !match.unsent && (
+        <>
+          <BlockPlayer player={rival} />
+          <ReportPlayer player={rival} />
+        </>
+      )}
     </Screen>
   );
 };
