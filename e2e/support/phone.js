@@ -24,7 +24,7 @@ const openTab = async (context, url, { textScale, path }) => {
   const role = (kind, name) => page.getByRole(kind, named(name));
   const text = words => page.getByText(words, { exact: true }).and(inView);
   const control = name =>
-    ['radio', 'tab', 'checkbox'].reduce(
+    ['radio', 'tab', 'checkbox', 'switch'].reduce(
       (any, kind) => any.or(role(kind, name)),
       role('button', name),
     );
