@@ -11,10 +11,11 @@ import Pill from '../../../components/Pill';
 import PillRow from '../../../components/PillRow';
 import Text from '../../../components/Text';
 import { selectPlayerId } from '../../../data/session/sessionSlice';
-import { selectPickableRivals, taggedName } from '../../../data/timeline/rivals';
+import { taggedName } from '../../../data/timeline/rivals';
 import { useLargeText } from '../../../theme/useLargeText';
 import { formatNearDay } from '../../../utils/days';
 import OpponentSheet from '../../players/components/OpponentSheet';
+import { usePickableRivals } from '../../players/usePickableRivals';
 import VenueField from '../../venues/components/VenueField';
 import { opponentFields } from '../entry';
 import DateSheet from './DateSheet';
@@ -39,7 +40,7 @@ const ResultFields = ({ form, role }) => {
   const values = useWatch({ control: form.control });
   const { errors } = useFormState({ control: form.control });
   const me = useSelector(selectPlayerId);
-  const recent = useSelector(selectPickableRivals).slice(0, RECENT_RIVALS);
+  const recent = usePickableRivals().slice(0, RECENT_RIVALS);
   const largeText = useLargeText();
   const [sheet, setSheet] = useState(null);
 
