@@ -7,6 +7,7 @@ import { selectPlayerId, sessionEnded } from '../session/sessionSlice';
  * `{ id, owner, kind, order, queued_at, body, venue?, revised?, held? }`: its kind is 'match',
  * 'venue' or 'deletion', and `held` is the reason it waits for its player instead of for a signal.
  * A `revised` match has its `earlier` bodies, and the `seenVersion` that it may overwrite.
+ * After a restore, lostMatches.js also keeps items of the kind 'history' here, which are never sent.
  */
 const outboxSlice = createSlice({
   name: 'outbox',
@@ -37,7 +38,12 @@ export const selectOutbox = createSelector(
   (items, playerId) => items.filter(({ owner }) => owner === playerId),
 );
 
-export const selectItem = (state, id) => selectOutbox(state).find(item => item.id === id);
+const selectItemsById = createSelector(
+  [selectOutbox],
+  items => new Map(items.map(item => [item.id, item])),
+);
+
+export const selectItem = (state, id) => selectItemsById(state).get(id);
 
 export const selectUnsentCount = state =>
   selectOutbox(state).filter(({ kind }) => kind === 'match').length;
