@@ -1,6 +1,7 @@
 import {
   guestLinkSchema,
   guestSchema,
+  linkSchema,
   renameSchema,
   tokenSchema,
   unlinkSchema,
@@ -9,7 +10,7 @@ import { validate } from '../../../../rules/schemas/validate.js';
 import { perHour } from '../../http/limits.js';
 import { withAccountLocked } from '../../players/locks.js';
 import { acceptInvitation, createInvitation, previewInvitation } from './invitations.js';
-import { linkGuest, unlinkGuest } from './linking.js';
+import { linkGuest, linkMatches, unlinkGuest } from './linking.js';
 import { listLinks } from './links.js';
 import { listOpenInvitations, revokeInvitations } from './open-invitations.js';
 import { renameGuest } from './renaming.js';
@@ -25,6 +26,7 @@ export const guestRoutes = (app, { db, settings }) => {
       return db.longWrite(lane => change(lane, player.id, request, settings));
     };
 
+  app.post('/matches/link', longWrite(linkMatches, linkSchema));
   app.post('/guests/link', limited, longWrite(linkGuest, guestLinkSchema));
   app.post('/guests/unlink', limited, longWrite(unlinkGuest, unlinkSchema));
   app.post('/guests/rename', limited, longWrite(renameGuest, renameSchema));
