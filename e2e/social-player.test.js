@@ -9,6 +9,7 @@ import { listsMatches } from './support/assertions.js';
 import { journey } from './support/journey.js';
 import * as moves from './support/moves.js';
 import { regulars } from './support/scenes.js';
+import { share, withShareSheet } from './support/sharing.js';
 import { eventually } from './support/waiting.js';
 
 const NEW_PASSWORD = 'a boast and a drop';
@@ -21,19 +22,8 @@ const withMailbox = async () => {
   return { ...server, mailbox, close: () => server.close().finally(mailbox.close) };
 };
 
-/** Stands in for the phone's share sheet. */
-const withShareSheet = context =>
-  context.addInitScript(() => {
-    window.shared = [];
-    navigator.share = async ({ text }) => window.shared.push(text);
-  });
-
-const share = async phone => {
-  await phone.tap('Share');
-  return (await phone.page.waitForFunction(() => window.shared.pop())).jsonValue();
-};
-
 const askForCode = async (phone, email) => {
+  await moves.switchTo(phone, 'Sign in');
   await phone.tap('Reset password');
   await phone.type('E-mail', email);
   await phone.tap('Send code');
@@ -63,11 +53,7 @@ journey('a first match against a friend, who joins later and confirms it', async
   await sams.tap('Save');
   await sams.sees('Pending · not on the app');
   const where = 'at Town Baths on 4 May 2024';
-  const app = `${scene.server.url}/app/`;
-  assert.equal(
-    await share(sams),
-    `I recorded our squash match: I beat you 2-1 ${where}. Join Squash Match Record to confirm it: ${app}`,
-  );
+  assert.equal(await share(sams), `Squash: I beat Jo 2-1 ${where}.`);
 
   const jos = await scene.newPhone();
   await moves.signUp(jos, { email: 'jo@example.com', name: 'Jo March' });
@@ -78,7 +64,7 @@ journey('a first match against a friend, who joins later and confirms it', async
   await sams.sees('Pending · waiting for Jo March');
   assert.equal(
     await share(sams),
-    `I beat you 2-1 ${where}. Please confirm the result in Squash Match Record: ${app}`,
+    `I beat you 2-1 ${where}. Please confirm the result in Squash Match Record: ${sams.page.url()}`,
   );
 
   await jos.refresh();
@@ -92,7 +78,7 @@ journey('a first match against a friend, who joins later and confirms it', async
 
 journey("one of a guest's matches can be linked, and then all the rest", async scene => {
   const [sam, zoe] = await scene.players('Sam Okafor', 'Zoë Hart');
-  for (const [day, guest] of ['Zoë', 'zoe', 'ZOE', 'Old Bob'].entries()) {
+  for (const [day, guest] of ['Zoë', 'zoë', 'ZOË', 'Old Bob'].entries()) {
     await sam.record(guest, { played_on: `2024-05-0${4 - day}` });
   }
   const phone = await scene.phoneOf(sam);
@@ -187,6 +173,7 @@ journey('sign-in suits password managers, and says when an address is taken', as
   const [sam] = await scene.players('Sam Okafor');
   const phone = await scene.newPhone();
   const attribute = (field, name) => phone.field(field).getAttribute(name);
+  await moves.switchTo(phone, 'Sign in');
   assert.equal(await attribute('E-mail', 'autocomplete'), 'username');
   assert.equal(await attribute('Password', 'autocomplete'), 'current-password');
   assert.equal(await attribute('Password', 'type'), 'password');

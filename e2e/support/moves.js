@@ -10,7 +10,14 @@ export { PASSWORD };
 
 export const atHome = phone => phone.role('button', 'Record match').waitFor();
 
+/** A first launch opens on "Sign up", and a later one on "Sign in". */
+export const switchTo = async (phone, mode) => {
+  const choice = phone.role('tab', mode);
+  if ((await choice.getAttribute('aria-selected')) !== 'true') await phone.tap(choice);
+};
+
 export const submitSignIn = async (phone, { email, password = PASSWORD }) => {
+  await switchTo(phone, 'Sign in');
   await phone.type('E-mail', email);
   await phone.type('Password', password);
   await phone.tap(phone.role('button', 'Sign in'));
@@ -28,16 +35,16 @@ export const chooseCountry = async (phone, country) => {
 };
 
 export const createAccount = async (phone, email) => {
-  await phone.tap('Sign up');
+  await switchTo(phone, 'Sign up');
   await phone.type('E-mail', email);
   await phone.type('Password', PASSWORD);
   await phone.tap('Create account');
 };
 
-export const signUp = async (phone, { email, name, country = 'United Kingdom' }) => {
+export const signUp = async (phone, { email, name, country }) => {
   await createAccount(phone, email);
   await phone.type('Display name', name);
-  await chooseCountry(phone, country);
+  if (country) await chooseCountry(phone, country);
   await phone.tap('Save profile');
   await atHome(phone);
 };
@@ -131,7 +138,12 @@ export const suggestCorrection = async (phone, { note, ...result }) => {
   await phone.sees(/^Disputed · waiting for /);
 };
 
-export const atSignIn = phone => phone.role('button', 'Reset password').waitFor();
+export const openGuests = async phone => {
+  await phone.tap('Settings');
+  await phone.tap(/^Guests/);
+};
+
+export const atSignIn = phone => phone.role('tab', 'Sign in').waitFor();
 
 export const signOut = async phone => {
   await phone.tap('Settings');

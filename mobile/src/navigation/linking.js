@@ -1,29 +1,35 @@
-import { LINKING, openedAt } from '../services/links';
+import { getStateFromPath } from '@react-navigation/native';
+
+import { ADDRESS_BAR } from '../services/links';
 import { SCREENS } from './screens';
 
-const DELETE_ACCOUNT = 'delete-account';
+const PATHS = {
+  ...Object.fromEntries(SCREENS.map(({ name, path }) => [name, path])),
+  Tabs: {
+    path: '',
+    screens: {
+      Home: '',
+      Venues: 'venues',
+      Statistics: 'statistics',
+      Community: 'community',
+      Settings: 'settings',
+    },
+  },
+};
 
 /** The addresses of the browser build. Back from any of them leads to `firstScreen`. */
 export const linkingFrom = firstScreen => ({
-  ...LINKING,
-  config: {
-    path: LINKING.path,
-    initialRouteName: firstScreen,
-    screens: {
-      ...Object.fromEntries(SCREENS.map(({ name, path }) => [name, path])),
-      Tabs: {
-        path: '',
-        screens: {
-          Home: '',
-          Venues: 'venues',
-          Statistics: 'statistics',
-          Community: 'community',
-          Settings: 'settings',
-        },
-      },
-    },
-  },
+  ...ADDRESS_BAR,
+  config: { path: ADDRESS_BAR.path, initialRouteName: firstScreen, screens: PATHS },
 });
 
-/** Whether the app was opened at the published address for deleting an account. */
-export const openedToDelete = () => openedAt() === DELETE_ACCOUNT;
+/** Where a link leads, as `{ screen, params }` and an invitation's `token`, or null. */
+export const destinationOf = link => {
+  const [path, fragment = ''] = link.split('#');
+  const route = path && getStateFromPath(path, { screens: PATHS })?.routes[0];
+  if (!route) return null;
+  if (route.state) return { screen: route.name, params: { screen: route.state.routes[0].name } };
+  // A message may have put a full stop or a bracket after the token.
+  const token = route.name === 'Invitation' ? /^[\w-]*/.exec(fragment)[0] : undefined;
+  return token === '' ? null : { screen: route.name, params: route.params, token };
+};

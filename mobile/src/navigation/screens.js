@@ -1,3 +1,4 @@
+import { selectPlayerId, selectProfile } from '../data/session/sessionSlice';
 import ChangeEmailScreen from '../features/account/screens/ChangeEmailScreen';
 import ChangePasswordScreen from '../features/account/screens/ChangePasswordScreen';
 import ConfirmEmailScreen from '../features/account/screens/ConfirmEmailScreen';
@@ -11,7 +12,9 @@ import ReviewCorrectionScreen from '../features/confirmation/screens/ReviewCorre
 import SettleTwinsScreen from '../features/confirmation/screens/SettleTwinsScreen';
 import SuggestCorrectionScreen from '../features/confirmation/screens/SuggestCorrectionScreen';
 import FeedbackScreen from '../features/feedback/screens/FeedbackScreen';
+import GuestsScreen from '../features/guests/screens/GuestsScreen';
 import InboxScreen from '../features/inbox/screens/InboxScreen';
+import InvitationScreen from '../features/invitations/screens/InvitationScreen';
 import ProfileScreen from '../features/profile/screens/ProfileScreen';
 import EditMatchScreen from '../features/recording/screens/EditMatchScreen';
 import RecordMatchScreen from '../features/recording/screens/RecordMatchScreen';
@@ -45,6 +48,8 @@ export const SCREENS = [
   screen('ApproveMany', PLAYER, 'confirm', ApproveManyScreen),
   screen('SettleTwins', PLAYER, 'recorded-by-both', SettleTwinsScreen),
   screen('Inbox', PLAYER, 'inbox', InboxScreen),
+  screen('Guests', PLAYER, 'guests', GuestsScreen),
+  screen('Invitation', PLAYER, 'invite', InvitationScreen),
   screen('EditProfile', PLAYER, 'profile', ProfileScreen),
   screen('ConfirmEmail', PLAYER, 'confirm-email', ConfirmEmailScreen),
   screen('ChangeEmail', PLAYER, 'change-email', ChangeEmailScreen),
@@ -60,3 +65,11 @@ export const SCREENS = [
 ];
 
 export const screensOf = stage => SCREENS.filter(({ stages }) => stages.includes(stage));
+
+export const isShownAt = (stage, screenName) =>
+  screensOf(stage).some(({ name }) => name === screenName);
+
+export const selectStage = state => {
+  if (!selectPlayerId(state)) return 'signedOut';
+  return selectProfile(state) ? 'player' : 'newcomer';
+};

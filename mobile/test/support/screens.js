@@ -37,6 +37,7 @@ export const type = async (label, text) =>
 export const comeBack = () => act(async () => setAppState('active'));
 
 export const signIn = async ({ email, password }) => {
+  await tap('Sign in', 'tab');
   await type('E-mail', email);
   await type('Password', password);
   await tap('Sign in');

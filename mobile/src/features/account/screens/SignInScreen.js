@@ -8,15 +8,17 @@ import Button from '../../../components/Button';
 import Card from '../../../components/Card';
 import FieldError from '../../../components/FieldError';
 import Logo from '../../../components/Logo';
-import Notice from '../../../components/Notice';
 import Screen from '../../../components/Screen';
 import SegmentedControl from '../../../components/SegmentedControl';
 import Text from '../../../components/Text';
 import { signIn, signUp } from '../../../data/account/accountThunks';
+import { selectFirstLaunch } from '../../../data/launch/firstLaunchSlice';
+import { selectPendingLink } from '../../../data/launch/pendingLinkSlice';
 import { useSaving } from '../../../data/requests/useSaving';
 import { selectLastSignOut } from '../../../data/session/lastSignOutSlice';
 import { radius, spacing } from '../../../theme';
 import { useSchemaForm } from '../../../utils/useSchemaForm';
+import LinkNotice from '../components/LinkNotice';
 import EmailField from '../components/EmailField';
 import PasswordField from '../components/PasswordField';
 import SignOutNotice from '../components/SignOutNotice';
@@ -26,11 +28,15 @@ const MODES = [
   [true, 'Sign up'],
 ];
 
-const SignInScreen = ({ navigation, route }) => {
+const SignInScreen = ({ navigation }) => {
   const dispatch = useDispatch();
   const insets = useSafeAreaInsets();
   const justLeft = useSelector(selectLastSignOut);
-  const [isNew, setIsNew] = useState(false);
+  const firstLaunch = useSelector(selectFirstLaunch);
+  const link = useSelector(selectPendingLink);
+  const [chosen, setChosen] = useState(null);
+  // Any link but an invitation is for someone who has an account.
+  const isNew = chosen ?? (firstLaunch && !justLeft && (!link || Boolean(link.token)));
   const form = useSchemaForm(isNew ? signUpSchema : signInSchema, { email: '', password: '' });
   const { save, saving } = useSaving({ form });
 
@@ -38,7 +44,7 @@ const SignInScreen = ({ navigation, route }) => {
     save(() => dispatch((isNew ? signUp : signIn)(values)).unwrap()),
   );
   const switchTo = mode => {
-    setIsNew(mode);
+    setChosen(mode);
     form.clearErrors();
   };
 
@@ -57,9 +63,7 @@ const SignInScreen = ({ navigation, route }) => {
         </Text>
       </View>
       <SignOutNotice />
-      {route.params?.toDelete && !justLeft && (
-        <Notice tone="muted" message="Sign in to delete your account." />
-      )}
+      <LinkNotice />
       <Card role="form" style={styles.card}>
         <SegmentedControl
           label="Sign in or sign up"

@@ -25,8 +25,8 @@ const GuestSheet = ({ name, onPick, onClose }) => {
         onSubmitEditing={submit}
       />
       <Text kind="detail" tone="muted">
-        Only you see these matches, and they stay Not Validated. If this person joins, you can link
-        the matches to their account.
+        Only you see these matches, and they stay Not Validated. After saving, you can invite this
+        person to confirm them.
       </Text>
       <Button label="Use this name" onPress={submit} />
     </Sheet>

@@ -1,0 +1,51 @@
+import { useMemo, useState } from 'react';
+import { useSelector } from 'react-redux';
+
+import { fold } from '../../../../../rules/text';
+import ListStatus from '../../../components/ListStatus';
+import Row from '../../../components/Row';
+import SearchSheet from '../../../components/SearchSheet';
+import { namedLike } from '../../../data/timeline/rivals';
+import { matchCount } from '../../../utils/words';
+import { selectGuests } from '../guestList';
+
+const wordsOf = ({ display_name }) =>
+  display_name
+    .split(/[\s.,]+/)
+    .map(fold)
+    .filter(word => word.length > 1);
+
+/** The other guests, with those who share a word of the name first: Tom Reed for T. Reed. */
+const likeliestFirst = (guests, guest) => {
+  const words = wordsOf(guest);
+  const others = guests.filter(({ key }) => key !== guest.key);
+  const alike = others.filter(other => wordsOf(other).some(word => words.includes(word)));
+  return [...new Set([...alike, ...others])];
+};
+
+const MergePickerSheet = ({ guest, onPick, onClose }) => {
+  const guests = useSelector(selectGuests);
+  const [query, setQuery] = useState('');
+  const others = useMemo(() => likeliestFirst(guests, guest), [guests, guest]);
+  return (
+    <SearchSheet
+      title={`Merge ${guest.display_name} with`}
+      searchLabel="Search your other guests"
+      query={query}
+      onQuery={setQuery}
+      onClose={onClose}
+      data={namedLike(others, query)}
+      renderItem={({ item }) => (
+        <Row
+          initial={item.display_name}
+          title={item.display_name}
+          subtitle={matchCount(item.played)}
+          onPress={() => onPick(item)}
+        />
+      )}
+      ListEmptyComponent={<ListStatus note="No other guest has that name." />}
+    />
+  );
+};
+
+export default MergePickerSheet;

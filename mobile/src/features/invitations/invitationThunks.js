@@ -1,0 +1,18 @@
+import { invitationChecked } from '../../data/launch/pendingLinkSlice';
+import { syncHistory } from '../../data/sync/historySync';
+import { selectWaiting } from '../../data/timeline/timeline';
+import { thunk } from '../../utils/thunk';
+
+/** Resolves to the server's reply, with the inviter's results that are then `waiting` on this phone. */
+export const acceptInvitation = thunk('invitations/accept', async (token, tools) => {
+  const reply = await tools.api.guests.acceptInvitation(token).catch(error => {
+    if (error.code === 'not_found') tools.dispatch(invitationChecked({ token, dead: true }));
+    // Each refusal says why, and trying again would not help.
+    throw Object.assign(error, { lasting: error.final });
+  });
+  await tools.dispatch(syncHistory());
+  const waiting = selectWaiting(tools.getState()).filter(
+    ({ recorder_id }) => recorder_id === reply.inviter_id,
+  );
+  return { ...reply, waiting };
+});
