@@ -4,7 +4,7 @@ import { tapping } from '../support/steps.js';
 export default {
   player: ({ server }) => signUpPlayer(server.url, { name: null }),
   stops: {
-    'ProfileScreen, setting up': tapping('Save profile', 'Choose a country.'),
+    'ProfileScreen, setting up': tapping('Save profile', 'Display name is required.'),
     CountryField: tapping(/^Country:/, 'Albania'),
     'VenueSheet, empty': tapping('Close', /^Home venue/, /^No venues yet/),
     'AddVenueScreen, with errors': tapping('Venue not listed', 'Save venue', 'City is required.'),

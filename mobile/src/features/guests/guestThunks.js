@@ -36,6 +36,7 @@ const readdress = (tools, items, opponent) =>
       body: { ...item.body, opponent_id: null, guest_name: null, ...opponent },
       linkedFrom: opponent.opponent_id && item.body.guest_name,
       revised: true,
+      earlier: [...(item.earlier ?? []), item.body],
     })),
   );
 

@@ -5,8 +5,8 @@ import { fold } from '../../../../../rules/text';
 import ListStatus from '../../../components/ListStatus';
 import Row from '../../../components/Row';
 import SearchSheet from '../../../components/SearchSheet';
-import { namedLike } from '../../../data/timeline/rivals';
 import { matchCount } from '../../../utils/words';
+import { namedLike } from '../../players/namedLike';
 import { selectGuests } from '../guestList';
 
 const wordsOf = ({ display_name }) =>

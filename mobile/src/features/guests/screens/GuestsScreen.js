@@ -9,9 +9,9 @@ import ScreenContainer, { contentStyle } from '../../../components/ScreenContain
 import SearchBox from '../../../components/SearchBox';
 import SegmentedControl from '../../../components/SegmentedControl';
 import { selectHistoryComplete } from '../../../data/history/historySlice';
-import { namedLike } from '../../../data/timeline/rivals';
 import { spacing } from '../../../theme';
 import HistoryLoading from '../../matches/components/HistoryLoading';
+import { namedLike } from '../../players/namedLike';
 import GuestCard from '../components/GuestCard';
 import LinkCard from '../components/LinkCard';
 import { selectGuests, selectLinks } from '../guestList';
