@@ -19,8 +19,10 @@ import { rereadOutbox } from './rereadOutbox';
 const RETRY_MS = { first: 4000, longest: 20000 };
 const TOO_MANY_REQUESTS = 429;
 
-export const bodyOf = entry =>
-  Object.fromEntries(['id', ...ENTRY_FIELDS].map(field => [field, entry[field] ?? null]));
+export const bodyOf = entry => ({
+  ...Object.fromEntries(['id', ...ENTRY_FIELDS].map(field => [field, entry[field] ?? null])),
+  ...(entry.distinct_from?.length > 0 && { distinct_from: entry.distinct_from }),
+});
 
 /** A name is kept while a queued match needs it, unless its player is known to have left. */
 export const forgetUnneededNames = ({ dispatch, getState }) => {

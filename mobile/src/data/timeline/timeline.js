@@ -46,7 +46,7 @@ export const selectTimeline = createSelector(
         kept: false,
         corrections: [],
         edits: [],
-        distinct_from: [],
+        distinct_from: item.body.distinct_from ?? [],
         created_at: item.queued_at,
         unsent: true,
         held: item.held,

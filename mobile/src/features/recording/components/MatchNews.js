@@ -13,7 +13,7 @@ const opponentChange = (before, after, me) => {
 const MatchNews = ({ seen, match, me, verb = 'Now' }) => {
   const correction = openCorrectionOf(match);
   const name = rivalOf(match, me).display_name;
-  const changes = [...opponentChange(seen, match, me), ...differences(match, seen, match)];
+  const changes = [...opponentChange(seen, match, me), ...differences(match, seen, match, me)];
   return (
     <>
       <Changes changes={changes} verb={verb} />
@@ -23,7 +23,10 @@ const MatchNews = ({ seen, match, me, verb = 'Now' }) => {
       {correction && match.recorder_id === me && (
         <>
           <Text kind="label">{`${name} suggested a correction.`}</Text>
-          <Changes changes={differences(match, correction.previous, correction)} verb="Suggested" />
+          <Changes
+            changes={differences(match, correction.previous, correction, me)}
+            verb="Suggested"
+          />
           {correction.note ? <Text kind="detail">{`“${correction.note}”`}</Text> : null}
         </>
       )}

@@ -38,8 +38,8 @@ const EditMatchScreen = ({ match, me, navigation }) => {
         });
       }
       return isAnotherMeeting(unconfirmed ?? match, entry)
-        ? sameDay.beforeSaving(entry, () => store(name, entry))
-        : store(name, entry);
+        ? sameDay.beforeSaving(entry, answer => store(name, { ...entry, ...answer }))
+        : store(name, { ...entry, distinct_from: match.distinct_from });
     });
   const button = (name, props) => (
     <Button

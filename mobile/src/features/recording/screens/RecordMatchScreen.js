@@ -52,9 +52,9 @@ const RecordMatchScreen = ({ navigation }) => {
     });
 
   const recordNewMeeting = (name, entry) =>
-    sameDay.beforeSaving(entry, () => {
+    sameDay.beforeSaving(entry, answer => {
       form.setValue('id', entry.id);
-      record(name, entry);
+      record(name, { ...entry, ...answer });
     });
 
   const askWhichIsMeant = (name, entry) =>
@@ -75,7 +75,7 @@ const RecordMatchScreen = ({ navigation }) => {
       if (leaving || saving) return;
       if (!unconfirmed) recordNewMeeting(name, entry);
       else if (isAnotherMeeting(unconfirmed, entry)) askWhichIsMeant(name, entry);
-      else record(name, entry);
+      else record(name, { ...unconfirmed, ...entry });
     });
   const button = (name, props) => (
     <Button {...props} busy={saving === name} onPress={submit(name)} />
