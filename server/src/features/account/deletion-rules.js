@@ -122,7 +122,9 @@ export const DELETION_RULES = {
 
   venue_fragments: holdsNoPlayer,
   activity: holdsNoPlayer,
+  backups: holdsNoPlayer,
   epoch: holdsNoPlayer,
+  write_probes: holdsNoPlayer,
   // Results alone, which stay or go with their match.
   edits: holdsNoPlayer,
 };
