@@ -4,6 +4,7 @@
 import { sql } from 'kysely';
 
 import { timestamp } from '../../db/values.js';
+import { eraseImports } from '../imports/past-imports.js';
 import { announceMatchesOf, playedBy } from '../matches/sides.js';
 import { indexPlayerName } from '../profile/search.js';
 import { clearAttempts } from './attempts.js';
@@ -67,6 +68,7 @@ export const DELETION_RULES = {
     await announceMatchesOf(trx, id);
   },
 
+  imports: eraseImports,
   removals: erase('removals', 'player_id'),
   deleted_matches: disown('deleted_matches', 'recorder_id'),
   venues: disown('venues', 'created_by'),

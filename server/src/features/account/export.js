@@ -10,6 +10,7 @@ import { listBlocked } from '../../players/blocks.js';
 import { feedbackOf } from '../feedback/feedback.js';
 import { invitationsOf } from '../guests/invitations.js';
 import { listLinks } from '../guests/links.js';
+import { importsOf } from '../imports/past-imports.js';
 import { alertPage } from '../inbox/alerts.js';
 import { historyPage } from '../matches/history.js';
 import { findProfile } from '../profile/profiles.js';
@@ -59,6 +60,7 @@ const SECTIONS = {
   venues: (db, id) => selectVenuesAddedBy(db, id).select('created_at').execute(),
   blocks: listBlocked,
   feedback: feedbackOf,
+  imports: importsOf,
   invitations: invitationsOf,
   guest_links: listLinks,
 };
