@@ -2,29 +2,20 @@ import { clearNotifications } from '../../services/notifications';
 import { clearSharedFiles } from '../../services/sharing';
 import { clearToken, readToken, saveToken } from '../../services/tokenStorage';
 import { thunk } from '../../utils/thunk';
-import { historyClaimed, selectHistory } from '../history/historySlice';
+import { historyClaimed } from '../history/historySlice';
 import { selectOutbox, selectUnsentCount } from '../outbox/outboxSlice';
 import { fetchProfile } from '../profile/profileThunks';
-import { holdLostMatches } from '../sending/lostMatches';
+import { setHistoryAside } from '../sending/lostMatches';
 import { discardMatch } from '../sending/sendingThunks';
 import { selectPlayerId, sessionEnded, sessionStarted } from '../session/sessionSlice';
 import { setPassword } from './passwordWrites';
 import { retireToken } from './retiredTokens';
 
-// A phone's clock and the server's can be a time zone apart.
-const CLOCK_SLACK_MS = 24 * 60 * 60 * 1000;
-
-/** A backup that is older than this sign-in has none of these. */
-const selectSinceSignIn = state =>
-  selectHistory(state).filter(
-    ({ created_at }) => Date.parse(created_at) > state.session.startedAt - CLOCK_SLACK_MS,
-  );
-
 export const endSession = thunk('account/leave', async (reason, tools) => {
   const { api, dispatch, getState, flushStorage } = tools;
   const playerId = selectPlayerId(getState());
   api.setToken(null);
-  if (reason === 'restored') await dispatch(holdLostMatches(selectSinceSignIn(getState())));
+  if (reason === 'restored') await dispatch(setHistoryAside());
   dispatch(sessionEnded({ playerId, reason, unsent: selectUnsentCount(getState()) }));
   await Promise.all([flushStorage(), clearNotifications(), clearSharedFiles()]);
   // Last, so that a wipe which is cut short meets the same 401 again and finishes.
@@ -67,7 +58,7 @@ const startSession = async ({ api, dispatch, flushStorage }, { token, profile_id
     const profile = await fetchProfile(api);
     await saveToken(`${playerId} ${token}`);
     dispatch(historyClaimed(playerId));
-    dispatch(sessionStarted({ playerId, profile, startedAt: Date.now() }));
+    dispatch(sessionStarted({ playerId, profile }));
   } catch (error) {
     api.setToken(null);
     throw error;

@@ -10,7 +10,7 @@ export const sessionEnded = createAction('session/ended');
 
 const sessionSlice = createSlice({
   name: 'session',
-  initialState: { playerId: null, profile: null, startedAt: null },
+  initialState: { playerId: null, profile: null },
   reducers: {
     profileReceived: (state, { payload }) => {
       // An unchanged profile must not cost a write to storage.

@@ -20,7 +20,7 @@ const SignOutNotice = () => {
     return (
       <Notice
         title="You are signed out"
-        message="The server was restored from a backup. Sign in again, and this phone offers to resend what it lost."
+        message="The server was restored from a backup. Sign in again, or sign up with the same e-mail if your account is gone. This phone has kept your matches, and will offer to resend any that were lost."
       />
     );
   }
