@@ -48,6 +48,12 @@ const SettingsScreen = ({ navigation }) => {
         <DetailRow label="Your tag, among namesakes" value={playerTag(profile.id)} />
       </Card>
       <Card title="Your record">
+        <Row
+          icon="file-import-outline"
+          title="Import matches"
+          subtitle="From a spreadsheet, or undo an import"
+          {...to('Import')}
+        />
         <ExportRows />
       </Card>
       <Card title="E-mail and password">
