@@ -8,8 +8,19 @@ import { briefVenue, selectChosenVenue, venueChosen } from '../../../data/venues
 import { venueLabel } from '../../../utils/matchText';
 import VenueSheet from './VenueSheet';
 
-/** Chooses a venue, going by way of Add venue when it is not listed. */
-const VenueField = ({ label, venue, country, error, onChange }) => {
+/**
+ * Chooses a venue, going by way of Add venue when it is not listed. Adding one starts from
+ * `suggestion`, its `{ name, city }`.
+ */
+const VenueField = ({
+  label,
+  prompt = 'Choose a venue',
+  venue,
+  country,
+  suggestion,
+  error,
+  onChange,
+}) => {
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const field = useId();
@@ -38,7 +49,12 @@ const VenueField = ({ label, venue, country, error, onChange }) => {
   };
   const add = name => {
     setOpen(false);
-    navigation.navigate('AddVenue', { field, name, ...(country && { country }) });
+    navigation.navigate('AddVenue', {
+      field,
+      ...suggestion,
+      ...(name && { name }),
+      ...(country && { country }),
+    });
   };
 
   return (
@@ -47,7 +63,7 @@ const VenueField = ({ label, venue, country, error, onChange }) => {
         icon="map-marker"
         label={label}
         value={venue && venueLabel(venue)}
-        prompt="Choose a venue"
+        prompt={prompt}
         error={error}
         onPress={() => setOpen(true)}
       />
