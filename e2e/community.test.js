@@ -32,19 +32,32 @@ journey('the chart stays readable with 60 countries', async scene => {
   );
 });
 
-journey('earlier periods can be chosen, and a year adds up published months only', async scene => {
-  const lastYear = Number(TODAY.slice(0, 4)) - 1;
-  const phone = await atCommunity(scene, [
-    ['EG', `${lastYear}-01`, 6],
-    ['EG', `${lastYear}-02`, 4],
-    ['EG', `${lastYear}-12`, 5],
-  ]);
-  await phone.sees(/^A country appears once it has 5 approved matches in a month/);
-  await phone.disables('Later month');
-  for (let month = Number(TODAY.slice(5, 7)); month > 0; month -= 1)
-    await phone.tap('Earlier month');
-  await phone.sees(`December ${lastYear}`);
+journey(
+  'it opens on the latest month with figures, and a year says what it leaves out',
+  async scene => {
+    const lastYear = Number(TODAY.slice(0, 4)) - 1;
+    const phone = await atCommunity(scene, [
+      ['EG', `${lastYear}-01`, 6],
+      ['EG', `${lastYear}-02`, 4],
+      ['EG', `${lastYear}-12`, 5],
+    ]);
+    await phone.sees(/^A country appears once it has 5 approved matches in a month/);
+    await phone.loses(/picked out/);
+    await phone.sees(`December ${lastYear}`);
+    await phone.role('img', /Egypt: 5$/).waitFor();
+    await phone.tap('Year');
+    await phone.role('img', /Egypt: 11$/).waitFor();
+    await phone.sees(/A year leaves out the hidden months/);
+    await phone.tap('Later year');
+    await phone.sees('Nothing to show for this period');
+    await phone.disables('Later year');
+  },
+);
+
+journey('figures that are left open are brought up to date', async scene => {
+  const phone = await atCommunity(scene, [['EG', TODAY, 5]]);
   await phone.role('img', /Egypt: 5$/).waitFor();
-  await phone.tap('Year');
-  await phone.role('img', /Egypt: 11$/).waitFor();
+  await countMatch(scene.server.db, 'EG', TODAY);
+  await phone.refresh();
+  await phone.role('img', /Egypt: 6$/).waitFor();
 });

@@ -5,6 +5,7 @@ import { seedVenues } from '../server/test/support/seed.js';
 import { labelsOf, sheetRows } from './support/assertions.js';
 import { journey } from './support/journey.js';
 import * as moves from './support/moves.js';
+import { failRequests, loseSignal } from './support/network.js';
 import { eventually } from './support/waiting.js';
 
 // Taveuni, just east of the date line. Its nearest court lies on the other side of it.
@@ -25,7 +26,7 @@ const atVenues = async (scene, settings, venues = VENUES) => {
   const phone = await scene.phoneOf(maya, settings);
   await phone.tap('Venues');
   const named = async name => (await ok(maya.get(`/venues?q=${name}`))).venues;
-  return { phone, named };
+  return { phone, named, maya };
 };
 
 const listsInOrder = (phone, names) =>
@@ -87,7 +88,7 @@ journey('the same name in the same city warns first, and can still be saved', as
   const { phone, named } = await atVenues(scene);
   await startAdding(phone, 'BYGONE  courts', ' suva');
   await phone.tap('Save venue');
-  await phone.sees(/^Bygone Courts, Suva\. Add yours only if/);
+  await phone.sees(/^Bygone Courts, Suva, Fiji\. Add yours only if/);
   assert.equal((await named('bygone')).length, 1);
   await phone.tap('Save anyway');
   await phone.sees('BYGONE courts was added.');
@@ -112,12 +113,103 @@ journey('"Venue not listed" comes back to the form intact, with the venue chosen
   assert.equal((await named('coral')).length, 1);
 });
 
-journey('a long list of venues loads on as it is scrolled', async scene => {
+journey('a long list loads on as it is scrolled, and says when a page fails', async scene => {
   const many = Array.from({ length: 70 }, (_, index) => ({
     ...VENUES[1],
     name: `Club ${index + 10}`,
   }));
   const { phone } = await atVenues(scene, {}, many);
+  const mend = await failRequests(phone, /^GET \/venues.*cursor/, 500);
   await phone.text('Club 10').hover();
+  await moves.scrollTo(phone, phone.text("Couldn't load this."));
+  await mend();
+  await phone.tap('Try again');
   await moves.scrollTo(phone, phone.text('Club 79'));
+});
+
+journey('the list says "Nearest first" only when it is', async scene => {
+  const { phone } = await atVenues(scene, ON_TAVEUNI, [...VENUES, { ...VENUES[0], name: 'Coral' }]);
+  const search = async (query, order) => {
+    await phone.type('Search by name or city', query);
+    await phone.sees(order);
+  };
+  await phone.sees('Nearest first, then those with no position');
+  await search('apia', 'Nearest first');
+  await search('bygone', 'A–Z, as none of these has a position');
+  await search('coral', 'Exact name on top · Nearest first');
+  await failRequests(phone, /^GET \/venues/, 500);
+  await search('a', "Couldn't load this.");
+  await phone.sees('Venues on this phone, A–Z');
+});
+
+journey(
+  'Save waits for a position that is being found, and a rough one is not used',
+  async scene => {
+    const { phone, named } = await atVenues(scene, ON_TAVEUNI);
+    await startAdding(phone, 'Meridian Courts', 'Waiyevo');
+    await phone.page.evaluate(() => {
+      navigator.geolocation.getCurrentPosition = found => (window.giveFix = found);
+    });
+    const saveWhileLocating = async accuracy => {
+      await phone.tap(/^I'm at this venue now/);
+      await phone.tap('Save venue');
+      await phone.sees('Finding where you are…');
+      await phone.page.evaluate(coords => window.giveFix({ coords }), {
+        ...ON_TAVEUNI.geolocation,
+        accuracy,
+      });
+    };
+
+    await saveWhileLocating(3000);
+    await phone.sees(/^Your location is too rough/);
+    assert.deepEqual(await named('Meridian'), []);
+    await saveWhileLocating(20);
+    await phone.sees('Meridian Courts was added.');
+    assert.equal((await named('Meridian'))[0].lat, -16.8);
+  },
+);
+
+journey(
+  'offline, venues are found and warned of by the same rules, and wait to be added',
+  async scene => {
+    const { phone, named } = await atVenues(scene);
+    await phone.sees('Coral Racquets');
+    const reconnect = await loseSignal(phone);
+    await phone.type('Search by name or city', 'savusavu, coral');
+    await phone.loses('Bygone Courts');
+    await phone.sees('Coral Racquets');
+
+    await startAdding(phone, 'The Coral Club', 'Savusavu');
+    await phone.tap('Save venue');
+    await phone.sees(/^Coral Racquets, Savusavu, Fiji\./);
+    await phone.tap('Save anyway');
+    await phone.sees(/^The Coral Club is saved on this phone/);
+    await phone.offers(/^The Coral Club, .* · Not synced$/);
+    await reconnect();
+    await eventually(async () => assert.equal((await named('coral')).length, 2));
+    await phone.offers('The Coral Club, Savusavu, United Kingdom');
+  },
+);
+
+journey('a venue added offline for a match is published only with a match', async scene => {
+  const { phone, named, maya } = await atVenues(scene, {}, []);
+  await phone.tap('Home');
+  const reconnect = await loseSignal(phone);
+  const at = name => ({ guest: `Guest of ${name}`, venue: { name, city: 'Leeds' }, score: [3, 0] });
+
+  await phone.tap('Record match');
+  await moves.enterResult(phone, at('Abandoned'));
+  await moves.goBack(phone);
+  await phone.tap('Leave');
+  await moves.recordMatch(phone, at('Discarded'));
+  await phone.tap(/^(Discard|Delete)$/);
+  await phone.tap(/^(Discard|Delete) match$/);
+  await moves.recordMatch(phone, at('Played'));
+
+  await reconnect();
+  await eventually(async () => assert.equal((await maya.matches()).length, 1));
+  assert.deepEqual(
+    (await named('leeds')).map(({ name }) => name),
+    ['Played'],
+  );
 });
