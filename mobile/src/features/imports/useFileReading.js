@@ -36,10 +36,12 @@ export const useFileReading = () => {
     if (latest.current === reading) show({ file, answers, ...outcome });
   };
 
-  const choose = async () => {
+  const choose = async onChosen => {
     const file = await pickFile(MAX_IMPORT_BYTES).catch(() => show({ failure: NOT_OPENED }));
-    if (file?.bytes) await read({ ...file, id: newId() }, {});
-    else if (file) show({ file, failure: FILE_TOO_LARGE });
+    if (!file) return;
+    onChosen();
+    if (file.bytes) await read({ ...file, id: newId() }, {});
+    else show({ file, failure: FILE_TOO_LARGE });
   };
 
   return {

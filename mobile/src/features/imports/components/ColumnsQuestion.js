@@ -10,7 +10,7 @@ import Text from '../../../components/Text';
 import { COLUMN_LABELS, columnName, NOT_USED } from '../columnLabels';
 import ColumnSheet from './ColumnSheet';
 
-const ColumnsQuestion = ({ file, asked: { columns }, onAnswer }) => {
+const ColumnsQuestion = ({ asked: { columns }, onAnswer }) => {
   const [roles, setRoles] = useState(() => columns.map(({ role }) => role));
   const [open, setOpen] = useState(null);
   const [hasTried, setHasTried] = useState(false);
@@ -30,7 +30,7 @@ const ColumnsQuestion = ({ file, asked: { columns }, onAnswer }) => {
   );
 
   return (
-    <Screen title="Columns" subtitle={file.name} actionBar={actionBar}>
+    <Screen title="Columns" actionBar={actionBar}>
       <Text kind="heading">Which column is which?</Text>
       <LiveText spokenAtOnce kind="detail" tone={problem ? 'waiting' : 'muted'}>
         {problem ?? 'There is a date, an opponent and a score.'}
@@ -41,7 +41,7 @@ const ColumnsQuestion = ({ file, asked: { columns }, onAnswer }) => {
             <PickerField
               key={index}
               icon="table-column"
-              label={`${columnName(column, index)} (${column.samples.join(' · ') || 'empty'})`}
+              label={`${columnName(column, index)}: ${column.samples.join(' · ') || 'empty'}`}
               value={COLUMN_LABELS[roles[index]]?.[0]}
               prompt={NOT_USED}
               onPress={() => setOpen(index)}

@@ -8,8 +8,8 @@ import { formatDay } from '../../../utils/days';
 
 export const ORDER_LABELS = { dmy: 'The day comes first', mdy: 'The month comes first' };
 
-const DateOrderQuestion = ({ file, asked: { date_example: example, date_order }, onAnswer }) => (
-  <Screen title="Dates" subtitle={file.name}>
+const DateOrderQuestion = ({ asked: { date_example: example, date_order }, onAnswer }) => (
+  <Screen title="Dates">
     <LiveText spokenAtOnce kind="heading">{`Which day is ${example.text}?`}</LiveText>
     {DATE_ORDERS.map(order => (
       <Row

@@ -17,15 +17,16 @@ const venuesText = ({ places, withoutVenue }, choices) => {
 };
 
 /** Everything that was settled about the file, each a tap away from being changed. */
-const HowItWasRead = ({ preview, summary, choices, disabled, onChange }) => {
+const HowItWasRead = ({ preview, summary, request, disabled, onChange }) => {
   const used = preview.columns.flatMap((column, index) =>
     column.role ? columnName(column, index) : [],
   );
   const settings = [
     ['me', 'Your name', listOf(preview.me)],
     ['date_order', 'Dates', ORDER_LABELS[preview.date_order]],
-    ['venues', 'Venues', venuesText(summary, choices)],
+    ['venues', 'Venues', venuesText(summary, request)],
     ['columns', 'Columns', used.join(', ')],
+    ['file', 'Choose another file', request.file.name],
   ];
   return (
     <Card title="How it was read">

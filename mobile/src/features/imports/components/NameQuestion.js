@@ -13,7 +13,7 @@ import { formatNumber, matchCount } from '../../../utils/words';
 const NAMES_SHOWN = 12;
 
 /** Asked once, one tap answers it. Opened again, each tap adds or removes a spelling. */
-const NameQuestion = ({ file, asked: { players, me = [] }, onAnswer }) => {
+const NameQuestion = ({ asked: { players, me = [] }, onAnswer }) => {
   const [query, setQuery] = useState('');
   const [mine, setMine] = useState(me);
   const isMine = ({ name }) => mine.includes(name);
@@ -33,7 +33,7 @@ const NameQuestion = ({ file, asked: { players, me = [] }, onAnswer }) => {
   };
 
   return (
-    <Screen typed title="Your name" subtitle={file.name}>
+    <Screen typed title="Your name">
       <LiveText spokenAtOnce kind="heading">
         Which of these players are you?
       </LiveText>

@@ -11,14 +11,13 @@ import Text from '../../../components/Text';
 import { selectOffline } from '../../../data/connection/connectionSlice';
 import { SAFE_TO_REPEAT } from '../../../data/requests/failureText';
 import { useSaving } from '../../../data/requests/useSaving';
+import { useLargeText } from '../../../theme/useLargeText';
 import { countOf, formatNumber, joinDetails, listOf, matchCount } from '../../../utils/words';
 import { importFile } from '../importThunks';
 import { summarise } from '../summary';
 import FileRow from './FileRow';
 import HowItWasRead from './HowItWasRead';
 import RowsSheet from './RowsSheet';
-
-const FIRST_ROWS = 3;
 
 const TITLES = {
   new: 'To add',
@@ -33,7 +32,7 @@ const LEFT_OUT = {
   skipped: count => `${countOf(count, 'row')} skipped`,
 };
 
-/** What an import would do. `onDone` is given its result, or nothing if the player thinks again. */
+/** What an import would do. */
 const Preview = ({ request, preview, onChange, onDone }) => {
   const dispatch = useDispatch();
   const offline = useSelector(selectOffline);
@@ -45,30 +44,25 @@ const Preview = ({ request, preview, onChange, onDone }) => {
   const leftOut = Object.keys(LEFT_OUT).filter(state => rows[state].length > 0);
   const unread = preview.unread_sheets;
 
-  const actionBar = (
+  const firstRows = rows.new.slice(0, useLargeText() ? 1 : 3);
+  const hasMore = count > firstRows.length;
+
+  const actionBar = count > 0 && (
     <ActionBar
       error={unknown && SAFE_TO_REPEAT}
-      sentence={count > 0 && 'Nobody is alerted, and you can undo this later.'}
+      sentence="Nobody is alerted, and you can undo this later."
     >
-      {count > 0 && (
-        <Button
-          label={`Import ${matchCount(count)}`}
-          busy={Boolean(saving)}
-          disabled={offline}
-          onPress={() => save(async () => onDone(await dispatch(importFile(request)).unwrap()))}
-        />
-      )}
       <Button
-        kind={count > 0 ? 'quiet' : 'outline'}
-        label="Start again"
-        disabled={Boolean(saving)}
-        onPress={onDone}
+        label={`Import ${matchCount(count)}`}
+        busy={Boolean(saving)}
+        disabled={offline}
+        onPress={() => save(async () => onDone(await dispatch(importFile(request)).unwrap()))}
       />
     </ActionBar>
   );
 
   return (
-    <Screen title="Preview" subtitle={request.file.name} actionBar={actionBar}>
+    <Screen title="Preview" actionBar={actionBar}>
       <Card>
         <LiveText spokenAtOnce kind="headline">
           {count > 0 ? `${matchCount(count)} to add` : 'Nothing to add'}
@@ -101,11 +95,11 @@ const Preview = ({ request, preview, onChange, onDone }) => {
         )}
       </Card>
       {count > 0 && (
-        <Card title={count > FIRST_ROWS ? 'The first rows' : 'As understood'}>
-          {rows.new.slice(0, FIRST_ROWS).map((row, index) => (
+        <Card title="As understood">
+          {firstRows.map((row, index) => (
             <FileRow key={index} row={row} />
           ))}
-          {count > FIRST_ROWS && (
+          {hasMore && (
             <Button
               kind="link"
               label={`See all ${formatNumber(count)}`}
@@ -117,7 +111,7 @@ const Preview = ({ request, preview, onChange, onDone }) => {
       <HowItWasRead
         preview={preview}
         summary={summary}
-        choices={request}
+        request={request}
         disabled={Boolean(saving)}
         onChange={onChange}
       />

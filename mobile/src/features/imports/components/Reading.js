@@ -4,10 +4,10 @@ import Screen from '../../../components/Screen';
 import Spinner from '../../../components/Spinner';
 
 const Reading = ({ file, onCancel }) => (
-  <Screen title="Import" subtitle={file.name}>
+  <Screen title="Import">
     <Spinner />
     <LiveText spokenAtOnce tone="muted" align="center">
-      Reading the file. Nothing is added yet.
+      {`Reading ${file.name}. Nothing is added yet.`}
     </LiveText>
     <Button kind="quiet" label="Cancel" onPress={onCancel} />
   </Screen>

@@ -6,7 +6,8 @@ import SearchSheet from '../../../components/SearchSheet';
 
 import FileRow from './FileRow';
 
-const AFTER_MENDING = 'Correct these in the file and import it again. No match is added twice.';
+const AFTER_MENDING =
+  'Correct these in the file and import it again. Rows that are already in are not added twice.';
 
 const RowsSheet = ({ title, rows, onClose }) => {
   const [query, setQuery] = useState('');

@@ -28,11 +28,11 @@ const ImportScreen = () => {
   const hasWork = Boolean(answers?.columns) || choices !== NO_CHOICES;
   const { confirmSheet } = useLeaveGuard(hasWork && !changing);
 
-  const choose = () => {
-    setImported(null);
-    setChoices(NO_CHOICES);
-    return reading.choose();
-  };
+  const choose = () =>
+    reading.choose(() => {
+      setImported(null);
+      setChoices(NO_CHOICES);
+    });
   const answer = given => {
     backToPreview();
     reading.answer(given);
@@ -56,14 +56,13 @@ const ImportScreen = () => {
       );
     }
     const Question = QUESTIONS[changing ?? reading.question?.field];
-    if (Question)
-      return <Question file={file} asked={reading.question ?? preview} onAnswer={answer} />;
+    if (Question) return <Question asked={reading.question ?? preview} onAnswer={answer} />;
     if (preview) {
       return (
         <Preview
           request={{ file, answers, ...choices }}
           preview={preview}
-          onChange={setChanging}
+          onChange={field => (field === 'file' ? choose() : setChanging(field))}
           onDone={finish}
         />
       );

@@ -9,7 +9,7 @@ import { attempt, Problem, shortened } from './problem.js';
 import { meaningOf, outcomeWordsFor } from './words.js';
 
 const MAX_TITLE_ROWS = 50;
-const SAMPLES_SHOWN = 3;
+const SAMPLES_SHOWN = 2;
 // A date, an opponent and a score.
 const MIN_COLUMNS = 3;
 
