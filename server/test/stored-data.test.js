@@ -49,20 +49,24 @@ for (const release of RELEASES) {
   };
 
   /** The players see what they saw, can sign in, and can play on. */
-  const assertWhole = async (t, site, { syncStatus }) => {
+  const assertWhole = async (t, site, { isRestored }) => {
     const { savedAt, players } = JSON.parse(unzip('seen.json.gz'));
     // Or their tokens would one day expire.
     t.mock.timers.enable({ apis: ['Date'], now: savedAt });
     const { url, db, close } = await startServer(readSettings(site.env));
     try {
       const clients = [];
-      for (const { email, password, token, sync, replies } of players) {
+      for (const { email, password, token: oldToken, sync, replies } of players) {
+        const signIn = () => ok(clientFor(url).post('/auth/signin', { email, password }));
+        // A restore into an empty database revokes every token.
+        const token = isRestored ? (await signIn()).token : oldToken;
+        if (isRestored) delete replies['/account/export'].devices;
         const phone = clientFor(url, token);
         for (const [path, reply] of Object.entries(replies)) {
           assert.deepEqual(cutTo(reply, await ok(phone.get(path))), reply, path);
         }
-        assert.equal((await phone.get(`/matches?since=${sync}`)).status, syncStatus);
-        const { profile_id: id } = await ok(phone.post('/auth/signin', { email, password }));
+        assert.equal((await phone.get(`/matches?since=${sync}`)).status, isRestored ? 409 : 200);
+        const { profile_id: id } = await signIn();
         clients.push(playerFor(url, { id, token }));
       }
       const [ann, bob] = clients;
@@ -76,11 +80,11 @@ for (const release of RELEASES) {
 
   describe(`the data of release ${release}`, () => {
     test('opens from its SQLite file, and phones sync on', async t => {
-      await assertWhole(t, await siteWithOldFile(t), { syncStatus: 200 });
+      await assertWhole(t, await siteWithOldFile(t), { isRestored: false });
     });
 
     test('is restored from its backup', async t => {
-      await assertWhole(t, await siteFromBackup(t), { syncStatus: 409 });
+      await assertWhole(t, await siteFromBackup(t), { isRestored: true });
     });
 
     test('ends up with the very schema of a new database, either way', async t => {
