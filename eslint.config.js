@@ -82,7 +82,12 @@ export default [
   {
     files: ['mobile/**'],
     languageOptions: {
-      globals: { ...globals['shared-node-browser'], __DEV__: 'readonly', process: 'readonly' },
+      globals: {
+        ...globals['shared-node-browser'],
+        __DEV__: 'readonly',
+        Intl: 'readonly',
+        process: 'readonly',
+      },
     },
     plugins: { react, 'react-hooks': hooks, 'react-native': native },
     settings: { react: { version: 'detect' } },
