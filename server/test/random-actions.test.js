@@ -9,8 +9,7 @@ import { resultOf } from './support/players.js';
 import { useServer } from './support/suite.js';
 
 const dayOf = n => `2024-05-${10 + n}`;
-const reviewPath = (match, action) =>
-  `/corrections/${match.corrections.at(-1)?.id ?? match.id}/${action}`;
+const correctionPath = match => `/corrections/${match.corrections.at(-1)?.id ?? match.id}`;
 
 // Each takes a scene and returns the request as a function, so that it can be sent twice.
 const MOVES = {
@@ -23,8 +22,10 @@ const MOVES = {
       played_on: dayOf(s.n),
       note: 'A note',
     }),
-  accept: s => () => s.recorder.post(reviewPath(s.match, 'accept')),
-  reject: s => () => s.recorder.post(reviewPath(s.match, 'reject')),
+  accept: s => () => s.recorder.post(`${correctionPath(s.match)}/accept`),
+  reject: s => () => s.recorder.post(`${correctionPath(s.match)}/reject`),
+  withdraw: s => () => s.opponent.delete(correctionPath(s.match)),
+  keep: s => () => s.recorder.post(`${s.path}/keep`),
   edit: s => () => s.recorder.patch(s.path, { version: s.version, played_on: dayOf(s.n) }),
   move: s => () => s.recorder.patch(s.path, { version: s.version, opponent_id: s.other.id }),
   toGuest: s => () => s.recorder.patch(s.path, { version: s.version, guest_name: 'Guest' }),

@@ -97,6 +97,16 @@ describe('a match that both players recorded', () => {
     assert.deepEqual(await bob.match(bobs), bobs);
   });
 
+  test('can give way to a correction of the other copy, also when both try at once', async () => {
+    const { ann, bob, anns, bobs } = await bothRecord();
+    const outcomes = await Promise.allSettled([
+      bob.correct(anns, { opponent_games: 2, replaces: bobs.id }),
+      ann.correct(bobs, { recorder_games: 0, replaces: anns.id }),
+    ]);
+    assert.deepEqual(outcomes.map(({ status }) => status).sort(), ['fulfilled', 'rejected']);
+    assert.deepEqual(await statusesOf(ann), ['disputed']);
+  });
+
   test('is validated once when both answer at the same moment', async () => {
     const race = async (annReplaces, bobReplaces) => {
       const { ann, bob, anns, bobs } = await bothRecord();

@@ -20,7 +20,10 @@ const matchNumber = (n, rest) => ({
   status: 'approved',
   declined: false,
   version: 2,
+  kept: false,
+  distinct_from: [],
   corrections: [],
+  edits: [],
   created_at: '2024-01-01T00:00:00.000Z',
   updated_at: '2024-01-01T00:00:00.000Z',
   ...rest,
@@ -59,6 +62,12 @@ test('no value passes 1 MB, however much the matches hold', async () => {
   await createHistoryStorage(storage).setItem('', stateOf(matches));
   const largest = Math.max(...[...device.storage.values()].map(value => Buffer.byteLength(value)));
   expect(largest).toBeLessThan(1e6);
+  expect(await reopen()).toEqual(stateOf(matches));
+});
+
+test('fields beyond the columns are kept, also those that this release does not know', async () => {
+  const matches = career(2, { kept: true, edits: [{ played_on: '2001-01-01' }], court: 4 });
+  await createHistoryStorage(storage).setItem('', stateOf(matches));
   expect(await reopen()).toEqual(stateOf(matches));
 });
 

@@ -27,6 +27,11 @@ const BREACHES = {
     group by match_id having count(*) > 1`,
   'declined matches and guest matches are pending': `
     select id from matches where (declined = 1 or opponent_id is null) and status <> 'pending'`,
+  'only a declined match is kept': 'select id from matches where kept = 1 and declined = 0',
+  'an open correction has no ending, and an accepted one was reviewed': `
+    select id from corrections
+    where (state = 'open' and closed_by is not null)
+       or (state = 'accepted' and coalesce(closed_by, '') <> 'review')`,
   'alerts belong to the living players of their match': `
     select a.id from alerts a join matches m on m.id = a.match_id
     where user_id not in (recorder_id, coalesce(opponent_id, '')) or user_id in ${DELETED}`,

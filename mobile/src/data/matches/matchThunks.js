@@ -1,12 +1,10 @@
-import { changedFields, ENTRY_FIELDS } from '../../../../rules/matches';
 import { thunk } from '../../utils/thunk';
-import { requestMatchChange, selectHistory } from '../history/historySlice';
+import { requestMatchChange } from '../history/historySlice';
 import { findOut } from '../requests/findOut';
+import { sameEntry } from '../sending/delivery';
 import { sendOutbox } from '../sending/sendingThunks';
 import { syncHistory } from '../sync/historySync';
-
-/** The match as the server last told of it, whatever waits in the outbox. */
-const selectStoredMatch = (state, id) => selectHistory(state).find(match => match.id === id);
+import { selectStoredMatch } from '../timeline/timeline';
 
 /** Runs a write to matches. `selectDone(state)` tells from the history that it has been made. */
 export const writeMatches = async (tools, write, selectDone) => {
@@ -90,7 +88,7 @@ export const withdrawCorrection = matchAction('matches/withdraw', {
 
 export const editMatch = matchAction('matches/edit', {
   request: (api, { id, ...body }) => api.matches.edit(id, body),
-  isDone: (match, edit) => match && changedFields(match, edit, ENTRY_FIELDS).length === 0,
+  isDone: (match, edit) => match && sameEntry(match, edit),
   namesVenue: true,
 });
 

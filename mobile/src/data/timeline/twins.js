@@ -28,7 +28,7 @@ const isValidated = match => match.status === 'approved';
 
 /** True where either player has said that these are two matches. */
 export const areDistinct = (a, b) =>
-  Boolean(a.distinct_from?.includes(b.id) || b.distinct_from?.includes(a.id));
+  a.distinct_from.includes(b.id) || b.distinct_from.includes(a.id);
 
 /** Tells the server that a match is none of these validated ones. It refuses for any other. */
 export const rematchOf = validated =>

@@ -5,7 +5,7 @@ import { changedFields, RESULT_FIELDS } from '../../../../rules/matches';
 const nameOf = (player, me) => (player.id === me ? 'you' : player.display_name);
 
 /** The edits and corrections of a match in the order in which they were made. */
-export const stepsOf = ({ corrections, edits = [] }) => {
+export const stepsOf = ({ corrections, edits }) => {
   const editsAfter = count => edits.filter(edit => edit.corrections_before === count);
   return [
     ...editsAfter(0),

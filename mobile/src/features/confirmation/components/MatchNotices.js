@@ -5,6 +5,7 @@ import { rivalOf, roleOf } from '../../../../../rules/matches';
 import Notice from '../../../components/Notice';
 import { areDistinct, selectAllTwins } from '../../../data/timeline/twins';
 import { resultPhrase } from '../../../utils/matchText';
+import UnsentNotice from '../../outbox/components/UnsentNotice';
 import { isTakenUp, stepsOf } from '../history';
 
 /** What became of the opponent's correction, while that is the last thing to have happened. */
@@ -24,10 +25,7 @@ const explainCorrection = (match, name) => {
 const explain = (match, me) => {
   const name = rivalOf(match, me).display_name;
   const recorded = roleOf(match, me) === 'recorder';
-  if (match.held) return { tone: 'danger', title: 'Not sent', message: match.held.message };
-  if (match.unsent)
-    return { tone: 'muted', message: 'It will be sent as soon as there is a connection.' };
-  if (match.status === 'approved') return null;
+  if (match.unsent || match.status === 'approved') return null;
   if (match.declined && !recorded) {
     return { message: 'You declined this. It is left out of your list and statistics.' };
   }
@@ -58,6 +56,7 @@ const MatchNotices = ({ match, me }) => {
   const explanation = explain(match, me);
   return (
     <>
+      {match.unsent && <UnsentNotice match={match} me={me} />}
       {explanation && <Notice {...explanation} />}
       {other && (
         <Notice

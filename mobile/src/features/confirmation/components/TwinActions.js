@@ -12,8 +12,8 @@ import {
 import { mirrored } from '../../../data/timeline/twins';
 import { resultPhrase } from '../../../utils/matchText';
 import { useSameDayWarning } from '../../matches/useSameDayWarning';
-import { useSeenVersion } from '../../matches/useSeenVersion';
 import { useAnswering } from '../useAnswering';
+import { useSeenVersion } from '../useSeenVersion';
 
 const consequenceOf = ({ own, theirs }, validates) => {
   if (own.status === 'approved')
@@ -29,7 +29,7 @@ const TwinActions = ({ pair, match, me }) => {
   const navigation = useNavigation();
   const { answer, stateOf, sentence } = useAnswering();
   const sameDay = useSameDayWarning();
-  const twinChange = useSeenVersion(match === own ? theirs : own, me, { resultOnly: true });
+  const twinChange = useSeenVersion(match === own ? theirs : own, me);
   if (twinChange) return twinChange;
 
   const validates = own.status !== 'approved' && may('approve', theirs, me);

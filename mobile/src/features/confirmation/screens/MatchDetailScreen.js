@@ -20,7 +20,6 @@ import ReportPlayer from '../../feedback/components/ReportPlayer';
 import { shareMessage } from '../../guests/shareMessage';
 import { useAlertsRead } from '../../inbox/useAlertsRead';
 import { withMatch } from '../../matches/components/withMatch';
-import { useSeenVersion } from '../../matches/useSeenVersion';
 import MatchHistory from '../components/MatchHistory';
 import MatchNotices from '../components/MatchNotices';
 import NextWaiting from '../components/NextWaiting';
@@ -29,6 +28,7 @@ import RecorderActions from '../components/RecorderActions';
 import ResultCard from '../components/ResultCard';
 import TwinActions from '../components/TwinActions';
 import TwinQuestion from '../components/TwinQuestion';
+import { useSeenVersion } from '../useSeenVersion';
 
 const LONGEST_TITLE = 44;
 
@@ -38,7 +38,7 @@ const MatchDetailScreen = ({ match, me }) => {
   const othersWaiting = useSelector(selectWaiting).length > 0;
   const { save } = useSaving({ failure: "Couldn't share — try again" });
   const pair = useSelector(selectTwinQuestions).get(match.id);
-  const changeNotice = useSeenVersion(match, me, { resultOnly: true });
+  const changeNotice = useSeenVersion(match, me);
   const unseenChange = may('approve', match, me) && changeNotice;
   useAlertsRead(match);
 
