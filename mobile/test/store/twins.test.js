@@ -188,5 +188,7 @@ test('each real match ends validated once, whoever records and answers, in any o
     numRuns: 20,
     endOnFailure: true,
   });
-  expect([...given].sort().join(' ')).toBe('accept approve many reject same settle suggest twice');
+  expect([...given].sort().join(' ')).toBe(
+    'accept approve correct many reject same settle suggest twice',
+  );
 });

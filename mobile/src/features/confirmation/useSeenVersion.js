@@ -6,15 +6,17 @@ import Changes from '../matches/components/Changes';
 
 /**
  * Holds a screen to the result that it opened with. When another arrives, this returns a notice of
- * what changed, to stand in place of the screen's answers until the player has acknowledged it.
+ * what changed, and the screen offers no answer until the player has acknowledged it.
  */
-export const useSeenVersion = (match, me) => {
+export const useSeenVersion = (match, me, subject = 'This match') => {
   const [seen, setSeen] = useState(match);
-  const changes = differences(match, seen, match, me);
+  const isSameMatch = seen?.id === match?.id;
+  if (!isSameMatch) setSeen(match);
+  const changes = match && isSameMatch ? differences(match, seen, match, me) : [];
   if (changes.length === 0) return null;
   return (
     <Notice
-      title="This match has changed"
+      title={`${subject} has changed`}
       action={{ label: 'I have seen the change', onPress: () => setSeen(match) }}
     >
       <Changes changes={changes} verb="Now" />

@@ -13,7 +13,6 @@ import { mirrored } from '../../../data/timeline/twins';
 import { resultPhrase } from '../../../utils/matchText';
 import { useSameDayWarning } from '../../matches/useSameDayWarning';
 import { useAnswering } from '../useAnswering';
-import { useSeenVersion } from '../useSeenVersion';
 
 const consequenceOf = ({ own, theirs }, validates) => {
   if (own.status === 'approved')
@@ -23,14 +22,12 @@ const consequenceOf = ({ own, theirs }, validates) => {
   return `“Same match” deletes your record and validates theirs: ${result}.`;
 };
 
-/** The answers to a TwinQuestion that is asked on the screen of `match`, one of the pair. */
-const TwinActions = ({ pair, match, me }) => {
+/** The answers to a TwinQuestion. */
+const TwinActions = ({ pair, me }) => {
   const { own, theirs } = pair;
   const navigation = useNavigation();
   const { answer, stateOf, sentence } = useAnswering();
   const sameDay = useSameDayWarning();
-  const twinChange = useSeenVersion(match === own ? theirs : own, me);
-  if (twinChange) return twinChange;
 
   const validates = own.status !== 'approved' && may('approve', theirs, me);
   const differs = changedFields(theirs, mirrored(own), RESULT_FIELDS).length > 0;

@@ -39,7 +39,12 @@ const MatchDetailScreen = ({ match, me }) => {
   const { save } = useSaving({ failure: "Couldn't share — try again" });
   const pair = useSelector(selectTwinQuestions).get(match.id);
   const changeNotice = useSeenVersion(match, me);
-  const unseenChange = may('approve', match, me) && changeNotice;
+  const twinNotice = useSeenVersion(
+    pair?.own.id === match.id ? pair.theirs : pair?.own,
+    me,
+    'The other record',
+  );
+  const unseenChange = (may('approve', match, me) && changeNotice) || twinNotice;
   useAlertsRead(match);
 
   const share = () =>
@@ -51,10 +56,8 @@ const MatchDetailScreen = ({ match, me }) => {
 
   const OwnActions = match.recorder_id === me ? RecorderActions : OpponentActions;
   const actions = () => {
-    // In the very place of Approve, so that it cannot be out of view while that is in view.
-    if (unseenChange) return unseenChange;
-    if (pair)
-      return <TwinActions key={pair.own.id + pair.theirs.id} pair={pair} match={match} me={me} />;
+    if (unseenChange) return null;
+    if (pair) return <TwinActions pair={pair} me={me} />;
     if (match.status !== 'approved') return <OwnActions match={match} me={me} />;
     return (
       othersWaiting && (
@@ -73,6 +76,7 @@ const MatchDetailScreen = ({ match, me }) => {
       solid
       title={largeText || names.length > LONGEST_TITLE ? 'Match' : names}
       action={<IconButton icon="share-variant" label="Share" tone="onAccent" onPress={share} />}
+      notice={unseenChange}
       actionBar={actions()}
     >
       {pair ? <TwinQuestion pair={pair} me={me} /> : <ResultCard match={match} me={me} />}
