@@ -1,7 +1,8 @@
-const ALERTS_PAGE = 200;
+const NEWEST = 200;
+const LARGEST_PAGE = 1000;
 
 export const alerts = client => ({
-  page: cursor => client.get('/alerts', { limit: ALERTS_PAGE, cursor }),
-  readMatch: matchId => client.post(`/matches/${matchId}/read`),
-  readAll: () => client.post('/alerts/read'),
+  newest: () => client.get('/alerts', { limit: NEWEST }, { expect: 'alerts' }),
+  older: cursor => client.get('/alerts', { limit: LARGEST_PAGE, cursor }, { expect: 'alerts' }),
+  markRead: ({ match_id, until }) => client.post('/alerts/read', { match_id, until }),
 });

@@ -1,27 +1,22 @@
-import { rivalOf, roleOf } from '../../../../rules/matches';
+import { ALERT_RESULT_FIELDS, isAlertKind } from '../../../../rules/alerts';
+import { changedFields, rivalOf, roleOf } from '../../../../rules/matches';
 import { formatDay } from '../../utils/days';
 import { resultPhrase } from '../../utils/matchText';
 
-export const ALERT_KINDS = {
-  new_result: {
-    title: 'New result to confirm',
-    many: 'new results to confirm',
-    icon: 'clipboard-check-outline',
-  },
-  correction: {
-    title: 'Correction suggested',
-    many: 'corrections suggested',
-    icon: 'swap-horizontal',
-  },
-  approved: { title: 'Result approved', many: 'results approved', icon: 'check-decagram' },
-  rejected: { title: 'Correction rejected', many: 'corrections rejected', icon: 'close-circle' },
-};
-
-/** An alert holds no words of its own, so it always shows today's names and score. */
-export const describeAlert = (kind, match, me) => {
+/**
+ * An alert in a sentence. `match` is the server's copy. The day is the one that the alert was
+ * raised for, and its score is told only while the match still has it.
+ */
+export const describeAlert = (alert, match, me) => {
   const name = rivalOf(match, me).display_name;
-  const day = formatDay(match.played_on);
-  if (kind === 'correction') return `${name} suggested a change to your match of ${day}.`;
-  if (kind === 'rejected') return `${name} kept their version of your match of ${day}.`;
-  return `${resultPhrase(roleOf(match, me), match, name)} on ${day}.`;
+  // The oldest alerts kept no result.
+  const day = alert.played_on && formatDay(alert.played_on);
+  const yourMatch = day ? `your match of ${day}` : 'your match';
+  if (alert.kind === 'correction') return `${name} suggested a change to ${yourMatch}.`;
+  if (alert.kind === 'rejected') return `${name} kept their version of ${yourMatch}.`;
+
+  const stands = changedFields(alert, match, ALERT_RESULT_FIELDS).length === 0;
+  return stands && isAlertKind(alert.kind)
+    ? `${resultPhrase(roleOf(match, me), alert, name)} on ${day}.`
+    : `About ${yourMatch} with ${name}.`;
 };

@@ -1,10 +1,18 @@
+import { alertKindOf } from '../../../../rules/alerts';
 import { askToNotify, showNotification } from '../../services/notifications';
 import { thunk } from '../../utils/thunk';
 import { countOf } from '../../utils/words';
+import { selectOffline } from '../connection/connectionSlice';
+import { selectHistory } from '../history/historySlice';
 import { selectPlayerId } from '../session/sessionSlice';
-import { selectMatch } from '../timeline/timeline';
-import { alertsReceived, notificationsOffered, selectInbox } from './alertsSlice';
-import { ALERT_KINDS, describeAlert } from './alertText';
+import {
+  alertsRead,
+  alertsReceived,
+  notificationsOffered,
+  readSent,
+  selectInbox,
+} from './alertsSlice';
+import { describeAlert } from './alertText';
 
 /** Asks once, when there is first something to be told about. */
 export const offerNotifications = thunk('alerts/offer', async (_, { dispatch, getState }) => {
@@ -17,12 +25,13 @@ const notify = thunk('alerts/notify', async (alerts, { dispatch, getState }) => 
   const me = selectPlayerId(getState());
   await dispatch(offerNotifications());
   if (selectPlayerId(getState()) !== me) return;
-  const [{ id, kind, match_id: matchId }] = alerts;
-  const match = selectMatch(getState(), matchId);
-  const body = match ? describeAlert(kind, match, me) : 'Open the app to see it.';
+  const [alert] = alerts;
+  const { id, match_id: matchId } = alert;
+  const match = selectHistory(getState()).find(held => held.id === matchId);
+  const body = match ? describeAlert(alert, match, me) : 'Open the app to see it.';
   await showNotification(
     alerts.length === 1
-      ? { id, matchId, title: ALERT_KINDS[kind].title, body }
+      ? { id, matchId, title: alertKindOf(alert).title, body }
       : { id, title: countOf(alerts.length, 'new alert'), body: 'Open your Inbox to see them.' },
   );
 });
@@ -36,28 +45,33 @@ const unseenIn = (page, { alerts, next }) => {
   );
 };
 
-const loadAlerts = ({ api, dispatch, getState, alertsMutex }) =>
-  alertsMutex(async () => {
-    const page = await api.alerts.page();
-    const unseen = unseenIn(page, selectInbox(getState()));
-    dispatch(alertsReceived(page));
-    if (unseen.length > 0) dispatch(notify(unseen));
-  });
+const sendReads = async ({ api, dispatch, getState }) => {
+  for (const read of selectInbox(getState()).unsentReads) {
+    await api.alerts.markRead(read);
+    dispatch(readSent(read));
+  }
+};
 
-export const syncAlerts = thunk('alerts/sync', async (_, tools) => {
-  if (selectInbox(tools.getState()).stale) await loadAlerts(tools);
-});
+const fetchNewest = async ({ api, dispatch, getState }) => {
+  const page = await api.alerts.newest();
+  const unseen = unseenIn(page, selectInbox(getState()));
+  dispatch(alertsReceived(page));
+  if (unseen.length > 0) dispatch(notify(unseen));
+};
 
-export const loadOlderAlerts = thunk('alerts/loadOlder', (cursor, { api }) =>
-  api.alerts.page(cursor),
+export const syncAlerts = thunk('alerts/sync', (_, tools) =>
+  tools.alertsMutex(async () => {
+    if (selectInbox(tools.getState()).stale) await fetchNewest(tools);
+    await sendReads(tools);
+  }),
 );
 
-export const readAlertsOf = thunk('alerts/read', async (matchId, tools) => {
-  await tools.api.alerts.readMatch(matchId);
-  await loadAlerts(tools);
-});
+export const loadOlderAlerts = thunk('alerts/loadOlder', (cursor, { api }) =>
+  api.alerts.older(cursor),
+);
 
-export const readAllAlerts = thunk('alerts/readAll', async (_, tools) => {
-  await tools.api.alerts.readAll();
-  await loadAlerts(tools);
+/** Marks the alerts about a match read, or all of them. If it cannot be sent, the next sync does. */
+export const readAlerts = thunk('alerts/read', async (matchId, { dispatch, getState }) => {
+  dispatch(alertsRead(matchId));
+  if (!selectOffline(getState())) await dispatch(syncAlerts());
 });

@@ -28,36 +28,42 @@ const startAgain = async ({ api, dispatch, getState }) => {
   dispatch(downloadStarted({ matches, sync: first.sync, next: null }));
 };
 
-const catchUp = async tools => {
+const catchUp = async (tools, news) => {
   const { api, dispatch, getState } = tools;
   let changed = false;
+  let unused = news;
   for (;;) {
     const { sync, cursor } = getState().history;
     if (!sync) dispatch(downloadStarted(await api.history.page()));
     else if (cursor) dispatch(downloadContinued({ ...(await api.history.page(cursor)), cursor }));
     else {
-      const feed = await api.history.changes(sync);
+      const feed = unused?.since === sync ? unused : await api.history.changes(sync);
+      unused = null;
       dispatch(changesReceived({ ...feed, since: sync }));
       changed ||= feed.sync !== sync;
       // A notification that is still showing may name a player who has now left.
       if (feed.matches.some(isFrozen)) clearNotifications();
       if (!feed.more && getState().history.sync === feed.sync) {
         if (changed) await dispatch(releaseFoundMatches());
-        return { changed, unread: feed.unread };
+        return { changed, unread: feed.unread, revision: feed.revision };
       }
     }
     changed ||= !sync || Boolean(cursor);
   }
 };
 
-/** Brings the phone's history level with the server's, from wherever it stopped. */
-export const syncHistory = thunk('history/sync', (_, tools) =>
+/**
+ * Brings the phone's history level with the server's, from wherever it stopped. `news` is a reply of
+ * the feed that is at hand already, with the `since` that it answers.
+ */
+export const syncHistory = thunk('history/sync', (news, tools) =>
   tools.historyMutex(async () => {
-    const outcome = await catchUp(tools).catch(async error => {
+    const outcome = await catchUp(tools, news).catch(async error => {
       if (error.code !== 'sync_reset') throw error;
       await startAgain(tools);
       return { ...(await catchUp(tools)), changed: true };
     });
     tools.dispatch(historySynced(outcome));
+    return outcome;
   }),
 );

@@ -1,53 +1,45 @@
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
-import { useDispatch, useSelector } from 'react-redux';
+import { useSelector, useStore } from 'react-redux';
 
 import { watchConnectivity } from '../../services/connectivity';
-import { reachabilityLearnt, selectOffline } from '../connection/connectionSlice';
+import { reachabilityLearnt } from '../connection/connectionSlice';
+import { useOutboxRetries } from '../sending/useOutboxRetries';
 import { selectPlayerId, selectProfile } from '../session/sessionSlice';
-import { poll, refresh, sendOnReconnect } from './syncThunks';
-
-const POLL_MS = 5000;
+import { runSyncLoop } from './syncLoop';
 
 /** Keeps a signed-in phone level with the server for as long as the app is in front. */
 export const useSyncLoop = () => {
-  const dispatch = useDispatch();
+  const store = useStore();
   const playerId = useSelector(selectPlayerId);
   const hasProfile = useSelector(state => Boolean(selectProfile(state)));
-  const offline = useSelector(selectOffline);
+  useOutboxRetries();
 
   useEffect(() => {
     if (!playerId) return undefined;
-    let timer;
-    let latest;
-    const beat = async action => {
-      clearTimeout(timer);
+    let loop;
+    const restart = () => {
+      loop?.abort();
       if (AppState.currentState === 'background') return;
-      const running = (latest = dispatch(action));
-      await running;
-      if (running === latest) timer = setTimeout(() => beat(poll()), POLL_MS);
+      loop = new AbortController();
+      runSyncLoop(store, loop.signal);
     };
 
     let wasConnected = true;
     const stopWatching = watchConnectivity(up => {
-      if (!up) dispatch(reachabilityLearnt(false));
-      else if (!wasConnected) beat(refresh());
+      if (!up) store.dispatch(reachabilityLearnt(false));
+      else if (!wasConnected) restart();
       wasConnected = up;
     });
     const appState = AppState.addEventListener('change', next => {
-      if (next === 'active') beat(refresh());
+      if (next !== 'inactive') restart();
     });
-    beat(refresh());
+    restart();
 
     return () => {
-      latest = null;
-      clearTimeout(timer);
+      loop?.abort();
       stopWatching();
       appState.remove();
     };
-  }, [dispatch, playerId, hasProfile]);
-
-  useEffect(() => {
-    if (!offline) dispatch(sendOnReconnect());
-  }, [dispatch, offline]);
+  }, [store, playerId, hasProfile]);
 };

@@ -3,14 +3,12 @@ import { useEffect } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { selectInbox } from '../../data/alerts/alertsSlice';
-import { readAlertsOf } from '../../data/alerts/alertThunks';
-import { selectOffline } from '../../data/connection/connectionSlice';
+import { readAlerts } from '../../data/alerts/alertThunks';
 
 /** Marks a match's alerts read while it is on screen, those that arrive meanwhile included. */
-export const useAlertsRead = ({ id, unsent }) => {
+export const useAlertsRead = ({ id }) => {
   const dispatch = useDispatch();
-  const reachable = !useSelector(selectOffline);
-  const watching = useIsFocused() && reachable && !unsent;
+  const focused = useIsFocused();
   const unreadAlert = useSelector(state => {
     const { alerts, unread } = selectInbox(state);
     const listed = alerts.filter(({ read }) => !read);
@@ -19,6 +17,6 @@ export const useAlertsRead = ({ id, unsent }) => {
   });
 
   useEffect(() => {
-    if (watching && unreadAlert) dispatch(readAlertsOf(id));
-  }, [dispatch, id, watching, unreadAlert]);
+    if (focused && unreadAlert) dispatch(readAlerts(id));
+  }, [dispatch, id, focused, unreadAlert]);
 };

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDispatch, useSelector } from 'react-redux';
@@ -7,13 +7,12 @@ import Button from '../../../components/Button';
 import EmptyState from '../../../components/EmptyState';
 import ListSkeleton from '../../../components/ListSkeleton';
 import ScreenContainer, { contentStyle } from '../../../components/ScreenContainer';
-import { readAllAlerts } from '../../../data/alerts/alertThunks';
+import { readAlerts } from '../../../data/alerts/alertThunks';
 import { selectOffline, selectStuck } from '../../../data/connection/connectionSlice';
+import { selectHistory } from '../../../data/history/historySlice';
 import { useSaving } from '../../../data/requests/useSaving';
 import { selectPlayerId } from '../../../data/session/sessionSlice';
-import { poll } from '../../../data/sync/syncThunks';
 import { useRefresh } from '../../../data/sync/useRefresh';
-import { selectTimeline } from '../../../data/timeline/timeline';
 import { spacing } from '../../../theme';
 import { alertRows } from '../alertRows';
 import AlertCard from '../components/AlertCard';
@@ -23,18 +22,18 @@ const InboxScreen = ({ navigation }) => {
   const dispatch = useDispatch();
   const insets = useSafeAreaInsets();
   const me = useSelector(selectPlayerId);
-  const matches = useSelector(selectTimeline);
+  // Not the timeline: an alert tells of what the server holds, and never of an unsent change.
+  const matches = useSelector(selectHistory);
   const { alerts, unread, next, stale, loadOlder } = useAlertPages();
   const offline = useSelector(selectOffline);
   const stuck = useSelector(selectStuck);
   const refreshProps = useRefresh();
-  const reading = useSaving();
   const paging = useSaving({ failure: "Couldn't load — try again" });
   const [opened, setOpened] = useState([]);
-
-  useEffect(() => {
-    dispatch(poll());
-  }, [dispatch]);
+  const rows = useMemo(
+    () => alertRows({ alerts, next }, matches, me, opened),
+    [alerts, next, matches, me, opened],
+  );
 
   const press = ({ key, batch, open, match }) => {
     if (!batch) navigation.navigate('MatchDetail', { id: match.id });
@@ -64,7 +63,7 @@ const InboxScreen = ({ navigation }) => {
   return (
     <ScreenContainer title="Inbox">
       <FlatList
-        data={alertRows(alerts, matches, me, opened)}
+        data={rows}
         renderItem={({ item }) => <AlertCard row={item} me={me} onPress={() => press(item)} />}
         windowSize={5}
         contentContainerStyle={[
@@ -74,13 +73,7 @@ const InboxScreen = ({ navigation }) => {
         ]}
         ListHeaderComponent={
           unread > 1 && (
-            <Button
-              kind="link"
-              label="Mark all as read"
-              busy={Boolean(reading.saving)}
-              disabled={offline}
-              onPress={() => reading.save(() => dispatch(readAllAlerts()).unwrap())}
-            />
+            <Button kind="link" label="Mark all as read" onPress={() => dispatch(readAlerts())} />
           )
         }
         ListEmptyComponent={nothing()}
