@@ -100,6 +100,8 @@ journey('10,000 matches and 200 fakes, declined and blocked, give true totals', 
     `${name}: played ${theirs.length}, won ${Wins}, lost ${Losses}, drawn ${Draws}`,
   );
   await phone.tap(row);
+  await showsFigures(phone, countUp(theirs, nour));
+  await phone.tap('See these matches');
   await phone.sees(`Showing ${theirs.length} matches`);
   for (const card of await labelsOf(matchCards(phone))) assert.match(card, RegExp(`${name}\\b`));
 });

@@ -1,43 +1,56 @@
 import { createSelector, createSlice } from '@reduxjs/toolkit';
 
-import { awaitedPlayer } from '../../../../rules/actions';
-import { isDeclinedBy, rivalKey } from '../../../../rules/matches';
-import { selectPlayerId } from '../session/sessionSlice';
+import { matchRecorded } from '../outbox/outboxSlice';
+import { selectRivals, taggedName } from '../timeline/rivals';
 import { selectTimeline } from '../timeline/timeline';
 
-const STATUS_FILTERS = {
-  all: () => true,
-  validated: match => match.status === 'approved',
-  notValidated: match => match.status !== 'approved',
-  waiting: (match, me) => awaitedPlayer(match) === me,
-  declined: () => true,
-};
-
-export const NO_FILTERS = { status: 'all', rival: null };
+/** `status` is Home's own. The year, the rival's key and the venue's id also apply to Statistics. */
+export const NO_FILTERS = { status: 'all', year: null, rival: null, venue: null };
 
 const filtersSlice = createSlice({
   name: 'filters',
   initialState: NO_FILTERS,
-  reducers: { filtersChanged: (state, { payload }) => ({ ...state, ...payload }) },
+  reducers: { filtersChanged: (state, { payload }) => Object.assign(state, payload) },
+  // A filter that was left on must not hide the match just saved.
+  extraReducers: builder =>
+    builder.addCase(matchRecorded, state => Object.assign(state, NO_FILTERS)),
 });
 
 export const { filtersChanged } = filtersSlice.actions;
-export const selectFilters = state => state.filters;
+export const filtersCleared = () => filtersChanged(NO_FILTERS);
 
-export const selectFilteredMatches = createSelector(
-  [selectTimeline, selectFilters, selectPlayerId],
-  (matches, { status, rival }, me) =>
-    matches.filter(
-      match =>
-        // What the player declined shows under that filter alone.
-        isDeclinedBy(match, me) === (status === 'declined') &&
-        STATUS_FILTERS[status](match, me) &&
-        (!rival || rivalKey(match, me) === rival),
-    ),
+export const selectStatusFilter = state => state.filters.status;
+export const selectYearFilter = state => state.filters.year;
+
+const selectRivalName = state => {
+  const { rival } = state.filters;
+  const found = rival && selectRivals(state).find(({ key }) => key === rival);
+  return found ? taggedName(found) : null;
+};
+
+const selectVenueName = createSelector(
+  [selectTimeline, state => state.filters.venue],
+  (matches, id) => (id && matches.find(match => match.venue_id === id)?.venue.name) ?? null,
 );
 
-export const selectHasDeclined = createSelector([selectTimeline, selectPlayerId], (matches, me) =>
-  matches.some(match => isDeclinedBy(match, me)),
+/**
+ * The shared filters that apply, with their `names`. One for a guest who has been merged away, or a
+ * venue that is no longer in the record, has lapsed.
+ */
+export const selectFilters = createSelector(
+  [
+    selectYearFilter,
+    state => state.filters.rival,
+    state => state.filters.venue,
+    selectRivalName,
+    selectVenueName,
+  ],
+  (year, rival, venue, rivalName, venueName) => ({
+    year,
+    rival: rivalName && rival,
+    venue: venueName && venue,
+    names: { year, rival: rivalName, venue: venueName },
+  }),
 );
 
 export default filtersSlice.reducer;

@@ -3,12 +3,13 @@ import { useSelector } from 'react-redux';
 
 import ListStatus from '../../../components/ListStatus';
 import SearchSheet from '../../../components/SearchSheet';
-import { namedLike, selectRivals } from '../../../data/timeline/rivals';
 import PlayerRow from '../../players/components/PlayerRow';
+import { namedLike } from '../../players/namedLike';
+import { selectRivalChoices } from '../choices';
 
 /** Chooses among the people in the player's own record. */
-const OpponentFilterSheet = ({ onPick, onClose }) => {
-  const rivals = useSelector(selectRivals);
+const OpponentFilterSheet = ({ within, onPick, onClose }) => {
+  const rivals = useSelector(selectRivalChoices);
   const [query, setQuery] = useState('');
   return (
     <SearchSheet
@@ -19,7 +20,7 @@ const OpponentFilterSheet = ({ onPick, onClose }) => {
       onClose={onClose}
       data={namedLike(rivals, query)}
       renderItem={({ item }) => <PlayerRow player={item} onPress={() => onPick(item.key)} />}
-      ListEmptyComponent={<ListStatus note="You have played nobody of that name." />}
+      ListEmptyComponent={<ListStatus note={`You have played nobody of that name${within}.`} />}
     />
   );
 };

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useDispatch, useSelector } from 'react-redux';
 
 import EmptyState from '../../../components/EmptyState';
-import { filtersChanged, NO_FILTERS } from '../../../data/filters/filtersSlice';
+import { filtersCleared } from '../../../data/filters/filtersSlice';
 import { selectHistoryComplete } from '../../../data/history/historySlice';
 import HistoryLoading from '../../matches/components/HistoryLoading';
 
@@ -20,7 +20,7 @@ const NoMatches = ({ filtered }) => {
       action={{
         label: 'Show all matches',
         kind: 'outline',
-        onPress: () => dispatch(filtersChanged(NO_FILTERS)),
+        onPress: () => dispatch(filtersCleared()),
       }}
     />
   ) : (

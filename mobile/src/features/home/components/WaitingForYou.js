@@ -1,74 +1,70 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { rivalKey, rivalOf } from '../../../../../rules/matches';
 import Button from '../../../components/Button';
 import { cardStyle } from '../../../components/Card';
 import Row from '../../../components/Row';
 import Text from '../../../components/Text';
-import { filtersChanged } from '../../../data/filters/filtersSlice';
-import { selectPlayerId } from '../../../data/session/sessionSlice';
-import { selectWaiting } from '../../../data/timeline/timeline';
+import { filtersChanged, NO_FILTERS } from '../../../data/filters/filtersSlice';
+import { selectApprovable } from '../../../data/timeline/approvable';
 import { colors, spacing } from '../../../theme';
-import { formatDay } from '../../../utils/days';
-import { formatNumber, joinDetails } from '../../../utils/words';
-import { answerRoute } from '../../matches/answerRoute';
+import { formatNumber } from '../../../utils/words';
+import {
+  selectMatchesInQuestion,
+  selectQuestions,
+  selectWaitingRows,
+  SMALLEST_BULK,
+} from '../waitingRows';
 
-const GROUPS_SHOWN = 3;
+const ROWS_SHOWN = 3;
 
-/** One row per player and kind of question, so that a batch from one of them buries nobody. */
-const groupsOf = (waiting, me) => {
-  const groups = new Map();
-  for (const match of waiting) {
-    const key = `${match.status} ${rivalKey(match, me)}`;
-    if (!groups.has(key)) groups.set(key, { key, first: match, count: 0 });
-    groups.get(key).count += 1;
-  }
-  return [...groups.values()];
-};
-
-const titleOf = ({ first, count }, me) => {
-  const [did, what] =
-    first.status === 'disputed' ? ['suggested', 'correction'] : ['recorded', 'result'];
-  const howMany = count === 1 ? `a ${what}` : `${formatNumber(count)} ${what}s`;
-  return `${rivalOf(first, me).display_name} ${did} ${howMany}`;
-};
-
-const WaitingForYou = () => {
+/** What the player has to answer, whatever the filters. Once it is all `listed` below, the rows go. */
+const WaitingForYou = ({ listed }) => {
   const dispatch = useDispatch();
   const navigation = useNavigation();
-  const me = useSelector(selectPlayerId);
-  const waiting = useSelector(selectWaiting);
-  if (waiting.length === 0) return null;
+  const rows = useSelector(selectWaitingRows);
+  const approvable = useSelector(selectApprovable);
+  const questions = useSelector(selectQuestions);
+  const matches = useSelector(selectMatchesInQuestion);
+  if (rows.length === 0) return null;
 
-  const groups = groupsOf(waiting, me);
+  const shown = rows.slice(0, listed ? 0 : ROWS_SHOWN);
+  // The results of one player alone are approved together from that player's row.
+  const isFromSeveral = approvable.some(match => match.recorder_id !== approvable[0].recorder_id);
+  const offersBulk = approvable.length >= SMALLEST_BULK && (listed || isFromSeveral);
   return (
     <View style={styles.section}>
       <View style={styles.top}>
         <Text role="heading" aria-level={2} kind="overline" tone="accent" style={styles.title}>
           Waiting for you
         </Text>
-        {waiting.length > Math.min(groups.length, GROUPS_SHOWN) && (
+        {!listed && questions.length > shown.length && (
           <Button
             kind="link"
-            label={`List all ${formatNumber(waiting.length)}`}
+            label={`List all ${formatNumber(matches.length)}`}
             style={styles.listAll}
-            onPress={() => dispatch(filtersChanged({ status: 'waiting', rival: null }))}
+            onPress={() => dispatch(filtersChanged({ ...NO_FILTERS, status: 'waiting' }))}
           />
         )}
       </View>
-      {groups.slice(0, GROUPS_SHOWN).map(group => (
+      {shown.map(({ key, route, ...words }) => (
         <Row
-          key={group.key}
-          icon={group.first.status === 'disputed' ? 'swap-horizontal' : 'clipboard-check-outline'}
-          title={titleOf(group, me)}
-          subtitle={joinDetails(group.first.venue.name, formatDay(group.first.played_on))}
+          key={key}
+          {...words}
           end="chevron-right"
-          onPress={() => navigation.navigate(...answerRoute(group.first))}
+          onPress={() => navigation.navigate(...route)}
           style={[cardStyle, styles.row]}
         />
       ))}
+      {offersBulk && (
+        <Button
+          kind="outline"
+          label="Approve several at once"
+          onPress={() => navigation.navigate('ApproveMany')}
+        />
+      )}
     </View>
   );
 };
@@ -90,4 +86,4 @@ const styles = StyleSheet.create({
   },
 });
 
-export default WaitingForYou;
+export default memo(WaitingForYou);

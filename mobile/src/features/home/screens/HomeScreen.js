@@ -1,17 +1,16 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { useCallback, useRef, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
-import { useDispatch, useSelector } from 'react-redux';
+import { useSelector } from 'react-redux';
 
+import { yearOf } from '../../../../../rules/statistics';
 import IconButton from '../../../components/IconButton';
+import LiveText from '../../../components/LiveText';
 import ScreenContainer, { contentStyle } from '../../../components/ScreenContainer';
 import Text from '../../../components/Text';
 import { selectOffline, selectSyncFailed } from '../../../data/connection/connectionSlice';
-import {
-  filtersChanged,
-  selectFilteredMatches,
-  selectFilters,
-} from '../../../data/filters/filtersSlice';
+import { hasFilters } from '../../../data/filters/applyFilters';
+import { selectFilters, selectStatusFilter } from '../../../data/filters/filtersSlice';
 import { selectHistoryComplete } from '../../../data/history/historySlice';
 import { selectProfile } from '../../../data/session/sessionSlice';
 import { useRefresh } from '../../../data/sync/useRefresh';
@@ -20,18 +19,20 @@ import { selectTwins } from '../../../data/timeline/twins';
 import { colors, radius, spacing } from '../../../theme';
 import { useLargeText } from '../../../theme/useLargeText';
 import { formatNumber, joinDetails, matchCount } from '../../../utils/words';
-import Filters from '../../filters/components/Filters';
-import OpponentFilterSheet from '../../filters/components/OpponentFilterSheet';
+import ConfirmEmailOffer from '../../account/components/ConfirmEmailOffer';
+import AppliedFilters from '../../filters/components/AppliedFilters';
+import FilterButtons from '../../filters/components/FilterButtons';
+import FilterPicker from '../../filters/components/FilterPicker';
 import InboxBell from '../../inbox/components/InboxBell';
 import HeldNotices from '../../outbox/components/HeldNotices';
 import { selectTotals } from '../../statistics/statisticsSlice';
 import MatchCard from '../components/MatchCard';
 import NoMatches from '../components/NoMatches';
+import StatusFilter from '../components/StatusFilter';
 import WaitingForYou from '../components/WaitingForYou';
+import { selectListedMatches } from '../listedMatches';
 
 const BUTTON_SIZE = 56;
-
-const yearOf = match => match?.played_on.slice(0, 4);
 
 // "El Amir" and "Dr Rao" are not greeted by their first word.
 const givenName = name => name.match(/^\S{3,}/)?.[0] ?? name;
@@ -44,32 +45,28 @@ const selectSummary = state => {
 };
 
 const HomeScreen = ({ navigation }) => {
-  const dispatch = useDispatch();
   const { id: me, display_name } = useSelector(selectProfile);
   const summary = useSelector(selectSummary);
-  const matches = useSelector(selectFilteredMatches);
+  const matches = useSelector(selectListedMatches);
   const twins = useSelector(selectTwins);
   const filters = useSelector(selectFilters);
+  const status = useSelector(selectStatusFilter);
   const hasMatches = useSelector(state => selectTimeline(state).length > 0);
   const largeText = useLargeText();
   const refreshProps = useRefresh();
-  const [choosingRival, setChoosingRival] = useState(false);
+  const [choosing, setChoosing] = useState(null);
   const list = useRef(null);
   useScrollToTop(list);
 
   const open = useCallback(id => navigation.navigate('MatchDetail', { id }), [navigation]);
-  const filtered = filters.status !== 'all' || Boolean(filters.rival);
-
-  const filterBy = rival => {
-    setChoosingRival(false);
-    dispatch(filtersChanged({ rival }));
-  };
+  const narrowed = hasFilters(filters);
+  const filtered = status !== 'all' || narrowed;
 
   const renderMatch = ({ item, index }) => (
     <View style={styles.item}>
-      {yearOf(item) !== yearOf(matches[index - 1]) && (
+      {!matches[index - 1]?.played_on.startsWith(yearOf(item.played_on)) && (
         <Text role="heading" aria-level={2} kind="overline" tone="muted">
-          {yearOf(item)}
+          {yearOf(item.played_on)}
         </Text>
       )}
       <MatchCard
@@ -86,12 +83,13 @@ const HomeScreen = ({ navigation }) => {
     <ScreenContainer
       root
       title={`Hi, ${givenName(display_name)}`}
-      subtitle={summary}
+      subtitle={narrowed && largeText ? null : summary}
       action={<InboxBell />}
     >
+      <AppliedFilters />
       <FlatList
-        // Another opponent is another list: it starts at its top, and with a few rows.
-        key={filters.rival}
+        // Another filter makes another list: it starts at its top, and with a few rows.
+        key={[filters.year, filters.rival, filters.venue].join()}
         ref={list}
         data={matches}
         renderItem={renderMatch}
@@ -102,12 +100,18 @@ const HomeScreen = ({ navigation }) => {
         ListHeaderComponent={
           <View style={styles.top}>
             <HeldNotices />
-            {!filters.rival && filters.status !== 'waiting' && <WaitingForYou />}
-            {hasMatches && <Filters onChooseRival={() => setChoosingRival(true)} />}
+            <WaitingForYou listed={status === 'waiting' && !narrowed} />
+            {!narrowed && <ConfirmEmailOffer />}
+            {hasMatches && (
+              <View>
+                <StatusFilter />
+                <FilterButtons onChoose={setChoosing} />
+              </View>
+            )}
             {filtered && matches.length > 0 && (
-              <Text aria-live="polite" kind="detail" tone="muted">
+              <LiveText spokenAtOnce kind="detail" tone="muted">
                 {`Showing ${matchCount(matches.length)}`}
-              </Text>
+              </LiveText>
             )}
           </View>
         }
@@ -122,10 +126,7 @@ const HomeScreen = ({ navigation }) => {
         onPress={() => navigation.navigate('RecordMatch')}
         style={styles.record}
       />
-      {/* Beside the list and not in it, where the list would take over its scrolling and taps. */}
-      {choosingRival && (
-        <OpponentFilterSheet onPick={filterBy} onClose={() => setChoosingRival(false)} />
-      )}
+      {choosing && <FilterPicker name={choosing} onClose={() => setChoosing(null)} />}
     </ScreenContainer>
   );
 };

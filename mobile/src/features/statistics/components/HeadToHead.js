@@ -13,12 +13,14 @@ import { formatNumber } from '../../../utils/words';
 
 const FIRST_ROWS = 8;
 const MORE_ROWS = 50;
-const CELL_WIDTH = 42;
+const DIGIT_WIDTH = 9;
+const ROW_PADDING = 15;
 const COLUMNS = { played: 'played', wins: 'won', losses: 'lost', draws: 'drawn' };
 
 const HeadToHead = ({ rows, onOpen }) => {
   const largeText = useLargeText();
-  const cellWidth = CELL_WIDTH * useTextScale();
+  const digits = Math.max(2, String(rows[0].played).length);
+  const cellWidth = digits * DIGIT_WIDTH * useTextScale() + spacing[12];
   const [shown, setShown] = useState(FIRST_ROWS);
   const rivals = useMemo(() => withTags(rows.map(({ rival }) => rival)), [rows]);
 
@@ -28,7 +30,7 @@ const HeadToHead = ({ rows, onOpen }) => {
         {textOf(column)}
       </Text>
     ));
-  const clearOfCells = !largeText && { paddingRight: cellWidth * Object.keys(COLUMNS).length };
+  const roomForCells = { width: cellWidth * Object.keys(COLUMNS).length };
 
   return (
     <Card title="Head-to-head">
@@ -48,12 +50,18 @@ const HeadToHead = ({ rows, onOpen }) => {
               <Touchable
                 label={`${name}: ${spelt}`}
                 onPress={() => onOpen(row.key)}
-                style={[styles.row, clearOfCells]}
+                style={[styles.row, !largeText && styles.abreast]}
               >
-                <Text kind="label">{name}</Text>
-                {largeText && (
+                <Text kind="label" style={styles.name}>
+                  {name}
+                </Text>
+                {largeText ? (
                   <Text kind="detail" tone="muted">
-                    {spelt}
+                    {spelt.replace(/ (?=\d)/g, '\u00A0')}
+                  </Text>
+                ) : (
+                  <Text kind="label" style={roomForCells}>
+                    {' '}
                   </Text>
                 )}
               </Touchable>
@@ -80,10 +88,14 @@ const HeadToHead = ({ rows, onOpen }) => {
 
 const styles = StyleSheet.create({
   heads: { flexDirection: 'row', justifyContent: 'flex-end', paddingBottom: spacing[4] },
-  row: { paddingVertical: spacing[8], borderTopWidth: 1, borderTopColor: colors.hairline },
+  row: { paddingVertical: ROW_PADDING, borderTopWidth: 1, borderTopColor: colors.hairline },
+  // A name that does not fit beside its numbers sends them to the next line, and stays whole.
+  abreast: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-start' },
+  name: { flexShrink: 1 },
   cells: {
     flexDirection: 'row',
-    alignItems: 'center',
+    alignItems: 'flex-end',
+    paddingBottom: ROW_PADDING,
     justifyContent: 'flex-end',
     pointerEvents: 'none',
   },

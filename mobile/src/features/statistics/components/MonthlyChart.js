@@ -13,10 +13,14 @@ import { matchCount } from '../../../utils/words';
 
 const TITLE = 'Matches per month';
 
-const MonthlyChart = ({ statistics: { perMonth, firstMonth, lastMonth } }) => {
+/** The months of a chosen `year`, or else the latest twelve, from which it pages back. */
+const MonthlyChart = ({ year, statistics: { perMonth, firstMonth, lastMonth } }) => {
   const largeText = useLargeText();
   const [yearsBack, setYearsBack] = useState(0);
-  const months = twelveMonths(perMonth, shiftMonth(lastMonth, -12 * yearsBack));
+  const months = twelveMonths(
+    perMonth,
+    year ? `${year}-12` : shiftMonth(lastMonth, -12 * yearsBack),
+  );
   const [from, to] = [months[0].month, months.at(-1).month];
   const bars = months.map(({ month, matches }) => ({
     name: formatMonth(month),
@@ -27,15 +31,17 @@ const MonthlyChart = ({ statistics: { perMonth, firstMonth, lastMonth } }) => {
 
   return (
     <Card title={TITLE}>
-      <Pager
-        text={`${formatMonth(from, 'abbreviated')} – ${formatMonth(to, 'abbreviated')}`}
-        unit="twelve months"
-        onEarlier={from > firstMonth ? () => setYearsBack(yearsBack + 1) : undefined}
-        onLater={yearsBack > 0 ? () => setYearsBack(yearsBack - 1) : undefined}
-      />
+      {!year && (
+        <Pager
+          text={`${formatMonth(from, 'abbreviated')} – ${formatMonth(to, 'abbreviated')}`}
+          unit="twelve months"
+          onEarlier={from > firstMonth ? () => setYearsBack(yearsBack + 1) : undefined}
+          onLater={yearsBack > 0 ? () => setYearsBack(yearsBack - 1) : undefined}
+        />
+      )}
       {largeText ? <BarList bars={bars} /> : <ColumnChart title={TITLE} bars={bars} />}
       <Text kind="detail" tone="muted" align="center">
-        {`${matchCount(total)} in these twelve months`}
+        {`${matchCount(total)} in ${year ?? 'these twelve months'}`}
       </Text>
     </Card>
   );
