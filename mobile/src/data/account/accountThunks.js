@@ -5,6 +5,7 @@ import { thunk } from '../../utils/thunk';
 import { historyClaimed } from '../history/historySlice';
 import { selectOutbox, selectUnsentCount } from '../outbox/outboxSlice';
 import { fetchProfile } from '../profile/profileThunks';
+import { findOut } from '../requests/findOut';
 import { setHistoryAside } from '../sending/lostMatches';
 import { discardMatch } from '../sending/sendingThunks';
 import { selectPlayerId, sessionEnded, sessionStarted } from '../session/sessionSlice';
@@ -96,7 +97,15 @@ export const signOut = thunk('account/signOut', async ({ discardUnsent } = {}, t
 
 export const loadAccountSummary = thunk('account/summary', (_, { api }) => api.account.summary());
 
-export const deleteAccount = thunk('account/delete', async (_, { api, dispatch }) => {
-  await api.account.delete();
-  await dispatch(endSession('deleted'));
+export const deleteAccount = thunk('account/delete', async (_, tools) => {
+  const { api, dispatch } = tools;
+  const remove = async () => {
+    await api.account.delete();
+    await dispatch(endSession('deleted'));
+  };
+  // Any request of a deleted account ends its session.
+  await findOut(tools, remove, {
+    refresh: () => fetchProfile(api),
+    selectDone: state => !selectPlayerId(state),
+  });
 });

@@ -15,7 +15,7 @@ const WORD = 'DELETE';
 const NOT_DELETED = 'Your account was not deleted, and nothing has changed.';
 // The server may have done it without the reply getting back. The next poll finds out.
 const UNKNOWN =
-  'The server has not confirmed this. If the deletion went through, this phone will say so once it hears. If not, nothing has changed.';
+  'No answer came. If the deletion went through, this phone will say so once it is back online. If not, nothing has changed.';
 
 const ConfirmDeletion = ({ onClose }) => {
   const dispatch = useDispatch();
@@ -29,7 +29,8 @@ const ConfirmDeletion = ({ onClose }) => {
       setProblem(null);
       const { error, payload } = await dispatch(deleteAccount());
       if (!error) return;
-      setProblem(payload.refused ? `${SAVE_FAILED}. ${NOT_DELETED}` : UNKNOWN);
+      const isKept = payload.refused || payload.seenWithout;
+      setProblem(isKept ? `${SAVE_FAILED}. ${NOT_DELETED}` : UNKNOWN);
     });
 
   return (
