@@ -49,6 +49,12 @@ const SettingsScreen = ({ navigation }) => {
       </Card>
       <Card title="Your record">
         <Row
+          icon="account-multiple-outline"
+          title="Guests"
+          subtitle="Opponents who are not on the app"
+          {...to('Guests')}
+        />
+        <Row
           icon="file-import-outline"
           title="Import matches"
           subtitle="From a spreadsheet, or undo an import"
