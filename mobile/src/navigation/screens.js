@@ -13,6 +13,7 @@ import SettleTwinsScreen from '../features/confirmation/screens/SettleTwinsScree
 import SuggestCorrectionScreen from '../features/confirmation/screens/SuggestCorrectionScreen';
 import FeedbackScreen from '../features/feedback/screens/FeedbackScreen';
 import GuestsScreen from '../features/guests/screens/GuestsScreen';
+import ImportScreen from '../features/imports/screens/ImportScreen';
 import InboxScreen from '../features/inbox/screens/InboxScreen';
 import InvitationScreen from '../features/invitations/screens/InvitationScreen';
 import ProfileScreen from '../features/profile/screens/ProfileScreen';
@@ -48,6 +49,7 @@ export const SCREENS = [
   screen('ApproveMany', PLAYER, 'confirm', ApproveManyScreen),
   screen('SettleTwins', PLAYER, 'recorded-by-both', SettleTwinsScreen),
   screen('Inbox', PLAYER, 'inbox', InboxScreen),
+  screen('Import', PLAYER, 'import', ImportScreen),
   screen('Guests', PLAYER, 'guests', GuestsScreen),
   screen('Invitation', PLAYER, 'invite', InvitationScreen),
   screen('EditProfile', PLAYER, 'profile', ProfileScreen),
