@@ -3,7 +3,6 @@ import { createSelector } from '@reduxjs/toolkit';
 import { isDeclinedBy, rivalKey, rivalOf } from '../../../../rules/matches';
 import { playerTag } from '../../../../rules/players';
 import { fold } from '../../../../rules/text';
-import { selectBlockedIds } from '../players/playersSlice';
 import { selectPlayerId } from '../session/sessionSlice';
 import { selectTimeline } from './timeline';
 
@@ -32,15 +31,3 @@ export const selectRivals = createSelector([selectTimeline, selectPlayerId], (ma
   }
   return withTags([...rivals.values()]);
 });
-
-/** Those of them whom a new match can name. */
-export const selectPickableRivals = createSelector(
-  [selectRivals, selectBlockedIds],
-  (rivals, blockedIds) =>
-    rivals.filter(({ id, deleted, unnamed }) => !deleted && !unnamed && !blockedIds.includes(id)),
-);
-
-export const namedLike = (people, query) => {
-  const wanted = fold(query);
-  return wanted ? people.filter(({ display_name }) => fold(display_name).includes(wanted)) : people;
-};

@@ -7,8 +7,7 @@ import { thunk } from '../../utils/thunk';
 export const acceptInvitation = thunk('invitations/accept', async (token, tools) => {
   const reply = await tools.api.guests.acceptInvitation(token).catch(error => {
     if (error.code === 'not_found') tools.dispatch(invitationChecked({ token, dead: true }));
-    // Each refusal says why, and trying again would not help.
-    throw Object.assign(error, { lasting: error.final });
+    throw error;
   });
   await tools.dispatch(syncHistory());
   const waiting = selectWaiting(tools.getState()).filter(

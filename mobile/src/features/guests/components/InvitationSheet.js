@@ -5,10 +5,17 @@ import Text from '../../../components/Text';
 /** An invitation that the device would not share by itself. */
 const InvitationSheet = ({ message, onShare, onClose }) => (
   <Sheet title="Your invitation is ready" onClose={onClose}>
-    <Text selectable tone="muted">
-      {message}
+    <Text kind="detail" tone="muted">
+      Share it, or copy this into a message:
     </Text>
-    <Button label="Share invitation" onPress={onShare} />
+    <Text selectable>{message}</Text>
+    <Button
+      label="Share invitation"
+      onPress={() => {
+        onClose();
+        onShare(message);
+      }}
+    />
   </Sheet>
 );
 

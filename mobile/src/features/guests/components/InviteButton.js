@@ -3,8 +3,7 @@ import { useDispatch } from 'react-redux';
 
 import Button from '../../../components/Button';
 import { useSaving } from '../../../data/requests/useSaving';
-import { toastShown } from '../../../data/toasts/toastsSlice';
-import { shareText } from '../../../services/sharing';
+import { useShareText } from '../../../data/requests/useShareText';
 import { inviteGuest } from '../guestThunks';
 import { invitationMessage } from '../shareMessage';
 import InvitationSheet from './InvitationSheet';
@@ -12,19 +11,11 @@ import InvitationSheet from './InvitationSheet';
 /** Makes a guest's invitation and shares it, in one tap. */
 const InviteButton = ({ guest, ...button }) => {
   const dispatch = useDispatch();
-  const { save, saving } = useSaving({ failure: "Couldn't share — try again" });
+  const { save, saving } = useSaving();
   const [unshared, setUnshared] = useState(null);
+  // A browser shares only just after a tap, and the server may have taken longer than that.
+  const share = useShareText(setUnshared);
 
-  const share = async message => {
-    try {
-      const outcome = await shareText(message);
-      setUnshared(null);
-      if (outcome === 'copied') dispatch(toastShown('Copied. Paste it into a message.'));
-    } catch {
-      // A browser shares only just after a tap, and the server may have taken longer than that.
-      setUnshared(message);
-    }
-  };
   const invite = () =>
     save(async () => {
       const token = await dispatch(inviteGuest(guest.display_name)).unwrap();
@@ -41,11 +32,7 @@ const InviteButton = ({ guest, ...button }) => {
         {...button}
       />
       {unshared && (
-        <InvitationSheet
-          message={unshared}
-          onShare={() => share(unshared)}
-          onClose={() => setUnshared(null)}
-        />
+        <InvitationSheet message={unshared} onShare={share} onClose={() => setUnshared(null)} />
       )}
     </>
   );

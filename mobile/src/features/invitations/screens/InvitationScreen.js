@@ -12,44 +12,27 @@ import { useOpenedInvitation } from '../../../data/launch/useOpenedInvitation';
 import { saveProfile } from '../../../data/profile/profileThunks';
 import { useSaving } from '../../../data/requests/useSaving';
 import { selectProfile } from '../../../data/session/sessionSlice';
-import { toastShown } from '../../../data/toasts/toastsSlice';
 import { DEAD_INVITATION, invitationText } from '../../../utils/invitationText';
-import { formatNumber, matchCount } from '../../../utils/words';
-import { answerRoute } from '../../matches/answerRoute';
-import { acceptInvitation } from '../invitationThunks';
+import { useAccepting } from '../useAccepting';
 
 const InvitationScreen = ({ navigation }) => {
   const dispatch = useDispatch();
   const profile = useSelector(selectProfile);
   const { token, preview, dead, remote } = useOpenedInvitation();
-  const { save, saving, unknown } = useSaving();
+  const { save, saving } = useSaving();
   const isPrivate = profile.visibility === 'private';
   const goHome = () => navigation.popTo('Tabs', { screen: 'Home' });
+  const { accept, accepting, unknown, refusal } = useAccepting({ token, preview, dead }, goHome);
 
   useEffect(
     () => navigation.addListener('beforeRemove', () => dispatch(linkClosed())),
     [dispatch, navigation],
   );
 
-  const accept = () =>
-    save(async () => {
-      const { linked, remaining, inviter_id, waiting } = await dispatch(
-        acceptInvitation(token),
-      ).unwrap();
-      if (waiting.length > 1) navigation.replace('ApproveMany', { playerId: inviter_id });
-      else if (waiting.length === 1) navigation.replace(...answerRoute(waiting[0]));
-      else goHome();
-
-      if (remaining > 0) {
-        const rest = `${preview.inviter} can send the other ${formatNumber(remaining)} once you have answered.`;
-        dispatch(toastShown(`You have the latest ${matchCount(linked)}. ${rest}`));
-      } else if (waiting.length === 0) dispatch(toastShown('Invitation accepted.'));
-    }, 'accept');
   const becomeNameable = () =>
-    save(() => dispatch(saveProfile({ visibility: 'opponents' })).unwrap(), 'profile');
+    save(() => dispatch(saveProfile({ visibility: 'opponents' })).unwrap());
 
-  // An acceptance whose reply was lost has used the link up, and repeating it says so.
-  if (!token || (dead && !saving && !unknown)) {
+  if (!token || (dead && !accepting && !unknown)) {
     return (
       <Screen title="Invitation">
         <EmptyState
@@ -73,11 +56,12 @@ const InvitationScreen = ({ navigation }) => {
       title="Invitation"
       actionBar={
         <ActionBar
+          error={refusal}
           sentence={`You are accepting as ${profile.display_name}. Nothing is validated until you approve it.`}
         >
           <Button
             label="Accept invitation"
-            busy={saving === 'accept'}
+            busy={accepting}
             disabled={remote.offline || isPrivate}
             onPress={accept}
           />
@@ -90,7 +74,7 @@ const InvitationScreen = ({ navigation }) => {
           message="Your profile is private, so nobody can name you as their opponent. You can go private again after accepting."
           action={{
             label: 'Switch to Opponents only',
-            busy: saving === 'profile',
+            busy: Boolean(saving),
             onPress: becomeNameable,
           }}
         />
