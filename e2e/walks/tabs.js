@@ -10,7 +10,7 @@ export default {
       typing('Name', 'riverside squashclub'),
       typing('City', 'Leeds'),
     ),
-    'ConfirmSheet, a similar venue': tapping('Save venue', 'Save anyway'),
+    SimilarVenuesSheet: tapping('Save venue', 'Save anyway'),
     StatisticsScreen: tapping('Use the listed venue', 'Statistics', 'Head-to-head'),
     CommunityScreen: tapping('Community', 'Egypt'),
     SettingsScreen: tapping('Settings', 'Delete account'),

@@ -15,7 +15,7 @@ export default {
       typing('Name', 'Hilltop'),
       tapping('Save venue', /^Other players use this venue/),
     ),
-    'ConfirmSheet, several similar venues': inOrder(
+    'SimilarVenuesSheet, several': inOrder(
       tapping('Back', 'Leave', 'Add venue', 'Save venue'),
       typing('Name', 'The Riverside Club'),
       typing('City', 'Leeds'),

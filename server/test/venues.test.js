@@ -5,6 +5,7 @@ import { beforeEach, describe, test } from 'node:test';
 import fc from 'fast-check';
 
 import { distanceKm } from '../../rules/distance.js';
+import { NO_VENUE } from '../../rules/venues.js';
 import { ok, signUpPlayer } from './support/players.js';
 import { seedVenues } from './support/seed.js';
 import { idsOf, refused, useServer } from './support/suite.js';
@@ -70,6 +71,7 @@ describe('venues', () => {
     const repeat = await ann.post('/venues', { ...venue, name: 'Another name' });
     assert.deepEqual([repeat.status, repeat.body.venue], [200, venue]);
     await refused(bob.post('/venues', venue), 409, 'id_taken');
+    await refused(bob.post('/venues', { ...venue, id: NO_VENUE.id }), 409, 'id_taken');
   });
 
   test('a bad value is named', async () => {

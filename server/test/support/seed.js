@@ -17,6 +17,7 @@ import { seqOf, withPlayersLocked } from '../../src/players/locks.js';
 import { PASSWORD } from './players.js';
 
 const ROWS_PER_STATEMENT = 500;
+const IDS_PER_STATEMENT = 25_000;
 const CAREER_DAYS = 25 * 365;
 
 const GAMES = [0, 1, 2, 3];
@@ -42,8 +43,8 @@ const insertAll = async (trx, table, rows) => {
 };
 
 const indexAll = async (trx, index, rows) => {
-  for (let start = 0; start < rows.length; start += ROWS_PER_STATEMENT) {
-    const ids = rows.slice(start, start + ROWS_PER_STATEMENT).map(({ id }) => id);
+  for (let start = 0; start < rows.length; start += IDS_PER_STATEMENT) {
+    const ids = rows.slice(start, start + IDS_PER_STATEMENT).map(({ id }) => id);
     await index.add(trx, sql`id in (${sql.join(ids)})`);
   }
 };

@@ -23,7 +23,8 @@ export const loadLatestMonth = thunk(
 
 const communitySlice = createSlice({
   name: 'community',
-  initialState: { seen: [], latestMonth: null },
+  // `latestMonth` is missing until the server has been asked.
+  initialState: { seen: [] },
   reducers: {},
   extraReducers: builder =>
     builder

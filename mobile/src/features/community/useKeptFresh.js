@@ -2,7 +2,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { AppState } from 'react-native';
 
-const REFRESH_MS = 30_000;
+const REFRESH_MS = 10_000;
 
 /** While the screen is in view, calls `reload`: at once, on foreground, and every so often. */
 export const useKeptFresh = reload =>

@@ -105,6 +105,8 @@ const requireWithinAllowance = async (trx, playerId) => {
 /** Returns `{ venue, isNew }`. Repeating one's own id returns the stored venue. */
 export const addVenue = (db, playerId, values, { rateLimits } = {}) =>
   withAccountLocked(db, playerId, async trx => {
+    // The built-in venue is stored on first use, and nobody may get there before it.
+    if (values.id === NO_VENUE.id) throw new Refusal('id_taken');
     const row = venueRow(values, playerId);
     const added = await trx
       .insertInto('venues')

@@ -53,13 +53,16 @@ const CommunityScreen = () => {
   const period = periodOf(month);
 
   const remote = useRemote(loadActivity, period);
+  const findingMonth = !chosenMonth && latestMonth === undefined && latest.loading;
   useKeptFresh(latest.reload);
   useKeptFresh(remote.reload);
-  const bars = useSelector(state => selectActivity(state, period))?.map(({ country, matches }) => ({
-    name: countryName(country),
-    short: country,
-    value: matches,
-  }));
+  const bars = useSelector(state => (findingMonth ? null : selectActivity(state, period)))?.map(
+    ({ country, matches }) => ({
+      name: countryName(country),
+      short: country,
+      value: matches,
+    }),
+  );
 
   const step = direction => {
     const next = shiftMonth(month, direction * (unit === 'month' ? 1 : 12));
@@ -88,7 +91,10 @@ const CommunityScreen = () => {
         <EmptyState icon="earth" title="Nothing to show for this period" message={NOTES[unit]} />
       )}
       {(!bars || remote.failed) && (
-        <ListStatus remote={remote} note={remote.offline && 'This period needs a connection.'} />
+        <ListStatus
+          remote={findingMonth ? latest : remote}
+          note={remote.offline && 'This period needs a connection.'}
+        />
       )}
     </Screen>
   );

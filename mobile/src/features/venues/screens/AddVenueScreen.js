@@ -3,7 +3,6 @@ import { useDispatch, useSelector, useStore } from 'react-redux';
 import { v4 as uuid } from 'uuid';
 
 import { venueSchema } from '../../../../../rules/schemas/venues';
-import ConfirmSheet from '../../../components/ConfirmSheet';
 import { useLeaveGuard } from '../../../components/useLeaveGuard';
 import { selectItem } from '../../../data/outbox/outboxSlice';
 import { useSaving } from '../../../data/requests/useSaving';
@@ -12,20 +11,10 @@ import { selectProfile } from '../../../data/session/sessionSlice';
 import { toastShown } from '../../../data/toasts/toastsSlice';
 import { briefVenue, venueChosen } from '../../../data/venues/venuesSlice';
 import { useSchemaForm } from '../../../utils/useSchemaForm';
+import SimilarVenuesSheet from '../components/SimilarVenuesSheet';
 import VenueForm from '../components/VenueForm';
 import { useVenuePosition } from '../useVenuePosition';
-import { venuePlace } from '../venueText';
 import { findSimilarVenues } from '../venueThunks';
-
-const SIMILAR_SHOWN = 3;
-
-const inFull = venue => `${venue.name}, ${venuePlace(venue)}`;
-
-// Two that read the same would be no choice.
-const toShow = similar =>
-  similar
-    .filter((venue, index) => similar.findIndex(other => inFull(other) === inFull(venue)) === index)
-    .slice(0, SIMILAR_SHOWN);
 
 const AddVenueScreen = ({ route: { params: { field, name = '', city = '', country } = {} } }) => {
   const dispatch = useDispatch();
@@ -65,7 +54,7 @@ const AddVenueScreen = ({ route: { params: { field, name = '', city = '', countr
       if (!(await position.settled())) return;
       const venue = venueSchema.cast(form.getValues());
       const similar = await dispatch(findSimilarVenues(venue)).unwrap();
-      if (similar.length > 0) setWarning({ venue, similar: toShow(similar) });
+      if (similar.length > 0) setWarning({ venue, similar });
       else await add(venue);
     }),
   );
@@ -80,20 +69,10 @@ const AddVenueScreen = ({ route: { params: { field, name = '', city = '', countr
       onSave={submit}
     >
       {warning && (
-        <ConfirmSheet
-          title="A similar venue is already listed"
-          message={`${warning.similar.map(inFull).join('; ')}. Add yours only if it is another place.`}
-          answers={[
-            ...warning.similar.map(venue => ({
-              label: warning.similar.length === 1 ? 'Use the listed venue' : `Use ${inFull(venue)}`,
-              onPress: () => finish(venue),
-            })),
-            {
-              label: 'Save anyway',
-              kind: 'outline',
-              onPress: () => save(() => add(warning.venue)),
-            },
-          ]}
+        <SimilarVenuesSheet
+          venues={warning.similar}
+          onUse={finish}
+          onSaveAnyway={() => save(() => add(warning.venue))}
           onClose={() => setWarning(null)}
         />
       )}
