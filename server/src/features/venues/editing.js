@@ -73,7 +73,9 @@ const requireSamePlace = (known, edited) => {
 const knownAs = row => {
   const first = JSON.parse(row.known_as) ?? row;
   const { lat, lng } = first.lat === null ? row : first;
-  return publicVenue({ ...first, lat, lng });
+  // A position that its author takes back may be their home, so only its district is remembered.
+  const roughly = degrees => degrees && Number(degrees.toFixed(2));
+  return publicVenue({ ...first, lat: roughly(lat), lng: roughly(lng) });
 };
 
 export const isAuthorOf = (row, playerId) => row.created_by === playerId;
