@@ -8,9 +8,9 @@ const PAUSES = { first: 1000, longest: 30_000 };
 
 /**
  * Runs `attempt()` until it resolves to true: with growing pauses, and at once when the app comes to
- * the front or finds a network. Another `attempt` starts afresh.
+ * the front or finds a network. It starts afresh when `key` changes.
  */
-export const useRetries = attempt => {
+export const useRetries = (attempt, key) => {
   useEffect(() => {
     let isOver = false;
     let isRunning = false;
@@ -36,5 +36,5 @@ export const useRetries = attempt => {
       appState.remove();
       stopWatching();
     };
-  }, [attempt]);
+  }, [attempt, key]);
 };
