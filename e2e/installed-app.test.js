@@ -71,6 +71,8 @@ journey(
 
     await scene.server.stop();
     await phone.devtools.send('Network.clearBrowserCache');
+    await phone.page.reload();
+    await phone.sees(/^1 match/);
     await phone.open('statistics');
     await phone.sees('Head-to-head');
     await phone.open();

@@ -22,7 +22,7 @@ export const watchReleases = mayRestart => {
 
   const check = () =>
     serviceWorker
-      .register(`${import.meta.env.BASE_URL}sw.js`)
+      .register('/app/sw.js', { scope: '/app' })
       .then(registration => registration.update())
       // With no signal, the next check will do.
       .catch(() => {});

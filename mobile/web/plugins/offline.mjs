@@ -15,6 +15,8 @@ export const offline = () =>
   VitePWA({
     // services/releases.web.js registers it.
     injectRegister: false,
+    // With no closing slash, since Home's address has none.
+    scope: '/app',
     manifest: {
       name: 'Squash Match Record',
       short_name: 'Squash',
@@ -26,6 +28,7 @@ export const offline = () =>
     includeManifestIcons: false,
     workbox: {
       globPatterns: ['index.html', 'assets/*.{css,js,svg,woff2}'],
+      navigateFallbackAllowlist: [/^\/app\b/],
       inlineWorkboxRuntime: true,
       skipWaiting: true,
       clientsClaim: true,

@@ -45,6 +45,11 @@ export const webApp = async (app, { appDir }) => {
   app.get('/', (request, reply) => reply.redirect('/app/'));
   app.get('/app', (request, reply) => reply.redirect('/app/'));
 
+  // The worker also opens /app offline, which lies just outside its folder.
+  app.get('/app/sw.js', (request, reply) =>
+    reply.header('service-worker-allowed', '/app').sendFile('sw.js'),
+  );
+
   // A path that names no file is one of the app's own screens, such as /app/delete-account.
   app.get('/app/*', (request, reply) => {
     const path = request.params['*'];
