@@ -47,11 +47,11 @@ export const healthRoutes = (app, { db, eraser, log, settings }) => {
     done();
   });
 
-  app.get('/health', { config: { access: 'open', rateLimit: false } }, async () => {
+  app.get('/health', { config: { access: 'open', rateLimit: false } }, async request => {
     // SQLite goes on writing to a file that has been deleted, and all of it is lost at the exit.
     if (isSqlite(db)) await access(settings.databaseFile);
     const warnings = [
-      hasSeenUntrustedProxy() && WARNINGS.proxy,
+      hasSeenUntrustedProxy(request) && WARNINGS.proxy,
       (await eraser.isOverdue()) && WARNINGS.erasure,
     ].filter(Boolean);
     await ensureWritable();

@@ -34,11 +34,11 @@ const filesIn = async (folder, pattern) =>
     .filter(name => pattern.test(name))
     .map(name => ({ path: join(folder, name), pid: Number(pattern.exec(name)[1]) }));
 
-export const removeAbandonedBackups = async ({ dataDir }) => {
+export const removeAbandonedBackups = async ({ dataDir }, graceMs = SURELY_LIVE_MS) => {
   for (const { path: note, pid } of await filesIn(dataDir, NOTE)) {
     const partial = await readFile(note, 'utf8').catch(() => '');
     const age = Math.min(await ageOf(note), await ageOf(partial));
-    if (age < (isRunning(pid) ? SURELY_DEAD_MS : SURELY_LIVE_MS)) continue;
+    if (age < (isRunning(pid) ? SURELY_DEAD_MS : graceMs)) continue;
     if (PARTIAL.test(partial)) await rm(partial, { force: true });
     await rm(note, { force: true });
   }
@@ -68,7 +68,10 @@ export const withPartialFile = async (settings, path, write) => {
   for (const signal of SIGNALS) process.on(signal, interrupt);
 
   // None of this may stop a backup, least of all from a disk that is full.
-  await Promise.allSettled([removeAbandonedBackups(settings), removePartialsIn(dirname(partial))]);
+  await Promise.allSettled([
+    removeAbandonedBackups(settings, 0),
+    removePartialsIn(dirname(partial)),
+  ]);
   await writeFile(note, partial, { flush: true }).catch(() => {});
   return write(partial).finally(cleanUp);
 };

@@ -35,8 +35,8 @@ const createPool = (connectionString, timeoutMs) => {
     // The first is for a database that is silent; the second stops work that nobody awaits any more.
     query_timeout: timeoutMs,
     statement_timeout: timeoutMs,
-    // A process that hangs must not hold its players' locks for ever.
-    idle_in_transaction_session_timeout: 60_000,
+    // A process that hangs, or has lost its connection, must not keep its players' locks.
+    idle_in_transaction_session_timeout: timeoutMs ?? 60_000,
     // A silent database never acknowledges a goodbye.
     allowExitOnIdle: true,
     keepAlive: true,

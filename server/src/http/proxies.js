@@ -22,11 +22,12 @@ export const addressOf = ({ ip = '', socket }) => {
 
 /**
  * Calls `onFirst` when a request shows that a proxy stands in front and is not trusted. Only a nearby
- * sender counts, since anyone can write the header. Returns `hasSeenOne()`.
+ * sender counts, since anyone can write the header. Returns `hasSeenOne(request)`.
  */
 export const watchForUntrustedProxy = (app, onFirst) => {
   let hasSeenOne = false;
-  app.addHook('onRequest', (request, reply, done) => {
+
+  const look = request => {
     const { headers, socket } = request;
     const forwarded = headers['x-forwarded-for'] ?? headers.forwarded ?? headers['x-real-ip'];
     if (forwarded && !hasSeenOne) {
@@ -34,7 +35,13 @@ export const watchForUntrustedProxy = (app, onFirst) => {
       hasSeenOne = !isClientKnown && isNearby(socket.remoteAddress);
       if (hasSeenOne) onFirst();
     }
+    return hasSeenOne;
+  };
+
+  // Unlike the earlier hooks, this one also sees the requests that are turned away.
+  app.addHook('onResponse', (request, reply, done) => {
+    look(request);
     done();
   });
-  return () => hasSeenOne;
+  return look;
 };

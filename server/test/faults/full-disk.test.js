@@ -9,7 +9,7 @@ import { describe, test } from 'node:test';
 import { backUp } from '../../src/backup/back-up.js';
 import { failsWith, succeeds } from '../support/command.js';
 import { dumpTables } from '../support/dump.js';
-import { ok } from '../support/players.js';
+import { clientFor, ok } from '../support/players.js';
 import { seedCareer, seedVenues } from '../support/seed.js';
 import { createSite } from '../support/site.js';
 import { refused, times } from '../support/suite.js';
@@ -48,6 +48,9 @@ describe('a full disk', () => {
     let server = await site.start();
     await Promise.all(pairs.map(pair => ledger.play(pair)));
 
+    const health = () => clientFor(site.url).get('/health');
+    await ok(health());
+
     const fillUp = async pair => {
       for (let round = 0; round < 2000; round += 1) await ledger.play(pair);
     };
@@ -58,17 +61,20 @@ describe('a full disk', () => {
     limitFiles(server.pid, 0);
     const entry = await ann.entryAgainst('Uncle Ray');
     await refused(ann.post('/matches', entry), 500, 'server_error');
+    await refused(health(), 500, 'server_error');
     await refused(ann.delete('/account'), 500, 'server_error');
     await ledger.assertHonoured(site);
 
     assert.match((await server.stop('SIGKILL')).stderr, /"error":"SQLITE_(IOERR|FULL)/);
     server = await launchLimited(64 * KIB, site.start);
+    await refused(health(), 500, 'server_error');
     await refused(ann.post('/matches', entry), 500, 'server_error');
     const deleting = launchLimited(64 * KIB, () => site.run('delete-account', ann.email));
     await failsWith(deleting, /^The account was not deleted: .*disk/);
     await ledger.assertHonoured(site);
 
     limitFiles(server.pid, 'unlimited');
+    await ok(health());
     assert.equal((await ann.post('/matches', entry)).status, 201);
     await Promise.all(pairs.map(pair => ledger.play(pair)));
     await ledger.assertHonoured(site);

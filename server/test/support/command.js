@@ -13,8 +13,10 @@ const launch = (script, args, env) => {
   return { child, output, exited: once(child, 'close').then(([code]) => ({ code, ...output })) };
 };
 
+export const startCommand = (args, env) => launch(COMMAND, args, env);
+
 /** Runs the command to its end: `{ code, stdout, stderr }`. */
-export const runCommand = (args, env) => launch(COMMAND, args, env).exited;
+export const runCommand = (args, env) => startCommand(args, env).exited;
 
 /**
  * The command, or another script that prints its address, serving in a process of its own.

@@ -11,19 +11,21 @@ import { bodyOf, enqueue, forgetUnneededNames } from './queue';
 
 export const LOST_BY_SERVER = 'lost_by_server';
 
-const HELD = { code: LOST_BY_SERVER, message: 'The server lost this match in a restore.' };
-
-// Sending it would make the player vouch for a result that they never agreed to.
-const HELD_UNAPPROVED = {
-  code: LOST_BY_SERVER,
-  message: 'The server lost this match in a restore, before you had approved it.',
-  unapproved: true,
+const MESSAGES = {
+  own: 'The server lost this match in a restore.',
+  approved: 'The server lost your opponent’s record of this match. This copy is in your name.',
+  unapproved: 'The server lost this result before you had approved it. This copy is in your name.',
 };
 
 const MATCHES_PER_PAGE = 500;
 
 /** The id under which a player sends a match that another account recorded. Any phone can tell it. */
 const copyId = (matchId, playerId) => matchId.slice(0, -8) + playerId.slice(-8);
+
+const originOf = ({ status }, role) => {
+  if (role === 'recorder') return 'own';
+  return status === 'approved' ? 'approved' : 'unapproved';
+};
 
 /** A match as its player would record it. */
 const entryOf = (match, playerId) => {
@@ -35,7 +37,7 @@ const entryOf = (match, playerId) => {
     venue: match.venue,
     rivalName: rival.id && !rival.deleted ? rival.display_name : null,
     recorderId: match.recorder_id,
-    unapproved: role === 'opponent' && match.status !== 'approved',
+    origin: originOf(match, role),
   };
 };
 
@@ -53,10 +55,15 @@ const hold = (tools, entries) => {
   }
 
   const drafts = new Map();
-  for (const { body, venue, recorderId, unapproved } of [...entries].reverse()) {
+  for (const { body, venue, recorderId, origin } of [...entries].reverse()) {
     const id = recorderId === me ? body.id : copyId(body.id, me);
     if (queued.has(id)) continue;
-    const held = unapproved ? HELD_UNAPPROVED : HELD;
+    // To send a result is to vouch for it, so an unapproved one never goes with the rest.
+    const held = {
+      code: LOST_BY_SERVER,
+      message: MESSAGES[origin],
+      unapproved: origin === 'unapproved',
+    };
     drafts.set(id, { id, kind: 'match', body: { ...body, id }, venue, held, lostId: body.id });
   }
   return enqueue(tools, [...drafts.values()]);
@@ -99,7 +106,11 @@ const takeBackHistory = async tools => {
   const inherited = state.outbox.items.filter(({ owner }) => lostAccounts.includes(owner));
   const unsent = inherited
     .filter(({ kind }) => kind === 'match')
-    .map(({ body, venue, held }) => ({ body, venue, unapproved: held?.unapproved }));
+    .map(({ body, venue, held }) => ({
+      body,
+      venue,
+      origin: held?.unapproved ? 'unapproved' : 'own',
+    }));
   const onServer = idsOf(selectHistory(state));
   const lost = pages.flatMap(page => page.entries).filter(({ body }) => !onServer.has(body.id));
 
