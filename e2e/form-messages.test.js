@@ -64,7 +64,7 @@ journey('a toast gives the reason where trying again cannot help', async scene =
   await moves.openMatch(phone, 'You beat Tom Berg');
   await phone.tap('Delete');
   await dropRequests(phone, /wait=/);
-  await Promise.all([phone.page.waitForRequest(/wait=/), phone.refresh()]);
+  await phone.refresh();
   await phone.page.route(`**/matches/${match.id}`, async route => {
     await tom.approve(match);
     await route.fallback();

@@ -29,7 +29,7 @@ export default {
   'Reset the password': async ({ phone, server, me: { email } }) => {
     await ok(clientFor(server.url).post('/auth/reset', { email }));
     const code = await eventually(async () => codeIn((await savedMails(server.dataDir))[0]));
-    await phone.tap(phone.role('tab', 'Sign in'));
+    await moves.switchTo(phone, 'Sign in');
     await phone.tap('Reset password');
     await phone.tap('I already have a code');
     return {

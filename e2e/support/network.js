@@ -1,7 +1,7 @@
 // What can go wrong between a phone and the server. The app's own files always load, as they are
 // installed on a real phone.
 
-const isApi = ({ pathname }) => !pathname.startsWith('/app/');
+const isApi = ({ pathname }) => !/^\/app(\/|$)/.test(pathname);
 
 /** A request as "METHOD /path?query", with " dry_run" after one whose body says so. */
 export const lineOf = request => {

@@ -4,21 +4,25 @@ import { spacing } from '../theme';
 import Avatar from './Avatar';
 import Button from './Button';
 import Text from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
-const EmptyState = ({ icon, title, message, action }) => (
-  <View style={styles.empty}>
-    <Avatar icon={icon} size={80} />
-    <Text kind="heading" align="center" style={styles.words}>
-      {title}
-    </Text>
-    {message && (
-      <Text kind="detail" tone="muted" align="center" style={styles.words}>
-        {message}
+const EmptyState = ({ icon, title, message, action }) => {
+  useAnnouncement(title);
+  return (
+    <View style={styles.empty}>
+      <Avatar icon={icon} size={80} />
+      <Text kind="heading" align="center" style={styles.words}>
+        {title}
       </Text>
-    )}
-    {action && <Button {...action} style={styles.action} />}
-  </View>
-);
+      {message && (
+        <Text kind="detail" tone="muted" align="center" style={styles.words}>
+          {message}
+        </Text>
+      )}
+      {action && <Button {...action} style={styles.action} />}
+    </View>
+  );
+};
 
 const styles = StyleSheet.create({
   empty: {

@@ -4,10 +4,12 @@ import { spacing } from '../theme';
 import Button from './Button';
 import Spinner from './Spinner';
 import Text from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 /** The foot of a list that comes from the server: a spinner, a way to retry, or a `note`. */
 const ListStatus = ({ remote: { loading, failed, reload } = {}, note }) => {
   const message = failed ? "Couldn't load this." : note;
+  useAnnouncement(!loading && message);
   if (!loading && !message) return null;
   return (
     <View style={styles.status}>

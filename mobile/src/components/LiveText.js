@@ -1,20 +1,16 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useRef } from 'react';
+import { useState } from 'react';
 
-import { announce } from '../services/announce';
 import Text from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 /**
  * A line of status that screen readers say when it changes, as `aria-live` would if iOS heeded it.
  * With `spokenAtOnce` they also say it when it appears. Its child is one string.
  */
 const LiveText = ({ spokenAtOnce, children: words, ...props }) => {
-  const focused = useIsFocused();
-  const known = useRef(spokenAtOnce ? null : words);
-  useEffect(() => {
-    if (words && words !== known.current && focused) announce(words);
-    known.current = words;
-  }, [words, focused]);
+  const [unspoken, setUnspoken] = useState(spokenAtOnce ? null : words);
+  if (unspoken && words !== unspoken) setUnspoken(null);
+  useAnnouncement(words !== unspoken && words);
   return <Text {...props}>{words}</Text>;
 };
 

@@ -1,6 +1,15 @@
+import { v4 as uuid } from 'uuid';
+
 import { signUpPlayer } from '../../../server/test/support/players';
-import { exportRecord, signOut } from '../../src/data/account/accountThunks';
-import { discardMatch, saveMatch } from '../../src/data/sending/sendingThunks';
+import { signOut } from '../../src/data/account/accountThunks';
+import { exportRecord } from '../../src/data/account/exportThunks';
+import { selectSendAgainAt } from '../../src/data/connection/connectionSlice';
+import {
+  discardMatch,
+  saveMatch,
+  saveVenue,
+  sendOutbox,
+} from '../../src/data/sending/sendingThunks';
 import { poll } from '../../src/data/sync/syncThunks';
 import { newEntry, opponentFields } from '../../src/features/recording/entry';
 import { device } from '../device';
@@ -37,7 +46,7 @@ const reconnect = async () => {
 };
 const revise = () => phone.run(saveMatch({ entry: { ...entry, opponent_games: 2 } }));
 
-test.each(['lost', 'reply_lost', 'portal'])(
+test.each(['lost', 'reply_lost', 'portal', 'text_portal', 'json_portal', 'redirect', 401])(
   'a send that ends %s stays queued and arrives once',
   async fault => {
     await saveWithFault(fault);
@@ -130,6 +139,50 @@ test.each([404, 429, 503])('a %i in the background is retried, but not at once',
   expect(sends).toBe(soFar);
   await reconnect();
   expect(await ben.matches()).toHaveLength(1);
+});
+
+test('a second edit follows a first whose reply was lost', async () => {
+  await saveWithFault('reply_lost');
+  await revise();
+  server.signal.set(request => request.startsWith('PATCH') && 'reply_as_504');
+  await phone.catchUp();
+  server.signal.clear();
+  await phone.run(saveMatch({ entry: { ...entry, opponent_games: 1 } }));
+  expect(await ben.matches()).toMatchObject([{ opponent_games: 1, version: 3 }]);
+});
+
+test('a match waits behind its own new venue, and is not refused for want of it', async () => {
+  const venue = { id: uuid(), name: 'The Cellar', city: 'York', country: 'GB' };
+  server.signal.set(request => request === 'POST /venues' && 500);
+  await phone.run(saveVenue({ ...venue, forMatch: true }));
+  await phone.run(saveMatch({ entry: { ...entry, venue, venue_id: venue.id } }));
+  expect(phone.outbox().map(({ held }) => held)).toEqual([undefined, undefined]);
+  await reconnect();
+  expect(await ben.matches()).toMatchObject([{ venue: { name: 'The Cellar' } }]);
+});
+
+test('phones retry at different moments, and within 20 seconds', async () => {
+  await saveWithFault('lost');
+  server.signal.set(request => request === 'POST /matches' && 503);
+  await phone.catchUp();
+  const waits = [];
+  for (let tries = 0; tries < 24; tries += 1) {
+    await phone.run(sendOutbox());
+    waits.push(selectSendAgainAt(phone.getState()) - Date.now());
+  }
+  const longest = waits.slice(4);
+  expect(Math.max(...longest)).toBeLessThanOrEqual(20000);
+  expect(Math.max(...longest) - Math.min(...longest)).toBeGreaterThan(2000);
+});
+
+test('a bug while sending is reported, and the match is kept', async () => {
+  await saveWithFault('lost');
+  const bug = new TypeError('undefined is not a function');
+  const api = phone.dispatch((dispatch, getState, extras) => extras.api);
+  jest.spyOn(api.matches, 'record').mockRejectedValue(bug);
+  await reconnect();
+  expect(device.crashes).toEqual([bug]);
+  expect(phone.timeline()).toMatchObject([{ unsent: true, held: undefined }]);
 });
 
 test('a send that leaves while the sign-in is ending is not held as refused', async () => {

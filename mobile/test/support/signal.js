@@ -1,10 +1,18 @@
 import { once } from 'node:events';
 import { createServer, request as forward } from 'node:http';
 
+// What a wifi sign-in page answers to everything.
+const PORTALS = {
+  portal: ['text/html', '<p>'],
+  text_portal: ['text/plain', 'Success'],
+  json_portal: ['application/json', '{"captive":true}'],
+};
+
 /**
  * The air between a phone and the server. `set(decide)` gives each request a fault: 'lost',
- * 'reply_lost', 'reply_as_504', 'portal' (a wifi sign-in page), a status to answer with, or a function whose
- * promise holds the server's reply back. Anything else passes.
+ * 'reply_lost', 'reply_as_504', one of the PORTALS, 'redirect' (to the server's own address), a
+ * status to answer with, or a function whose promise holds the server's reply back. Anything else
+ * passes.
  */
 export const startSignal = async serverUrl => {
   const passAll = () => null;
@@ -14,8 +22,11 @@ export const startSignal = async serverUrl => {
     const { method, url, headers } = request;
     const fault = decide(`${method} ${url}`);
     if (fault === 'lost') return request.destroy();
-    if (fault === 'portal')
-      return response.writeHead(200, { 'content-type': 'text/html' }).end('<p>');
+    if (fault === 'redirect') return response.writeHead(307, { location: serverUrl + url }).end();
+    if (fault in PORTALS) {
+      const [type, page] = PORTALS[fault];
+      return response.writeHead(200, { 'content-type': type }).end(page);
+    }
     if (typeof fault === 'number') return response.writeHead(fault).end();
 
     const onward = forward(serverUrl + url, { method, headers }, async reply => {

@@ -28,7 +28,9 @@ export const bodyOf = entry => ({
 export const forgetUnneededNames = ({ dispatch, getState }) => {
   const state = getState();
   const outbox = selectOutbox(state);
-  const needed = new Set(outbox.map(({ body }) => body?.opponent_id));
+  // An edit that is refused goes back to an earlier version.
+  const versions = outbox.flatMap(({ body, earlier = [] }) => [body, ...earlier]);
+  const needed = new Set(versions.map(body => body?.opponent_id));
   if (outbox.some(({ held }) => held?.code === 'opponent_unavailable')) {
     for (const match of selectHistory(state)) {
       const { id, deleted } = rivalOf(match, selectPlayerId(state));
