@@ -37,6 +37,11 @@ const MISSING_SYNTAX = [
     "[object.callee.property.name=/^(entries|keys|matchAll|values)$/][object.callee.object.name!='Object']",
 ].map(selector => notInHermes({ selector }));
 
+const LIVE_REGION = {
+  selector: 'JSXAttribute[name.name=/^(aria-live|accessibilityLiveRegion)$/]',
+  message: 'iOS ignores live regions. Use LiveText or useAnnouncement.',
+};
+
 const COLOR_LITERAL = {
   selector: 'Literal[value=/^(#[0-9a-f]{3,8}$|(rgb|hsl)a?\\()/i]',
   message: 'Colours belong in the theme.',
@@ -111,7 +116,7 @@ export default [
     rules: {
       'no-restricted-globals': ['error', ...MISSING_GLOBALS],
       'no-restricted-properties': ['error', ...MISSING_PROPERTIES],
-      'no-restricted-syntax': ['error', ...MISSING_SYNTAX, COLOR_LITERAL],
+      'no-restricted-syntax': ['error', ...MISSING_SYNTAX, COLOR_LITERAL, LIVE_REGION],
     },
   },
   {
