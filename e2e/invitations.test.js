@@ -55,6 +55,7 @@ journey('six taps lead from an invitation on a new phone to Validated on both', 
   assert.ok(![...requested, ...scene.server.logged, jos.page.url()].join().includes(token));
   await moves.goBack(jos);
   await moves.atHome(jos);
+  await jos.page.waitForURL(`${scene.server.url}/app/`);
 });
 
 journey('an invitation survives a reload at every step', async scene => {
@@ -94,7 +95,7 @@ journey(
     await stans.tap('Accept invitation');
     await stans.offers('Approve');
 
-    await mayas.sees(/^Your guest “Jo” is now Stan Ger/);
+    await mayas.sees(/^Matches against “Jo” went to Stan Ger/);
     await mayas.tap('Wrong person? Undo');
     await mayas.tap('Undo link');
     await mayas.sees('1 match taken back from Stan Ger.');

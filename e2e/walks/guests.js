@@ -40,7 +40,7 @@ export default {
     'GuestsScreen, invited': tapping('Close', 'Revoke invitation'),
     'GuestsScreen, linked': tapping('Linked', 'Wrong person? Undo'),
     'ConfirmSheet, undoing a link': tapping('Wrong person? Undo', 'Undo link'),
-    'MatchDetailScreen, to invite': opening('Jan'),
+    'MatchDetailScreen, to invite': inOrder(opening('to Jan'), tapping('Invite them to confirm')),
     'MatchDetailScreen, invited': inOrder(opening('Anna Ek'), tapping('Revoke invitation')),
     'MatchDetailScreen, linked': inOrder(opening('Bob Stone'), tapping('Wrong person? Undo')),
     InvitationScreen: inOrder(openingLink(), tapping('Accept invitation')),

@@ -1,4 +1,4 @@
-import { getStateFromPath } from '@react-navigation/native';
+import { getPathFromState, getStateFromPath } from '@react-navigation/native';
 
 import { ADDRESS_BAR } from '../services/links';
 import { SCREENS } from './screens';
@@ -21,6 +21,9 @@ const PATHS = {
 export const linkingFrom = firstScreen => ({
   ...ADDRESS_BAR,
   config: { path: ADDRESS_BAR.path, initialRouteName: firstScreen, screens: PATHS },
+  // Home keeps its closing slash, without which it lies outside the service worker's scope.
+  getPathFromState: (state, config) =>
+    getPathFromState(state, config).replace(/^\/\w+(?=\?|$)/, '$&/'),
 });
 
 /** Where a link leads, as `{ screen, params }` and an invitation's `token`, or null. */

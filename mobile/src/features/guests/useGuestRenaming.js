@@ -35,6 +35,12 @@ export const useGuestRenaming = () => {
         dispatch(toastShown(`Merged as ${kept}.`));
       }, guest.key),
   });
+  const answers = () => {
+    const [fuller, shorter] = [other, guest].sort(
+      (a, b) => b.display_name.length - a.display_name.length,
+    );
+    return [keeping(fuller, shorter, 'primary'), keeping(shorter, fuller, 'outline')];
+  };
 
   return {
     rename: chosen => setOpen({ step: 'rename', guest: chosen }),
@@ -48,7 +54,7 @@ export const useGuestRenaming = () => {
           <ConfirmSheet
             title="Same person?"
             message={mergeText(guest, other)}
-            answers={[keeping(other, guest, 'primary'), keeping(guest, other, 'outline')]}
+            answers={answers()}
             onClose={close}
           />
         )}

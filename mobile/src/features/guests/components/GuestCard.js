@@ -52,7 +52,7 @@ const styles = StyleSheet.create({
   card: { paddingTop: spacing[4], paddingBottom: spacing[4] },
   open: { paddingBottom: spacing[16] },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing[8] },
-  action: { flexGrow: 1, minWidth: '45%' },
+  action: { flexGrow: 1, minWidth: '48%' },
 });
 
 export default GuestCard;

@@ -38,7 +38,7 @@ const LinkCard = ({ link }) => {
   return (
     <Card title={invited ? 'Invitation accepted' : 'Linked'}>
       <Text>
-        {`Your guest “${guestName}” is now ${player.display_name} (${playerTag(player.id)}).`}
+        {`Matches against “${guestName}” went to ${player.display_name} (${playerTag(player.id)}).`}
       </Text>
       <Text kind="detail" tone="muted">
         {joinDetails(

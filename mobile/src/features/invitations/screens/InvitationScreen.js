@@ -38,7 +38,7 @@ const InvitationScreen = ({ navigation }) => {
         <EmptyState
           icon="link-variant-off"
           title={DEAD_INVITATION.title}
-          message={`${DEAD_INVITATION.message} If it was you who accepted it, the matches are already in your record.`}
+          message={`${DEAD_INVITATION.message} If you have already accepted it, look on Home.`}
           action={{ label: 'Back to Home', onPress: goHome }}
         />
       </Screen>
