@@ -37,7 +37,7 @@ export const namedScore = (match, result, me) =>
     .map(({ name, games }) => `${name} ${games}`)
     .join(', ');
 
-export const venueLabel = ({ name, city }) => `${name}, ${city}`;
+export const venueLabel = ({ name, city }) => (city ? `${name}, ${city}` : name);
 
 /** Where the match stands, and whose move it is. */
 export const standingOf = (match, me) => {
