@@ -12,7 +12,7 @@ import { deleteMatch, keepMatch } from '../../../data/matches/matchThunks';
 import { useSaving } from '../../../data/requests/useSaving';
 import { discardMatch } from '../../../data/sending/sendingThunks';
 import { spacing } from '../../../theme';
-import LinkGuest from '../../guests/components/LinkGuest';
+import GuestActions from '../../guests/components/GuestActions';
 import HeldActions from '../../outbox/components/HeldActions';
 import { stepsOf } from '../history';
 import NextWaiting from './NextWaiting';
@@ -68,7 +68,7 @@ const RecorderActions = ({ match, me, secondary }) => {
         />
       )}
       {match.held && <HeldActions match={match} me={me} />}
-      {!match.opponent_id && !unsent && <LinkGuest match={match} me={me} disabled={cutOff} />}
+      {!match.opponent_id && !unsent && <GuestActions match={match} />}
       <View style={styles.pair}>
         {(unsent || may('edit', match, me)) && (
           <Button

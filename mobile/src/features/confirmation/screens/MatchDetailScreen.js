@@ -17,6 +17,7 @@ import { formatWeekday } from '../../../utils/days';
 import { sidesOf, venueLabel } from '../../../utils/matchText';
 import BlockPlayer from '../../blocks/components/BlockPlayer';
 import ReportPlayer from '../../feedback/components/ReportPlayer';
+import GuestNotices from '../../guests/components/GuestNotices';
 import { shareMessage } from '../../guests/shareMessage';
 import { useAlertsRead } from '../../inbox/useAlertsRead';
 import { withMatch } from '../../matches/components/withMatch';
@@ -81,6 +82,7 @@ const MatchDetailScreen = ({ match, me }) => {
     >
       {pair ? <TwinQuestion pair={pair} me={me} /> : <ResultCard match={match} me={me} />}
       <MatchNotices match={match} me={me} />
+      <GuestNotices match={match} me={me} />
       <Card title="Details">
         <DetailRow label="Date" value={formatWeekday(match.played_on)} />
         <DetailRow label="Venue" value={venueLabel(match.venue)} />
