@@ -12,13 +12,15 @@ const nameOf = text => {
 /** Borrows from the pool at its first statement, so a transaction holds nothing while it queues. */
 class Connection {
   #pool;
+  #timeoutMs;
   #borrowing = null;
   #client = null;
   #endTurn = null;
   #owesBegin = false;
   #isSuspect = false;
 
-  constructor(pool) {
+  constructor(pool, timeoutMs) {
+    this.#timeoutMs = timeoutMs;
     this.#pool = pool;
   }
 
@@ -28,8 +30,9 @@ class Connection {
     const beginning = this.#owesBegin && this.#client.query('begin');
     this.#owesBegin = false;
     const name = values.length > 0 ? nameOf(text) : undefined;
+    const query = { name, text, values, query_timeout: this.#timeoutMs };
     try {
-      const answers = await Promise.all([beginning, this.#client.query({ name, text, values })]);
+      const answers = await Promise.all([beginning, this.#client.query(query)]);
       const { command, rows = [], rowCount } = answers[1];
       return { command, rows, numAffectedRows: BigInt(rowCount ?? 0) };
     } catch (error) {
@@ -62,11 +65,11 @@ class Connection {
 /**
  * A Kysely driver on a pool of pipelining clients: statements that are started together share a
  * round trip, and run in the order in which they were started. A transaction first takes one of
- * `turns`, if there are any.
+ * `turns`, if there are any. A statement that is unanswered after `timeoutMs` ends its connection.
  */
-export const createPostgresDriver = (pool, { turns, destroy = async () => {} } = {}) => ({
+export const createPostgresDriver = (pool, { timeoutMs, turns, destroy = async () => {} }) => ({
   init: async () => {},
-  acquireConnection: async () => new Connection(pool),
+  acquireConnection: async () => new Connection(pool, timeoutMs),
   releaseConnection: async connection => connection.release(),
   beginTransaction: async connection => connection.begin(await turns?.take()),
   commitTransaction: async connection => {

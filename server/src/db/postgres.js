@@ -13,6 +13,7 @@ const CONNECT_TIMEOUT_MS = 5000;
 const RECONNECT_MS = 1000;
 // Less than a phone waits, so that it hears of the failure.
 const ANSWER_TIMEOUT_MS = 10_000;
+const LONG_ANSWER_TIMEOUT_MS = 60_000;
 
 const ignore = () => {};
 
@@ -32,9 +33,8 @@ const createPool = (connectionString, timeoutMs) => {
     application_name: 'squash-match-record',
     connectionString,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
-    // The first is for a database that is silent; the second stops work that nobody awaits any more.
-    query_timeout: timeoutMs,
-    statement_timeout: timeoutMs,
+    // Or a statement that nobody awaits any more would keep its place in the line.
+    lock_timeout: timeoutMs,
     // A process that hangs, or has lost its connection, must not keep its players' locks.
     idle_in_transaction_session_timeout: timeoutMs ?? 60_000,
     // A silent database never acknowledges a goodbye.
@@ -56,6 +56,7 @@ const createPool = (connectionString, timeoutMs) => {
 export const postgresEngine = (connectionString, { isServing = false }) => {
   const timeoutMs = isServing ? ANSWER_TIMEOUT_MS : undefined;
   const pool = createPool(connectionString, timeoutMs);
+  const forLongJobs = { timeoutMs: timeoutMs && LONG_ANSWER_TIMEOUT_MS };
   const turns = createTurns(MAX_SHORT_TRANSACTIONS, timeoutMs);
   return {
     dialect: {
@@ -64,9 +65,9 @@ export const postgresEngine = (connectionString, { isServing = false }) => {
       createQueryCompiler: () => new PostgresQueryCompiler(),
     },
     drivers: {
-      main: createPostgresDriver(pool, { turns, destroy: () => pool.end() }),
-      longReads: createPostgresDriver(pool),
-      longWrites: createPostgresDriver(pool),
+      main: createPostgresDriver(pool, { timeoutMs, turns, destroy: () => pool.end() }),
+      longReads: createPostgresDriver(pool, forLongJobs),
+      longWrites: createPostgresDriver(pool, forLongJobs),
     },
   };
 };

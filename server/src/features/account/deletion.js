@@ -5,8 +5,7 @@ import { playedBy, rivalIdsOf } from '../matches/sides.js';
 import { requireAccount } from './accounts.js';
 import { applyDeletionRules, hasDeletedRival, hasNoteBy } from './deletion-rules.js';
 
-/** The player's account, with counts of what deleting it would erase and keep. */
-export const previewDeletion = async (db, playerId) => {
+const summaryOf = async (db, playerId) => {
   const count = async (table, ...conditions) => {
     const query = db.selectFrom(table).select(db.fn.countAll().as('count'));
     return (await query.where(eb => eb.and(conditions)).executeTakeFirst()).count;
@@ -34,6 +33,9 @@ export const previewDeletion = async (db, playerId) => {
     },
   };
 };
+
+/** The player's account, with counts of what deleting it would erase and keep. */
+export const previewDeletion = (db, playerId) => db.longRead(lane => summaryOf(lane, playerId));
 
 /**
  * Deletes an account in one transaction, then erases its traces outside the tables. The account is
