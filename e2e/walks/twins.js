@@ -21,7 +21,7 @@ const at = path => phone => phone.open(path);
 export default {
   player,
   stops: {
-    'MatchDetailScreen, declined': tapping(/^You beat Tom Berg 3-2/, 'Keep it in my record'),
+    'MatchDetailScreen, declined': tapping(/^Tom Berg declined/, 'Keep it in my record'),
     ApproveManyScreen: inOrder(at('confirm'), tapping('Approve 3 results')),
     'ApproveManyScreen, done': tapping('Approve 3 results', 'Back to Home'),
     SettleTwinsScreen: inOrder(at('recorded-by-both'), tapping('Same 2 matches')),
