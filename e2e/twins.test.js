@@ -115,6 +115,19 @@ journey(
   },
 );
 
+journey('a recorder whose copy was declined is told, and left with one match', async scene => {
+  const [maya, tom] = await scene.players('Maya Lind', 'Tom Berg');
+  await tom.decline((await bothRecord(maya, tom)).mayasCopy);
+  const mayas = await scene.phoneOf(maya);
+  await mayas.tap(/^You and Tom Berg both recorded a match/);
+  await mayas.sees(/Tom Berg declined yours\.$/);
+  await mayas.tap('Same match');
+  await mayas.sees(AGREED);
+  await moves.goBack(mayas);
+  await mayas.tap('Statistics');
+  await showsFigures(mayas, { 'Matches played': 1 });
+});
+
 journey('a player who saves "another match" is not asked again', async scene => {
   const { maya, tom } = await regulars(scene);
   await maya.record(tom, { played_on: TODAY });

@@ -1,13 +1,24 @@
+import { selectBlockedIds } from '../../data/players/playersSlice';
 import { loadBlocked } from '../../data/players/playerThunks';
+import { findOut } from '../../data/requests/findOut';
 import { syncHistory } from '../../data/sync/historySync';
 import { thunk } from '../../utils/thunk';
 
-export const blockPlayer = thunk('blocks/block', async ({ id, decline }, { api, dispatch }) => {
-  await api.players.block(id, { decline_pending: decline });
-  await Promise.all([dispatch(loadBlocked()), dispatch(syncHistory())]);
+const setBlocked = async (tools, id, blocked, write) => {
+  const { dispatch } = tools;
+  await findOut(tools, () => write().then(() => dispatch(loadBlocked())), {
+    refresh: () => dispatch(loadBlocked()).unwrap(),
+    selectDone: state => selectBlockedIds(state).includes(id) === blocked,
+  });
+};
+
+export const blockPlayer = thunk('blocks/block', async ({ id, decline }, tools) => {
+  await setBlocked(tools, id, true, () =>
+    tools.api.players.block(id, { decline_pending: decline }),
+  );
+  if (decline) await tools.dispatch(syncHistory());
 });
 
-export const unblockPlayer = thunk('blocks/unblock', async (id, { api, dispatch }) => {
-  await api.players.unblock(id);
-  await dispatch(loadBlocked());
-});
+export const unblockPlayer = thunk('blocks/unblock', (id, tools) =>
+  setBlocked(tools, id, false, () => tools.api.players.unblock(id)),
+);

@@ -14,7 +14,9 @@ const TwinQuestion = ({ pair: { own, theirs }, me }) => {
     label.toLowerCase(),
   );
   const comparison = differing.length > 0 ? `differ in ${listOf(differing)}` : 'agree';
-  const explanation = `You and ${theirs.recorder.display_name} each recorded a match on this day, and the records ${comparison}.`;
+  const name = theirs.recorder.display_name;
+  const declined = own.declined ? ` ${name} declined yours.` : '';
+  const explanation = `You and ${name} each recorded a match on this day, and the records ${comparison}.${declined}`;
   useAnnouncement(`${QUESTION} ${explanation}`);
   return (
     <>

@@ -1,4 +1,4 @@
-import { useDispatch, useSelector } from 'react-redux';
+import { useSelector } from 'react-redux';
 
 import { may } from '../../../../../rules/actions';
 import { rivalOf } from '../../../../../rules/matches';
@@ -7,11 +7,9 @@ import Card from '../../../components/Card';
 import DetailRow from '../../../components/DetailRow';
 import IconButton from '../../../components/IconButton';
 import Screen from '../../../components/Screen';
-import { useSaving } from '../../../data/requests/useSaving';
-import { selectWaiting } from '../../../data/timeline/timeline';
+import { useShareText } from '../../../data/requests/useShareText';
+import { selectQuestions } from '../../../data/timeline/questions';
 import { selectTwinQuestions } from '../../../data/timeline/twins';
-import { toastShown } from '../../../data/toasts/toastsSlice';
-import { shareText } from '../../../services/sharing';
 import { useLargeText } from '../../../theme/useLargeText';
 import { formatWeekday } from '../../../utils/days';
 import { sidesOf, venueLabel } from '../../../utils/matchText';
@@ -34,10 +32,9 @@ import { useSeenVersion } from '../useSeenVersion';
 const LONGEST_TITLE = 44;
 
 const MatchDetailScreen = ({ match, me }) => {
-  const dispatch = useDispatch();
   const largeText = useLargeText();
-  const othersWaiting = useSelector(selectWaiting).length > 0;
-  const { save } = useSaving({ failure: "Couldn't share — try again" });
+  const othersWaiting = useSelector(selectQuestions).length > 0;
+  const share = useShareText();
   const pair = useSelector(selectTwinQuestions).get(match.id);
   const changeNotice = useSeenVersion(match, me);
   const twinNotice = useSeenVersion(
@@ -47,13 +44,6 @@ const MatchDetailScreen = ({ match, me }) => {
   );
   const unseenChange = (may('approve', match, me) && changeNotice) || twinNotice;
   useAlertsRead(match);
-
-  const share = () =>
-    save(async () => {
-      if ((await shareText(shareMessage(match, me))) === 'copied') {
-        dispatch(toastShown('Copied. Paste it into a message.'));
-      }
-    });
 
   const OwnActions = match.recorder_id === me ? RecorderActions : OpponentActions;
   const actions = () => {
@@ -76,7 +66,14 @@ const MatchDetailScreen = ({ match, me }) => {
     <Screen
       solid
       title={largeText || names.length > LONGEST_TITLE ? 'Match' : names}
-      action={<IconButton icon="share-variant" label="Share" tone="onAccent" onPress={share} />}
+      action={
+        <IconButton
+          icon="share-variant"
+          label="Share"
+          tone="onAccent"
+          onPress={() => share(shareMessage(match, me))}
+        />
+      }
       notice={unseenChange}
       actionBar={actions()}
     >

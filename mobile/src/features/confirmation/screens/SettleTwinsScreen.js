@@ -33,6 +33,9 @@ const reasonToLeaveOut = (seen, find, twins) => {
     return 'your scores differ';
   }
   const wouldValidate = !isValidated(own) && !isValidated(theirs);
+  if (wouldValidate && own.corrections.length + theirs.corrections.length > 0) {
+    return 'a correction was suggested';
+  }
   const isCrowded = !seen.alike || (wouldValidate && twins.get(theirs.id).some(isValidated));
   return isCrowded && 'there are more matches that day';
 };
