@@ -7,6 +7,8 @@ const newPhone = () => ({
   diskFull: false,
   /** Service → { username, password, options }. */
   keychain: new Map(),
+  /** Makes every read of the keychain fail. */
+  keychainLocked: false,
   /** Path → Buffer. */
   files: new Map(),
   folders: new Set(),
