@@ -36,12 +36,13 @@ journey('any of 40 years is two taps away, on Home and in Statistics', async sce
     }
   }
 
-  await phone.tap('3 matches in 1990, 2 won');
-  const months = phone.role('img', /^Matches per month. January 1990: 0, February 1990: 1,/);
+  await phone.tap('Earlier years');
+  await phone.tap('3 matches in 2016, 2 won');
+  const months = phone.role('img', /^Matches per month. January 2016: 0, February 2016: 1,/);
   await eventually(async () => assert.ok(await isInView(phone, months)));
-  assert.ok(await isInView(phone, phone.control('Stop filtering by 1990')));
+  assert.ok(await isInView(phone, phone.control('Stop filtering by 2016')));
   await phone.tap('Home');
-  await listsMatches(phone, [/Oct 1990/, /Jun 1990/, /Feb 1990/]);
+  await listsMatches(phone, [/Oct 2016/, /Jun 2016/, /Feb 2016/]);
 });
 
 journey('a rivalry narrows by venue, is shared as text, and lists its matches', async scene => {

@@ -59,6 +59,7 @@ journey('10,000 matches and 200 fakes, declined and blocked, give true totals', 
   await phone.sees(/^10,200 matches · /);
   assert.ok((await matchCards(phone).count()) < 50);
   await phone.tap(/^Stan Ger recorded 200 results/);
+  await phone.tap(phone.control(/^Open: /).first());
   await phone.tap('Block Stan Ger');
   await phone.tap('Block and decline 200 pending results');
   await phone.sees('Stan Ger is blocked.');

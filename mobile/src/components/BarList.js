@@ -13,7 +13,7 @@ const BarList = ({ bars }) => {
         <Text kind="detail" style={styles.name}>
           {name}
         </Text>
-        <Text kind="label">{formatNumber(value)}</Text>
+        <Text kind="strong">{formatNumber(value)}</Text>
       </View>
       <View
         style={[
@@ -28,7 +28,7 @@ const BarList = ({ bars }) => {
 
 const styles = StyleSheet.create({
   item: { gap: spacing[4] },
-  words: { flexDirection: 'row', gap: spacing[8] },
+  words: { flexDirection: 'row', alignItems: 'center', gap: spacing[8] },
   name: { flex: 1 },
   bar: { height: 8, borderRadius: radius.tag, backgroundColor: colors.accentDim },
   longest: { backgroundColor: colors.accent },

@@ -8,7 +8,7 @@ import {
   historySynced,
   selectHistory,
 } from '../history/historySlice';
-import { holdLostMatches, releaseFoundMatches } from '../sending/lostMatches';
+import { holdLostMatches, settleLostMatches } from '../sending/lostMatches';
 
 /**
  * The server was restored from a backup. The old copy is replaced only once the matches that the
@@ -44,7 +44,7 @@ const catchUp = async (tools, news) => {
       // A notification that is still showing may name a player who has now left.
       if (feed.matches.some(isFrozen)) clearNotifications();
       if (!feed.more && getState().history.sync === feed.sync) {
-        if (changed) await dispatch(releaseFoundMatches());
+        if (changed) await dispatch(settleLostMatches());
         return { changed, unread: feed.unread, revision: feed.revision };
       }
     }

@@ -1,9 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
+import Button from '../../../components/Button';
 import EmptyState from '../../../components/EmptyState';
 import { filtersCleared } from '../../../data/filters/filtersSlice';
 import { selectHistoryComplete } from '../../../data/history/historySlice';
+import { spacing } from '../../../theme';
 import HistoryLoading from '../../matches/components/HistoryLoading';
 
 /** Why Home's list is empty, and what to do next. */
@@ -24,15 +27,25 @@ const NoMatches = ({ filtered }) => {
       }}
     />
   ) : (
-    <EmptyState
-      icon="racquetball"
-      title="No matches yet — record your first"
-      action={{
-        label: 'Record your first match',
-        onPress: () => navigation.navigate('RecordMatch'),
-      }}
-    />
+    <View>
+      <EmptyState
+        icon="racquetball"
+        title="No matches yet — record your first"
+        action={{
+          label: 'Record your first match',
+          onPress: () => navigation.navigate('RecordMatch'),
+        }}
+      />
+      <Button
+        kind="link"
+        label="Import from a spreadsheet"
+        onPress={() => navigation.navigate('Import')}
+        style={styles.importLink}
+      />
+    </View>
   );
 };
+
+const styles = StyleSheet.create({ importLink: { marginTop: -spacing[24] } });
 
 export default NoMatches;

@@ -1,6 +1,6 @@
 import { useNavigation, useScrollToTop } from '@react-navigation/native';
 import { memo, useEffect, useRef } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { contentStyle } from '../../../components/ScreenContainer';
@@ -24,6 +24,9 @@ import Rivalry from './Rivalry';
 import Totals from './Totals';
 import YearlyChart from './YearlyChart';
 
+// The monthly chart, with the header and the tab bar.
+const ROOM_FOR_MONTHS = 480;
+
 const SCOPES = [
   [false, 'All'],
   [true, 'Approved only'],
@@ -37,8 +40,9 @@ const Figures = ({ onChooseFilter }) => {
   const statistics = useSelector(selectStatistics);
   const years = useSelector(selectYears);
   const { year, rival, names } = useSelector(selectFilters);
+  const windowHeight = useWindowDimensions().height;
   const scroller = useRef(null);
-  const summary = useRef(null);
+  const aboveMonths = useRef(null);
   const isYearFromChart = useRef(false);
   useScrollToTop(scroller);
   useEffect(() => {
@@ -49,10 +53,10 @@ const Figures = ({ onChooseFilter }) => {
   useEffect(() => {
     if (!isYearFromChart.current) return;
     isYearFromChart.current = false;
-    summary.current.measure((x, y, width, height) =>
-      scroller.current?.scrollTo({ y: height + spacing[8] }),
+    aboveMonths.current.measure((x, y, width, height) =>
+      scroller.current?.scrollTo({ y: height - Math.max(0, windowHeight - ROOM_FOR_MONTHS) }),
     );
-  }, [year]);
+  }, [year, windowHeight]);
 
   const chooseYear = chosen => {
     isYearFromChart.current = true;
@@ -67,7 +71,7 @@ const Figures = ({ onChooseFilter }) => {
   const hasMatches = statistics.played > 0;
   return (
     <ScrollView ref={scroller} contentContainerStyle={contentStyle}>
-      <View ref={summary} collapsable={false} style={styles.summary}>
+      <View ref={aboveMonths} collapsable={false} style={styles.aboveMonths}>
         <View style={styles.controls}>
           <SegmentedControl
             label="Matches counted"
@@ -88,15 +92,15 @@ const Figures = ({ onChooseFilter }) => {
         )}
         <Totals statistics={statistics} />
         {hasMatches && <RecentForm statistics={statistics} />}
+        {years.length > 0 && (
+          <YearlyChart
+            years={years}
+            chosen={year}
+            onChoose={chooseYear}
+            onListYears={() => onChooseFilter('year')}
+          />
+        )}
       </View>
-      {years.length > 0 && (
-        <YearlyChart
-          years={years}
-          chosen={year}
-          onChoose={chooseYear}
-          onListYears={() => onChooseFilter('year')}
-        />
-      )}
       {hasMatches && (
         <MonthlyChart key={statistics.lastMonth} year={year} statistics={statistics} />
       )}
@@ -111,7 +115,7 @@ const Figures = ({ onChooseFilter }) => {
 };
 
 const styles = StyleSheet.create({
-  summary: { gap: spacing[12] },
+  aboveMonths: { gap: spacing[12] },
   controls: { gap: spacing[8], marginBottom: -spacing[4] },
 });
 
