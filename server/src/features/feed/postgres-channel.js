@@ -73,7 +73,9 @@ export const openChannel = (connectionString, { onNews, onConnected, log }) => {
         if (!isFailing) log('listening for news failed', error);
         isFailing = true;
       }
-      await client.end();
+      // A silent database never acknowledges the goodbye.
+      client.unref();
+      client.end();
       await sleep(RECONNECT_MS, null, { signal }).catch(ignore);
     }
   };
