@@ -16,24 +16,28 @@ export const upload = async (url, { token }, file, query = {}) => {
   return { status: response.status, body: await response.json() };
 };
 
-const cellXml = (value, at) => {
+const cellXml = (value, at, texts) => {
   if (value === null) return '';
   if (value instanceof Date)
     return `<c r="${at}" s="1"><v>${value / DAY_MS + SERIAL_OF_1970}</v></c>`;
   if (typeof value === 'number') return `<c r="${at}"><v>${value}</v></c>`;
   if (typeof value === 'boolean') return `<c r="${at}" t="b"><v>${Number(value)}</v></c>`;
-  const text = value.replace(/[&<]/g, sign => `&#${sign.charCodeAt(0)};`);
-  return `<c r="${at}" t="inlineStr"><is><t>${text}</t></is></c>`;
+  if (!texts.has(value)) texts.set(value, texts.size);
+  return `<c r="${at}" s="0" t="s"><v>${texts.get(value)}</v></c>`;
 };
 
-const rowXml = (cells, index) => {
+const textXml = text =>
+  `<si><t>${text.replace(/[&<]/g, sign => `&#${sign.charCodeAt(0)};`)}</t></si>`;
+
+const rowXml = texts => (cells, index) => {
   const at = column => String.fromCharCode(65 + column) + (index + 1);
-  return `<row r="${index + 1}">${cells.map((cell, column) => cellXml(cell, at(column))).join('')}</row>`;
+  return `<row r="${index + 1}">${cells.map((cell, column) => cellXml(cell, at(column), texts)).join('')}</row>`;
 };
 
 /** An .xlsx file. Each sheet is a list of rows, or the XML of its rows. */
 export const workbook = sheets => {
   const each = write => Object.entries(sheets).map(([name, rows], at) => write(at + 1, name, rows));
+  const texts = new Map();
   const parts = {
     'xl/workbook.xml': `<workbook xmlns:r="${RELATIONS}"><sheets>${each((id, name) => `<sheet name="${name}" sheetId="${id}" r:id="s${id}"/>`).join('')}</sheets></workbook>`,
     'xl/_rels/workbook.xml.rels': `<Relationships>${each(id => `<Relationship Id="s${id}" Type="${RELATIONS}/worksheet" Target="worksheets/sheet${id}.xml"/>`).join('')}</Relationships>`,
@@ -41,10 +45,11 @@ export const workbook = sheets => {
     ...Object.fromEntries(
       each((id, name, rows) => [
         `xl/worksheets/sheet${id}.xml`,
-        `<worksheet><sheetData>${Array.isArray(rows) ? rows.map(rowXml).join('') : rows}</sheetData></worksheet>`,
+        `<worksheet><sheetData>${Array.isArray(rows) ? rows.map(rowXml(texts)).join('') : rows}</sheetData></worksheet>`,
       ]),
     ),
   };
+  parts['xl/sharedStrings.xml'] = `<sst>${[...texts.keys()].map(textXml).join('')}</sst>`;
   const bytes = Object.entries(parts).map(([path, xml]) => [path, strToU8(xml)]);
   return Buffer.from(zipSync(Object.fromEntries(bytes)));
 };

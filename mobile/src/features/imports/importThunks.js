@@ -1,3 +1,4 @@
+import { filtersCleared } from '../../data/filters/filtersSlice';
 import { findOut } from '../../data/requests/findOut';
 import { syncHistory } from '../../data/sync/historySync';
 import { thunk } from '../../utils/thunk';
@@ -32,6 +33,7 @@ export const importFile = thunk(
     const params = { ...answers, id: file.id, venues: choices.join(), venue_id: fallback?.id };
     const write = () => tools.api.imports.send(file.bytes, params);
     const { id, added } = await changeImport(tools, file.id, write, Boolean);
+    tools.dispatch(filtersCleared());
     return { id, added };
   },
 );

@@ -10,7 +10,7 @@ import { MINUTE } from '../../db/values.js';
 import { Refusal } from '../../http/refusal.js';
 import { tooMuchInside } from './reading/refusals.js';
 
-const HEAP_FLAGS = ['--max-old-space-size=64', '--max-semi-space-size=2'];
+const HEAP_FLAGS = ['--max-old-space-size=80', '--max-semi-space-size=2'];
 const TIME_LIMIT_MS = 30_000;
 // Long enough to look through a preview.
 const IDLE_MS = 2 * MINUTE;
