@@ -25,13 +25,17 @@ const publicPlace = ({ key, name, city, country, venue }) => ({ key, name, city,
 
 /**
  * Holds a career against the player's record, and hands each batch's new rows and their places to
- * `keep`. Returns `{ rows, venues, added }`, with `rows` as JSON text.
+ * `keep`. Returns `{ rows, venues, added }`, with the JSON text of each batch's `rows`.
  */
 const review = async (db, playerId, career, { venueId, venueChoices }, keep) => {
   const fallback = (await chosenVenue(db, venueId, 'venue_id')) ?? NO_VENUE;
   const places = await matchPlaces(db, playerId, career.places, venueChoices);
   const placeOf = row => places.get(row.place);
   const markDuplicates = createDuplicateMarker(db, playerId);
+  const textOf = async rows => {
+    await setImmediate();
+    return JSON.stringify(rows.map(row => publicRow(row, placeOf(row)))).slice(1, -1);
+  };
   const texts = [];
   let added = 0;
 
@@ -39,15 +43,16 @@ const review = async (db, playerId, career, { venueId, venueChoices }, keep) => 
     const rows = JSON.parse(batch);
     await markDuplicates(rows);
     const fresh = rows.filter(({ state }) => state === 'new');
-    if (keep && fresh.length > 0) {
-      for (const row of fresh) row.venue_id = (placeOf(row) ?? fallback).id;
-      await keep(fresh, fresh.map(placeOf).filter(Boolean));
-      added += fresh.length;
-    }
-    texts.push(JSON.stringify(rows.map(row => publicRow(row, placeOf(row)))).slice(1, -1));
-    await setImmediate();
+    for (const row of fresh) row.venue_id = (placeOf(row) ?? fallback).id;
+    // The database stores the batch while its text is written.
+    const [text] = await Promise.all([
+      textOf(rows),
+      keep?.(fresh, fresh.map(placeOf).filter(Boolean)),
+    ]);
+    texts.push(text);
+    if (keep) added += fresh.length;
   }
-  return { rows: `[${texts.join(',')}]`, venues: [...places.values()].map(publicPlace), added };
+  return { rows: texts, venues: [...places.values()].map(publicPlace), added };
 };
 
 export const previewImport = (db, playerId, career, choices) =>

@@ -10,10 +10,12 @@ import { MINUTE } from '../../db/values.js';
 import { Refusal } from '../../http/refusal.js';
 import { tooMuchInside } from './reading/refusals.js';
 
-const HEAP_FLAGS = ['--max-old-space-size=80', '--max-semi-space-size=2'];
+const HEAP_FLAGS = ['--max-old-space-size=64', '--max-semi-space-size=2'];
 const TIME_LIMIT_MS = 30_000;
 // Long enough to look through a preview.
 const IDLE_MS = 2 * MINUTE;
+// Only by ending does it give back the memory that a large file took.
+const MAX_IDLE_BYTES = 100 * 1024 * 1024;
 const MAX_WAITING_BYTES = 4 * MAX_IMPORT_BYTES;
 
 /** Returns `{ read, close }`. `read` takes and gives what reading/main.js does. */
@@ -62,7 +64,8 @@ export const createReader = () => {
     waitingBytes += file.bytes.length;
     const endTurn = await turns.take();
     try {
-      const { career, refusal, error } = await ask(file);
+      const { career, refusal, error, residentBytes } = await ask(file);
+      if (residentBytes > MAX_IDLE_BYTES) close();
       if (career) return career;
       throw refusal ? new Refusal(refusal.code, refusal) : error;
     } finally {

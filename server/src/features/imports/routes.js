@@ -1,3 +1,5 @@
+import { Readable } from 'node:stream';
+
 import { latestDayOnEarth } from '../../../../rules/dates.js';
 import { FILE_TOO_LARGE, MAX_IMPORT_BYTES } from '../../../../rules/imports.js';
 import { importSchema } from '../../../../rules/schemas/imports.js';
@@ -27,6 +29,12 @@ const choicesIn = ({ venue_id, venues }) => ({
   venueChoices: new Map(venues?.split(',').map(pair => pair.split(':'))),
 });
 
+const jsonWithRows = (fields, batches) => [
+  `${JSON.stringify(fields).slice(0, -1)},"rows":[`,
+  ...batches.map((text, index) => (index === 0 ? text : `,${text}`)),
+  ']}',
+];
+
 /** In a scope of its own, since its body is a file whatever its label says. */
 const uploadRoute = async (app, { db }) => {
   const reader = createReader();
@@ -53,8 +61,8 @@ const uploadRoute = async (app, { db }) => {
     const { rows, ...result } = id
       ? await importCareer(db, player.id, id, career, choicesIn(values))
       : await previewImport(db, player.id, career, choicesIn(values));
-    reply.type('application/json; charset=utf-8');
-    return `${JSON.stringify({ id, ...result, ...career.reading }).slice(0, -1)},"rows":${rows}}`;
+    const json = Readable.from(jsonWithRows({ id, ...result, ...career.reading }, rows));
+    return reply.type('application/json; charset=utf-8').send(json);
   });
 };
 

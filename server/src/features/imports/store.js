@@ -38,7 +38,7 @@ const insertRows = prepared((db, $) => {
     created_at: $.now,
     updated_at: $.now,
   };
-  const rows = isSqlite(db) ? sql`json_each(${$.rows})` : sql`jsonb_array_elements(${$.rows})`;
+  const rows = isSqlite(db) ? sql`jsonb_each(${$.rows})` : sql`jsonb_array_elements(${$.rows})`;
   return db
     .insertInto('matches')
     .columns(Object.keys(values))

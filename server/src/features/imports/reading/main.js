@@ -23,4 +23,6 @@ const answer = async ({ bytes, ...context }) => {
   }
 };
 
-process.on('message', async file => process.send(await answer(file)));
+process.on('message', async file =>
+  process.send({ ...(await answer(file)), residentBytes: process.memoryUsage.rss() }),
+);

@@ -2,9 +2,9 @@ import { guestKey } from '../../../../../rules/guests.js';
 import { characterCount, fold, tidyLine } from '../../../../../rules/text.js';
 import { NO_VENUE } from '../../../../../rules/venues.js';
 import { digest } from '../../../db/values.js';
-import { memoize } from '../memoize.js';
 import { Problem, quoted } from './problem.js';
 
+const ROLES = ['venue', 'city', 'country'];
 const MAX_LENGTH = 80;
 const KEY_LENGTH = 10;
 const NOWHERE = ['na', 'tbc', 'tba', 'unknown', fold(NO_VENUE.name)];
@@ -23,9 +23,5 @@ const readPlace = (name, city, country) => {
 };
 
 /** Returns `row => place`: the venue as the file writes it, with a `key` of its own, or null. */
-export const createPlaceReader = ({ cell }) => {
-  const read = memoize(texts =>
-    readPlace(...JSON.parse(texts).map(text => tidyLine(text.toWellFormed()))),
-  );
-  return row => read(JSON.stringify(['venue', 'city', 'country'].map(role => cell(row, role))));
-};
+export const createPlaceReader = ({ cell, oncePer }) =>
+  oncePer(ROLES, row => readPlace(...ROLES.map(role => tidyLine(cell(row, role).toWellFormed()))));

@@ -3,7 +3,6 @@
 
 import { isValidScore, MAX_GAMES, outcomeOf } from '../../../../../rules/score.js';
 import { fold } from '../../../../../rules/text.js';
-import { memoize } from '../memoize.js';
 import { Problem, quoted } from './problem.js';
 import {
   areFinishedGames,
@@ -11,9 +10,12 @@ import {
   isTally,
   readGameCount,
   readScoreCell,
-  refuseRetirement,
-  refuseWalkover,
 } from './scores.js';
+
+const ROLES = [
+  ...['result', 'won', 'score', 'reversed_score', 'game'],
+  ...['my_games', 'their_games', 'winner_games', 'loser_games'],
+];
 
 const YES = /^(y|yes|true|1|x|w|won|win|j|ja|wahr|oui|vrai|si|sim|verdadero)$/;
 const NO = /^(|n|no|false|0|l|lost|loss|nein|falsch|nee|non|faux|nao|falso)$/;
@@ -30,17 +32,22 @@ const reversed = pair => pair.toReversed();
 const contradiction = (one, other) =>
   new Problem(`${one} contradicts ${other}. Correct whichever is wrong.`);
 
+/** The pair that counts games, which stands alone, or before or after the points of those games. */
+const tallyAmong = pairs => {
+  const [first, last] = [pairs[0], pairs.at(-1)];
+  if (pairs.length < 2) return areFinishedGames(pairs) ? undefined : first;
+  if (isTally(first)) return first;
+  // After points, 2-0 may also be a game that was cut short.
+  return isTally(last) && last[0] + last[1] === pairs.length - 1 ? last : undefined;
+};
+
 /** Each count of games that the cells hold, as [first, second]. */
 const countsIn = (scoreCells, gameCells) => {
   const isPlayed = ([first, second]) => first + second > 0;
   const counts = [];
   const points = [];
   for (const { pairs } of scoreCells) {
-    const isGamesAlone = pairs.length === 1 && !areFinishedGames(pairs);
-    // Games stand before or after their points. Among them, 2-0 is a game that was cut short.
-    const fitsPoints = pair => pair && isTally(pair) && pair[0] + pair[1] === pairs.length - 1;
-    const tally =
-      isGamesAlone || (pairs[0] && isTally(pairs[0])) ? pairs[0] : [pairs.at(-1)].find(fitsPoints);
+    const tally = tallyAmong(pairs);
     const games = pairs.filter(pair => pair !== tally && isPlayed(pair));
     if (tally) counts.push(tally);
     if (games.length > 1) counts.push(gamesFromPoints(games));
@@ -63,14 +70,15 @@ const requireValid = ([first, second]) => {
  * Returns `(row, namedOutcome) => [first, second]`, the games of the row's first and second side.
  * `namedOutcome` is the first side's, where the row names a winner.
  */
-export const createResultReader = ({ has, cell, cells, outcomeWords }) => {
-  const readCell = memoize(text => readScoreCell(text, outcomeWords));
-  const readCount = memoize(readGameCount);
-  const readCells = (row, role) => cells(row, role).filter(Boolean).map(readCell);
+export const createResultReader = ({ has, cell, cells, oncePer, outcomeWords }) => {
+  const readCells = (row, role) =>
+    cells(row, role)
+      .filter(Boolean)
+      .map(text => readScoreCell(text, outcomeWords));
 
   const fromColumns = (row, ...roles) => {
     const texts = roles.map(role => cell(row, role));
-    return roles.every(has) && texts.some(Boolean) ? [texts.map(readCount)] : [];
+    return roles.every(has) && texts.some(Boolean) ? [texts.map(readGameCount)] : [];
   };
 
   const outcomeFromWon = (row, [first, second]) => {
@@ -82,9 +90,7 @@ export const createResultReader = ({ has, cell, cells, outcomeWords }) => {
     return first === second ? 'draw' : 'loss';
   };
 
-  return (row, namedOutcome) => {
-    const notes = cells(row, 'note');
-    notes.forEach(refuseWalkover);
+  return oncePer(ROLES, (row, namedOutcome) => {
     const scoreCells = [
       ...readCells(row, 'result'),
       ...readCells(row, 'score'),
@@ -97,8 +103,6 @@ export const createResultReader = ({ has, cell, cells, outcomeWords }) => {
     const byWinner = fromColumns(row, 'winner_games', 'loser_games');
     const written = [...countsIn(scoreCells, readCells(row, 'game')), ...byWinner];
     const [anyCount] = [...bySide, ...written];
-    // A note beside a finished match may be about another kind of retirement.
-    if (!anyCount?.includes(MAX_GAMES)) notes.forEach(refuseRetirement);
     if (!anyCount) throw new Problem('There is no score. Add the games, like 3-1.');
 
     const [outcome, otherOutcome] = new Set(
@@ -129,5 +133,5 @@ export const createResultReader = ({ has, cell, cells, outcomeWords }) => {
       throw contradiction(result, `the score ${games.join('-')}`);
     }
     return games;
-  };
+  });
 };

@@ -1,11 +1,12 @@
 // A row is read in two passes. The first notes its date and its players, from which the whole file
 // settles the order of dates and who the importer is. The second makes a match of it.
 
-import { outcomeOf } from '../../../../../rules/score.js';
+import { MAX_GAMES } from '../../../../../rules/score.js';
 import { chooseDay, possibleDays } from './days.js';
 import { createPlaceReader } from './places.js';
 import { attempt, Problem } from './problem.js';
 import { createResultReader } from './results.js';
+import { refuseRetirement, refuseWalkover } from './scores.js';
 import { createSidesReader, namedOutcome } from './sides.js';
 import { filledCount } from './tables.js';
 
@@ -16,7 +17,7 @@ const NOT_A_MATCH = 'This row is a heading, a note or a total.';
 export const skipped = message => ({ state: 'skipped', message });
 
 export const createRowReader = (layout, today) => {
-  const { has, cell, width, outcomeWords } = layout;
+  const { has, cell, cells, width, outcomeWords } = layout;
   const readSides = createSidesReader(layout);
   const readResult = createResultReader(layout);
   const readPlace = createPlaceReader(layout);
@@ -57,10 +58,14 @@ export const createRowReader = (layout, today) => {
         'This row has more cells than there are headings. Put quotation marks around text with a comma in it.',
       );
     }
-    const games = readResult(row, namedOutcome(sides, outcomeWords, myNames));
-    // A draw has to go under Winner and Loser too.
-    if (sides.isWinnerFirst && outcomeOf(...games) === 'loss') return games.toReversed();
-    return games;
+    const notes = cells(row, 'note');
+    notes.forEach(refuseWalkover);
+    const games = attempt(() => readResult(row, namedOutcome(sides, outcomeWords, myNames)));
+    // A note beside a finished match may be about another kind of retirement.
+    if (games instanceof Problem || !games.includes(MAX_GAMES)) notes.forEach(refuseRetirement);
+    if (games instanceof Problem) throw games;
+    // Under Winner and Loser, the winner has the higher number wherever it stands.
+    return sides.isWinnerFirst ? games.toSorted((a, b) => b - a) : games;
   };
 
   return {

@@ -3,6 +3,7 @@
 
 import { columnsProblem } from '../../../../../rules/imports.js';
 import { invalid } from '../../../http/refusal.js';
+import { memoize } from '../memoize.js';
 import { recogniseColumns, samplesOf } from './columns.js';
 import { possibleDays } from './days.js';
 import { attempt, Problem, shortened } from './problem.js';
@@ -93,6 +94,12 @@ const accessTo = ({ roles, outcomeWords }) => {
   return {
     outcomeWords,
     width: roles.length,
+    /** Calls `read(row, also)` once for all rows that agree in `also` and in these roles' cells. */
+    oncePer: (wanted, read) => {
+      const indexes = wanted.flatMap(role => places.get(role) ?? []);
+      const keyOf = (row, also) => indexes.reduce((key, at) => `${key}\0${row.cells[at]}`, also);
+      return memoize(read, keyOf);
+    },
     has: role => places.has(role),
     cell: (row, role) => (places.has(role) && row.cells[places.get(role)[0]]) || '',
     cells: (row, role) => places.get(role)?.map(index => row.cells[index] ?? '') ?? [],

@@ -5,8 +5,8 @@ import { MAX_IMPORT_COLUMNS } from '../../../../../rules/imports.js';
 import { Refusal } from '../../../http/refusal.js';
 import { anotherKind, tooMuchInside } from './refusals.js';
 
-// Room for 20,000 rows of twenty columns.
-const MAX_UNPACKED_BYTES = 20 * 1024 * 1024;
+// Room for 20,000 rows of eighteen columns, as Excel writes them.
+const MAX_UNPACKED_BYTES = 16 * 1024 * 1024;
 
 /**
  * Unpacks the workbook into nothing, to refuse it before it can fill the memory. A part counts for
