@@ -46,7 +46,8 @@ const unreadable = text =>
   );
 
 const isDateOrTime = plain =>
-  DATE_OR_TIME.test(plain) || (NUMBER_AND_WORD.test(plain) && namesMonth(plain));
+  DATE_OR_TIME.test(plain) ||
+  (NUMBER_AND_WORD.test(plain) && !plain.match(PAIR) && namesMonth(plain));
 
 export const isTally = pair => Math.max(...pair) <= MAX_GAMES;
 
