@@ -147,7 +147,10 @@ export const atSignIn = phone => phone.role('tab', 'Sign in').waitFor();
 
 export const signOut = async phone => {
   await phone.tap('Settings');
+  await phone.offers(/^Sign out/);
+  const hasUnsent = await phone.control(/^Sign out, .* unsent/).isVisible();
   await phone.tap(/^Sign out/);
+  if (hasUnsent) await phone.tap('Keep and sign out');
   await atSignIn(phone);
 };
 
