@@ -19,6 +19,8 @@ export const COLUMN_LABELS = {
   reversed_score: ['Score, their games first'],
   game: ['Points of one game', 'Like 11-9'],
   won: ['Did I win?', 'Yes or no'],
+  my_points: ['My points in one game'],
+  their_points: ['Their points in one game'],
   first_name: ["Opponent's first name", 'Where the surname has its own column'],
   day: ['Day of the month'],
   month: ['Month'],

@@ -9,7 +9,8 @@ import { previewFile } from './importThunks';
 const NOT_OPENED = 'It could not be opened. Save a copy on this device, and choose that.';
 
 const outcomeOf = error => {
-  if (error.details) return { question: { field: error.field, ...error.details } };
+  if (error.details)
+    return { question: { field: error.field, message: error.message, ...error.details } };
   return { failure: error.message, canRetry: !error.final };
 };
 

@@ -10,11 +10,14 @@ import Text from '../../../components/Text';
 import { COLUMN_LABELS, columnName, NOT_USED } from '../columnLabels';
 import ColumnSheet from './ColumnSheet';
 
-const ColumnsQuestion = ({ asked: { columns }, onAnswer }) => {
-  const [roles, setRoles] = useState(() => columns.map(({ role }) => role));
+const ColumnsQuestion = ({ asked: { columns, message }, onAnswer }) => {
+  const recognised = columns.map(({ role }) => role);
+  const [roles, setRoles] = useState(recognised);
   const [open, setOpen] = useState(null);
   const [hasTried, setHasTried] = useState(false);
   const problem = columnsProblem(roles);
+  // The server may ask although nothing is missing.
+  const advice = problem ?? (roles.join() === recognised.join() && message);
 
   const pick = picked => {
     const unlessTaken = role => (role === picked && !REPEATABLE_ROLES.includes(role) ? null : role);
@@ -32,8 +35,8 @@ const ColumnsQuestion = ({ asked: { columns }, onAnswer }) => {
   return (
     <Screen title="Columns" actionBar={actionBar}>
       <Text kind="heading">Which column is which?</Text>
-      <LiveText spokenAtOnce kind="detail" tone={problem ? 'waiting' : 'muted'}>
-        {problem ?? 'There is a date, an opponent and a score.'}
+      <LiveText spokenAtOnce kind="detail" tone={advice ? 'waiting' : 'muted'}>
+        {advice || 'There is a date, an opponent and a score.'}
       </LiveText>
       {columns.map(
         (column, index) =>

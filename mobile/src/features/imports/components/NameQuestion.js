@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { filterByQuery } from '../../../../../rules/search';
+import Button from '../../../components/Button';
 import { cardStyle } from '../../../components/Card';
 import ListStatus from '../../../components/ListStatus';
 import LiveText from '../../../components/LiveText';
@@ -13,7 +14,7 @@ import { formatNumber, matchCount } from '../../../utils/words';
 const NAMES_SHOWN = 12;
 
 /** Asked once, one tap answers it. Opened again, each tap adds or removes a spelling. */
-const NameQuestion = ({ asked: { players, me = [] }, onAnswer }) => {
+const NameQuestion = ({ asked: { players, me = [] }, onAnswer, onColumns }) => {
   const [query, setQuery] = useState('');
   const [mine, setMine] = useState(me);
   const isMine = ({ name }) => mine.includes(name);
@@ -61,6 +62,7 @@ const NameQuestion = ({ asked: { players, me = [] }, onAnswer }) => {
       ))}
       {more > 0 && <ListStatus note={`Search to find the other ${formatNumber(more)}.`} />}
       {found.length === 0 && <ListStatus note="Nobody in the file has that name." />}
+      <Button kind="link" label="Not here? Check the columns" onPress={onColumns} />
     </Screen>
   );
 };

@@ -56,7 +56,14 @@ const ImportScreen = () => {
       );
     }
     const Question = QUESTIONS[changing ?? reading.question?.field];
-    if (Question) return <Question asked={reading.question ?? preview} onAnswer={answer} />;
+    if (Question)
+      return (
+        <Question
+          asked={reading.question ?? preview}
+          onAnswer={answer}
+          onColumns={() => setChanging('columns')}
+        />
+      );
     if (preview) {
       return (
         <Preview

@@ -1,11 +1,12 @@
 import { MAX_IMPORT_ROWS } from '../../../../../rules/imports.js';
 import { memoize } from '../memoize.js';
 import { doubtsAbout, settleDateOrder } from './days.js';
+import { layOutTables } from './layouts.js';
 import { tooManyRows } from './refusals.js';
 import { createRowReader, skipped } from './rows.js';
 import { readSheets } from './sheets.js';
 import { identifyImporter } from './sides.js';
-import { findTables } from './tables.js';
+import { tablesIn } from './tables.js';
 
 const OUTSIDE_RESULTS = 'The headings above this row do not give a date, an opponent and a score.';
 
@@ -34,64 +35,54 @@ const gatherPlaces = rows => {
   return [...places.values()];
 };
 
-/**
- * Reads a file of results, given the player's `answers` so far. Returns its `rows`, the `places` that
- * they name, and in `reading` how it was understood. Throws a Refusal to ask a question.
- */
-export const readCareer = async (bytes, { answers, profileName, today }) => {
-  const sheets = await readSheets(bytes);
-  const found = findTables(sheets, answers.columns, today);
-  const sheetsRead = new Set(found.tables.filter(table => table.layout).map(table => table.sheet));
-  const tables = found.tables.filter(({ sheet }) => sheetsRead.has(sheet));
-  if (tables.reduce((sum, table) => sum + table.rows.length, 0) > MAX_IMPORT_ROWS)
-    throw tooManyRows();
-
+/** The rows of the tables, and what had to be settled in order to read them. */
+const readTables = (tables, columns, { answers, profileName, today }) => {
   const readerFor = memoize(layout => createRowReader(layout, today));
   const notes = tables.map(({ rows, layout }) => (layout ? rows.map(readerFor(layout).note) : []));
-  const allNotes = notes.flat();
+  const datesIn = noted => noted.map(({ date }) => date);
+
   const givenNames = answers.me ?? [];
-  const { me, players } = identifyImporter(
-    allNotes.map(note => note.sides),
-    givenNames,
-    profileName,
-  );
-  const dates = settleDateOrder(
-    allNotes.map(note => note.date),
-    answers.dateOrder,
-  );
+  const allSides = notes.flat().map(({ sides }) => sides);
+  const { me, players } = identifyImporter(allSides, givenNames, profileName);
+  const dates = settleDateOrder(datesIn(notes.flat()), answers.dateOrder, columns);
   const myKeys = new Set(me.map(({ key }) => key));
+  const myNames = [profileName, ...givenNames];
+  const hasSheets = tables.some(({ sheet }) => sheet !== tables[0].sheet);
 
   const rows = tables.flatMap((table, at) => {
-    const doubtAbout = doubtsAbout(
-      notes[at].map(note => note.date),
-      table.sheet !== undefined,
-    );
-    const file = {
-      order: dates.date_order,
-      doubtAbout,
-      myKeys,
-      myNames: [profileName, ...givenNames],
-    };
+    const { sheet, layout } = table;
+    const doubtAbout = doubtsAbout(datesIn(notes[at]), sheet !== undefined);
+    const file = { order: dates.date_order, doubtAbout, myKeys, myNames };
     return table.rows.map(({ line }, index) => ({
       line,
-      sheet: sheetsRead.size > 1 ? table.sheet : undefined,
-      ...(table.layout
-        ? readerFor(table.layout).finish(notes[at][index], file)
-        : skipped(OUTSIDE_RESULTS)),
+      sheet: hasSheets ? sheet : undefined,
+      ...(layout ? readerFor(layout).finish(notes[at][index], file) : skipped(OUTSIDE_RESULTS)),
     }));
   });
-  if (sheetsRead.size > 1) markCopiesOnOtherSheets(rows);
+  if (hasSheets) markCopiesOnOtherSheets(rows);
+  return { rows, ...dates, me: me.map(({ name }) => name), players };
+};
 
-  const unread = sheets.filter(sheet => sheet.rows.length > 0 && !sheetsRead.has(sheet.name));
-  return {
-    places: gatherPlaces(rows),
-    rows,
-    reading: {
-      columns: found.columns,
-      ...dates,
-      me: me.map(({ name }) => name),
-      players,
-      unread_sheets: unread.map(({ name }) => name),
-    },
-  };
+/**
+ * Reads a file of results, given `{ answers, profileName, today }`. Returns its `rows`, the `places`
+ * that they name, and in `reading` how it was understood. Throws a Refusal to ask a question.
+ */
+export const readCareer = async (bytes, context) => {
+  const sheets = await readSheets(bytes);
+  const allTables = sheets.flatMap(sheet => tablesIn(sheet, context.today));
+  const columns = layOutTables(allTables, context.answers.columns);
+  const sheetsRead = new Set(allTables.filter(({ layout }) => layout).map(({ sheet }) => sheet));
+  const tables = allTables.filter(({ sheet }) => sheetsRead.has(sheet));
+  if (tables.flatMap(({ rows }) => rows).length > MAX_IMPORT_ROWS) throw tooManyRows();
+  const unread = sheets.filter(({ name, rows }) => rows.length > 0 && !sheetsRead.has(name));
+
+  try {
+    const { rows, ...settled } = readTables(tables, columns, context);
+    const reading = { columns, ...settled, unread_sheets: unread.map(({ name }) => name) };
+    return { places: gatherPlaces(rows), rows, reading };
+  } catch (error) {
+    // A question that makes no sense comes of a column that was mistaken.
+    if (error.details) error.details.columns = columns;
+    throw error;
+  }
 };

@@ -27,18 +27,26 @@ const whyUnreadable = text => {
 /** The days that a cell could mean, as `{ day, order }`: one, or one for each order. */
 export const possibleDays = (text, today) => {
   if (isRealDay(text)) return [{ day: text }];
-  const readings = text.length > MAX_DATE_LENGTH ? [] : dayReadings(inEnglish(text), today);
+  const readings =
+    text.length > MAX_DATE_LENGTH || text.includes('?') ? [] : dayReadings(inEnglish(text), today);
   if (readings.length === 0) throw new Problem(whyUnreadable(text));
   const real = readings.filter(({ day }) => isRealDay(day));
   if (real.length === 0) throw new Problem(`The date ${quoted(text)} does not exist. Correct it.`);
   return real[0].day === real[1]?.day ? [{ day: real[0].day }] : real;
 };
 
+/** The order that a heading such as "Date (dd/mm/yy)" states, if any. */
+const orderInHeading = columns => {
+  const heading = columns.find(({ role }) => role === 'date')?.heading ?? '';
+  if (/\b(dd?|tt|jj)\Wmm?\b/i.test(heading)) return 'dmy';
+  return /\bmm?\Wdd?\Wy/i.test(heading) ? 'mdy' : null;
+};
+
 /**
  * Whether the file puts the day or the month first, from all its `{ line, text, days }`, with an
  * example of a date to which that matters. Asks where the dates do not say, or disagree.
  */
-export const settleDateOrder = (dates, answer) => {
+export const settleDateOrder = (dates, answer, columns) => {
   const open = dates.find(({ days }) => days.length > 1);
   if (!open) return { date_order: null, date_example: null };
   const readings = Object.fromEntries(open.days.map(({ order, day }) => [order, day]));
@@ -46,7 +54,8 @@ export const settleDateOrder = (dates, answer) => {
 
   const shown = new Set(dates.filter(({ days }) => days.length === 1).map(d => d.days[0].order));
   shown.delete(undefined);
-  if (answer || shown.size === 1) return { date_order: answer ?? [...shown][0], date_example };
+  const date_order = answer ?? (shown.size === 1 ? [...shown][0] : orderInHeading(columns));
+  if (date_order) return { date_order, date_example };
   throw invalid(
     'date_order',
     `The date ${quoted(open.text)} on line ${open.line} can be read two ways. Say whether the day or the month comes first.`,

@@ -9,7 +9,10 @@ import { refuseRetirement, refuseWalkover } from './scores.js';
 
 // "[3]" or "[9/16]", which would make one professional a new guest in each tournament.
 const SEEDING = /\[(\d+(\/\d+)?|q|wc|ll)\]|\(\d+(\/\d+)?\)(?=.)/gi;
-const NOBODY = /^(\P{L}*|n\/a|tb[acd]|none|null|nan|#[a-z/0]+[!?]?)$/iu;
+const VERSUS = /^\s*(v|vs)\.? /;
+const RESULT_IN_NAME =
+  /^(beat|bt|def|lost to|drew with)\.? |^(Beat|Lost to) |\(([WL]|[Ww]on|[Ll]ost)\)$/;
+const NOBODY = /^(\P{L}*|n\/a|tb[acd]|ditto|same|none|null|nan|#[a-z/0]+[!?]?)$/iu;
 const REMARK = /\(([^()]*)\)$|^(bye|w\/o|walkover)$/i;
 
 const requireGuestName = (name, isExport) => {
@@ -20,6 +23,9 @@ const requireGuestName = (name, isExport) => {
     const [remark = ''] = REMARK.exec(name) ?? [];
     refuseWalkover(remark);
     refuseRetirement(remark);
+    if (RESULT_IN_NAME.test(name)) {
+      throw new Problem(`${quoted(name)} holds a result. Move that to a column of its own.`);
+    }
     if (name.includes('\uFFFD')) {
       throw new Problem(
         `Letters of ${quoted(name)} were lost. Save the file as .xlsx or CSV UTF-8.`,
@@ -38,7 +44,7 @@ const requireGuestName = (name, isExport) => {
  * names in the app's own export are taken as they stand.
  */
 export const readName = (text, isExport) => {
-  const written = tidyLine(isExport ? text : text.replace(SEEDING, ''));
+  const written = tidyLine(isExport ? text : text.replace(SEEDING, '').replace(VERSUS, ''));
   const name = written === DELETED_PLAYER ? FORMER_PLAYER : written;
   const problem = attempt(() => requireGuestName(name, isExport));
   return { name: problem ? shortened(name) : name, key: guestKey(name), problem };

@@ -14,18 +14,21 @@ import {
 
 const ROLES = [
   ...['result', 'won', 'score', 'reversed_score', 'game'],
-  ...['my_games', 'their_games', 'winner_games', 'loser_games'],
+  ...['my_games', 'their_games', 'winner_games', 'loser_games', 'my_points', 'their_points'],
 ];
 
-const YES = /^(y|yes|true|1|x|w|won|win|j|ja|wahr|oui|vrai|si|sim|verdadero)$/;
-const NO = /^(|n|no|false|0|l|lost|loss|nein|falsch|nee|non|faux|nao|falso)$/;
-const TICK = /[✓✔✅]/u;
+const YES = /^(y|yes|true|1|w|won|win|j|ja|wahr|oui|vrai|si|sim|verdadero)$/;
+const NO = /^(|n|no|false|0|l|lost|loss|draw|nein|falsch|nee|non|faux|nao|falso)$/;
+const TICK = /[✓✔✅+]/u;
 
 /** True or false for a cell under "Won?", and undefined where it is neither. */
 export const readYesOrNo = text => {
   if (TICK.test(text) || YES.test(fold(text))) return true;
   return NO.test(fold(text)) ? false : undefined;
 };
+
+/** Whether a column marks only the wins. Beside any other mark, an x may well be a loss. */
+export const areTicks = texts => texts.every(readYesOrNo) || texts.every(text => /^x$/i.test(text));
 
 const reversed = pair => pair.toReversed();
 
@@ -70,7 +73,9 @@ const requireValid = ([first, second]) => {
  * Returns `(row, namedOutcome) => [first, second]`, the games of the row's first and second side.
  * `namedOutcome` is the first side's, where the row names a winner.
  */
-export const createResultReader = ({ has, cell, cells, oncePer, outcomeWords }) => {
+export const createResultReader = ({ has, cell, cells, oncePer, samples, outcomeWords }) => {
+  // Among ticks, an empty cell is a loss. Among yes and no, it says nothing.
+  const hasTicks = areTicks(samples('won'));
   const readCells = (row, role) =>
     cells(row, role)
       .filter(Boolean)
@@ -81,9 +86,16 @@ export const createResultReader = ({ has, cell, cells, oncePer, outcomeWords }) 
     return roles.every(has) && texts.some(Boolean) ? [texts.map(readGameCount)] : [];
   };
 
+  const fromPointColumns = row => {
+    const [mine, theirs] = ['my_points', 'their_points'].map(role => cells(row, role));
+    const games = mine.map((points, game) => `${points}-${theirs[game]}`);
+    return readScoreCell(games.filter(game => /\w/.test(game)).join(', '), outcomeWords);
+  };
+
   const outcomeFromWon = (row, [first, second]) => {
     const text = cell(row, 'won');
-    const hasWon = readYesOrNo(text);
+    if (!text && !hasTicks) return undefined;
+    const hasWon = (hasTicks && /^x$/i.test(text)) || readYesOrNo(text);
     if (hasWon === undefined)
       throw new Problem(`${quoted(text)} does not say who won. Write yes or no.`);
     if (hasWon) return 'win';
@@ -101,7 +113,10 @@ export const createResultReader = ({ has, cell, cells, oncePer, outcomeWords }) 
     ];
     const bySide = fromColumns(row, 'my_games', 'their_games');
     const byWinner = fromColumns(row, 'winner_games', 'loser_games');
-    const written = [...countsIn(scoreCells, readCells(row, 'game')), ...byWinner];
+    const written = [
+      ...countsIn(scoreCells, [...readCells(row, 'game'), fromPointColumns(row)]),
+      ...byWinner,
+    ];
     const [anyCount] = [...bySide, ...written];
     if (!anyCount) throw new Problem('There is no score. Add the games, like 3-1.');
 

@@ -60,7 +60,10 @@ export const createRowReader = (layout, today) => {
     }
     const notes = cells(row, 'note');
     notes.forEach(refuseWalkover);
-    const games = attempt(() => readResult(row, namedOutcome(sides, outcomeWords, myNames)));
+    const noted = notes.some(note => /^lost$/i.test(note)) ? 'loss' : undefined;
+    const games = attempt(() =>
+      readResult(row, namedOutcome(sides, outcomeWords, myNames) ?? noted),
+    );
     // A note beside a finished match may be about another kind of retirement.
     if (games instanceof Problem || !games.includes(MAX_GAMES)) notes.forEach(refuseRetirement);
     if (games instanceof Problem) throw games;

@@ -20,7 +20,7 @@ const DASH = /[\p{Pd}−]/gu;
 const DURATION = /(?<!\d)\d{1,3} ?(?:minutes|mins?|m|')(?!\p{L})/gu;
 // From 2004 to 2008, professionals wrote 13-11 as "11-10 (3-1)".
 const TIE_BREAK = /(11-10|10-11) ?\(\d+-\d+\)/g;
-const PAIR = /(?<!\d)(\d{1,2}) ?(?:[-:/\\x]|(?:games? )?to|a|à|zu) ?(\d{1,2})(?!\d)/g;
+const PAIR = /(?<!\d)(\d{1,2}) ?(?:[-:/\\x]|(?:games? )?to|a|à|zu|v) ?(\d{1,2})(?!\d)/g;
 const FILLER = /^(games?|sets?|by|in|to|i|match)$/;
 const NUMBER_AND_WORD = /^\d\d?[-/. ]*\p{L}+[-/. \d]*$|^\p{L}+[-/. ]+\d\d?$/u;
 const DATE_OR_TIME =
@@ -65,6 +65,7 @@ export const readScoreCell = (text, outcomeWords) => {
 
   const pairs = [];
   const rest = plain
+    .replace(/\b(nil|love)\b/g, '0')
     .replace(TIE_BREAK, '$1')
     .replace(PAIR, (_, first, second) => {
       pairs.push([Number(first), Number(second)]);

@@ -1,140 +1,80 @@
-// Finds the tables of results in a file. There may be a title above one, a sheet for each season,
-// or several under one another, each with its own headings.
+// Finds the tables in a sheet. There may be a title above one, or several under one another, each
+// with its own headings.
 
-import { columnsProblem } from '../../../../../rules/imports.js';
-import { invalid } from '../../../http/refusal.js';
-import { memoize } from '../memoize.js';
-import { recogniseColumns, samplesOf } from './columns.js';
 import { possibleDays } from './days.js';
-import { attempt, Problem, shortened } from './problem.js';
-import { meaningOf, outcomeWordsFor } from './words.js';
+import { attempt, Problem } from './problem.js';
+import { meaningOf } from './words.js';
 
 const MAX_TITLE_ROWS = 50;
-const SAMPLES_SHOWN = 2;
 // A date, an opponent and a score.
 const MIN_COLUMNS = 3;
 
 export const filledCount = ({ cells }) => cells.filter(Boolean).length;
 
-const hasFigures = ({ cells }) => cells.some(cell => /\d\d|\d\W\d/.test(cell));
+const isWide = row => filledCount(row) >= MIN_COLUMNS;
+
+/** Whether a row has numbers other than those of "Player 1" or "Score (like 3-1)". */
+const hasFigures = ({ cells }) =>
+  cells.some(cell => /^\d[\d\W]*$/.test(cell) || (/\d\W*\d/.test(cell) && !meaningOf(cell)));
 
 const headingCount = ({ cells }) =>
   new Set(cells.map(cell => meaningOf(cell)?.role).filter(Boolean)).size;
 
-const hasDay = ({ cells }, today) =>
-  cells.some(
+const isDated = (row, today) =>
+  isWide(row) &&
+  row.cells.some(
     cell => /\d/.test(cell) && !(attempt(() => possibleDays(cell, today)) instanceof Problem),
   );
 
-/** The sheet, cut at each row of known headings. */
-const headedTables = ({ rows }, today) => {
-  const tables = [];
-  for (const [index, row] of rows.entries()) {
+/** Under the first header the test is stricter, since a result may well say "W", "Home" and "me". */
+const isLaterHeader = row => !hasFigures(row) && headingCount(row) >= MIN_COLUMNS;
+
+const isSubheader = row => headingCount(row) > 1 && !hasFigures(row);
+
+const headedTables = ([header, ...rows]) => {
+  const tables = [{ headings: header.cells, rows: [] }];
+  for (const row of rows) {
     const table = tables.at(-1);
-    const mayBeHeader =
-      !hasFigures(row) || (!table?.rows.length && index < MAX_TITLE_ROWS && !hasDay(row, today));
-    // Among results, "W" and "Home" alone do not make a header.
-    const needed = table?.rows.length ? MIN_COLUMNS : 2;
-    if (!mayBeHeader || headingCount(row) < needed) table?.rows.push(row);
-    else if (table?.rows.length === 0) {
-      // Headings on two rows: the lower one is the more exact.
-      table.headings = Object.assign(
-        [...table.headings],
-        row.cells.map((cell, at) => cell || (table.headings[at] ?? '')),
-      );
-    } else tables.push({ headings: row.cells, rows: [] });
+    if (table.rows.length === 0 && isSubheader(row)) {
+      // Of two rows of headings, the lower is the more exact.
+      const merged = row.cells.map((cell, at) => cell || table.headings[at]);
+      table.headings = [...merged, ...table.headings.slice(merged.length)];
+    } else if (isLaterHeader(row)) tables.push({ headings: row.cells, rows: [] });
+    else table.rows.push(row);
   }
-  return tables.filter(table => table.rows.length > 0);
+  return tables;
 };
 
-/** A table whose headings are unknown or missing starts at its first dated row. */
-const unheadedTables = ({ rows }, today) => {
-  const isWide = row => filledCount(row) >= MIN_COLUMNS;
+/** A table whose headings are unknown or missing starts where its figures do. */
+const unheadedTable = (rows, today) => {
   const opening = rows.slice(0, MAX_TITLE_ROWS);
-  const dated = opening.findIndex(row => isWide(row) && hasDay(row, today));
-  const start = dated >= 0 ? dated : opening.findIndex(isWide) + 1;
-  if (!opening.some(isWide) || start === rows.length) return [];
+  if (!opening.some(isWide)) return { rows: [] };
+  let start = opening.findIndex(row => isDated(row, today));
+  if (start < 0) start = opening.findIndex(isWide) + 1;
+  while (start > 0 && filledCount(rows[start - 1]) > 1 && hasFigures(rows[start - 1])) start -= 1;
   const above = rows[start - 1];
-  return [
-    { headings: above && filledCount(above) > 1 ? above.cells : [], rows: rows.slice(start) },
+  return { headings: above && filledCount(above) > 1 ? above.cells : [], rows: rows.slice(start) };
+};
+
+/** Each of a sheet's tables, as `{ sheet, headings, rows }`. */
+export const tablesIn = ({ name, rows }, today) => {
+  const headerAt = rows
+    .slice(0, MAX_TITLE_ROWS)
+    .findIndex(row => headingCount(row) > 1 && !isDated(row, today));
+  const above = headerAt < 0 ? rows : rows.slice(0, headerAt);
+  // One dated row above the header is part of the title.
+  const isTitle = headerAt >= 0 && above.filter(row => isDated(row, today)).length < 2;
+  const tables = [
+    ...(isTitle ? [] : [unheadedTable(above, today)]),
+    ...(headerAt < 0 ? [] : headedTables(rows.slice(headerAt))),
   ];
-};
 
-const tablesIn = (sheet, today) => {
-  const headed = headedTables(sheet, today);
-  return (headed.length > 0 ? headed : unheadedTables(sheet, today)).map(({ headings, rows }) => {
-    const width =
-      headings.length || Math.max(...rows.slice(0, MAX_TITLE_ROWS).map(row => row.cells.length));
-    const padded = Array.from({ length: width }, (_, index) => headings[index] ?? '');
-    return { sheet: sheet.name, headings: padded, rows };
-  });
-};
-
-/** Tables with the same headings are read in the same way, however few rows one of them has. */
-const layoutsOf = tables => {
-  const groups = new Map();
-  for (const table of tables) {
-    const key = table.headings.join('\n').toLowerCase();
-    if (!groups.has(key)) groups.set(key, []);
-    groups.get(key).push(table);
-  }
-  return [...groups.values()].map(group => {
-    const [{ headings }] = group;
-    const rows = group.flatMap(table => table.rows);
-    const outcomeWords = outcomeWordsFor(headings);
-    const roles = recogniseColumns(headings, rows, outcomeWords);
-    return { tables: group, headings, rows, outcomeWords, roles };
-  });
-};
-
-/** How the readers get at a row's cells: by role. */
-const accessTo = ({ roles, outcomeWords }) => {
-  const places = new Map();
-  roles.forEach((role, index) => places.set(role, [...(places.get(role) ?? []), index]));
-  return {
-    outcomeWords,
-    width: roles.length,
-    /** Calls `read(row, also)` once for all rows that agree in `also` and in these roles' cells. */
-    oncePer: (wanted, read) => {
-      const indexes = wanted.flatMap(role => places.get(role) ?? []);
-      const keyOf = (row, also) => indexes.reduce((key, at) => `${key}\0${row.cells[at]}`, also);
-      return memoize(read, keyOf);
-    },
-    has: role => places.has(role),
-    cell: (row, role) => (places.has(role) && row.cells[places.get(role)[0]]) || '',
-    cells: (row, role) => places.get(role)?.map(index => row.cells[index] ?? '') ?? [],
-  };
-};
-
-/**
- * `{ tables, columns }`. Each table is `{ sheet, rows, layout }`, with no layout where its columns
- * do not describe matches. `columns` shows how the main table is read; `chosenRoles` overrides that.
- */
-export const findTables = (sheets, chosenRoles, today) => {
-  const tables = sheets.flatMap(sheet => tablesIn(sheet, today));
-  const isComplete = ({ roles }) => !columnsProblem(roles);
-  const layouts = layoutsOf(tables).sort(
-    (a, b) => isComplete(b) - isComplete(a) || b.rows.length - a.rows.length,
-  );
-  const [main] = layouts;
-  if (!main) {
-    throw invalid(
-      'file',
-      'This file holds no results. It needs a row for each match, with a date, an opponent and a score in columns of their own.',
-    );
-  }
-
-  if (chosenRoles) main.roles = main.roles.map((_, index) => chosenRoles[index] || null);
-  const columns = main.roles.map((role, index) => ({
-    heading: shortened(main.headings[index]),
-    samples: samplesOf(main.rows, index, SAMPLES_SHOWN).map(shortened),
-    role,
-  }));
-  if (!isComplete(main)) throw invalid('columns', columnsProblem(main.roles), { columns });
-
-  for (const found of layouts.filter(isComplete)) {
-    const layout = accessTo(found);
-    for (const table of found.tables) table.layout = layout;
-  }
-  return { tables, columns };
+  return tables
+    .filter(table => table.rows.length > 0)
+    .map(table => {
+      const widths = table.rows.slice(0, MAX_TITLE_ROWS).map(({ cells }) => cells.length);
+      const length = table.headings.length || Math.max(...widths);
+      const headings = Array.from({ length }, (_, index) => table.headings[index] ?? '');
+      return { sheet: name, headings, rows: table.rows };
+    });
 };
