@@ -103,17 +103,22 @@ journey(
   async ({ server, phoneOf }) => {
     await server.backUp();
     const maya = await signUpPlayer(server.url, { name: 'Maya Lind' });
-    await maya.record('Uncle Ray');
+    await fetch(`${server.url}/imports`, {
+      method: 'POST',
+      headers: { authorization: `Bearer ${maya.token}` },
+      body: 'Date,Opponent,Score,Venue\n2024-05-02,Uncle Ray,3-1,Our barn\n2024-05-01,Uncle Ray,3-0,',
+    });
     const phone = await phoneOf(maya);
-    await listsMatches(phone, [/3-1/]);
+    await listsMatches(phone, [/3-1/, /3-0/]);
 
     await server.restore({ isDatabaseLost: true });
     await phone.sees(/sign up with the same e-mail/);
     const reborn = await signUpPlayer(server.url, { name: 'Maya Lind', email: maya.email });
     await moves.signIn(phone, reborn);
     await phone.tap('Send again');
-    await listsMatches(phone, [/Uncle Ray.*3-1.*Not Validated/]);
-    assert.deepEqual(await scoresOf(reborn), ['3-1']);
+    await listsMatches(phone, [/Uncle Ray.*3-1.*Our barn.*Not Validated/, /3-0.*Not Validated/]);
+    assert.deepEqual(await scoresOf(reborn), ['3-1', '3-0']);
+    assert.deepEqual((await reborn.get('/venues')).body.venues, []);
   },
   { start: startOperated },
 );

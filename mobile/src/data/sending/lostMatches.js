@@ -7,6 +7,7 @@ import { selectHistory } from '../history/historySlice';
 import { itemsRemoved, selectOutbox } from '../outbox/outboxSlice';
 import { nameRemembered } from '../players/playersSlice';
 import { selectPlayerId, selectProfile } from '../session/sessionSlice';
+import { selectSeenVenues } from '../venues/venuesSlice';
 import { bodyOf, enqueue, forgetUnneededNames } from './queue';
 
 export const LOST_BY_SERVER = 'lost_by_server';
@@ -18,9 +19,14 @@ const MESSAGES = {
 };
 
 const MATCHES_PER_PAGE = 500;
+const TAIL_DIGITS = 12;
 
 /** The id under which a player sends a match that another account recorded. Any phone can tell it. */
-const copyId = (matchId, playerId) => matchId.slice(0, -8) + playerId.slice(-8);
+const copyId = (matchId, playerId) => {
+  const tailOf = id => parseInt(id.slice(-TAIL_DIGITS), 16);
+  const tail = (tailOf(matchId) + tailOf(playerId)) % 16 ** TAIL_DIGITS;
+  return matchId.slice(0, -TAIL_DIGITS) + tail.toString(16).padStart(TAIL_DIGITS, '0');
+};
 
 const originOf = ({ status }, role) => {
   if (role === 'recorder') return 'own';
@@ -28,23 +34,29 @@ const originOf = ({ status }, role) => {
 };
 
 /** A match as its player would record it. */
-const entryOf = (match, playerId) => {
+const entryOf = (match, playerId, listedIds) => {
   const role = roleOf(match, playerId);
   const rival = rivalOf(match, playerId);
   const games = recorderFirst('recorder', scoreFor(role, match));
   return {
     body: bodyOf({ ...match, ...games, opponent_id: rival.id }),
-    venue: match.venue,
+    // Its venue is resent too. One not seen in the shared list may be an import's, and stays private.
+    venue: listedIds.has(match.venue_id) ? match.venue : { ...match.venue, listed: false },
     rivalName: rival.id && !rival.deleted ? rival.display_name : null,
     recorderId: match.recorder_id,
     origin: originOf(match, role),
   };
 };
 
-const entriesOf = (matches, playerId) =>
-  matches.filter(match => !isDeclinedBy(match, playerId)).map(match => entryOf(match, playerId));
-
 const idsOf = list => new Set(list.map(({ id }) => id));
+
+const entriesOf = (matches, state) => {
+  const me = selectPlayerId(state);
+  const listedIds = idsOf(selectSeenVenues(state));
+  return matches
+    .filter(match => !isDeclinedBy(match, me))
+    .map(match => entryOf(match, me, listedIds));
+};
 
 const hold = (tools, entries) => {
   const me = selectPlayerId(tools.getState());
@@ -71,7 +83,7 @@ const hold = (tools, entries) => {
 
 /** Keeps matches that a restored server no longer has. */
 export const holdLostMatches = thunk('outbox/holdLost', async (matches, tools) => {
-  await hold(tools, entriesOf(matches, selectPlayerId(tools.getState())));
+  await hold(tools, entriesOf(matches, tools.getState()));
 });
 
 /**
@@ -82,7 +94,7 @@ export const setHistoryAside = thunk('outbox/setHistoryAside', async (_, tools) 
   const state = tools.getState();
   if (!selectProfile(state)) return;
   const { id: me, email } = selectProfile(state);
-  const entries = entriesOf(selectHistory(state), me);
+  const entries = entriesOf(selectHistory(state), state);
   const pageCount = Math.max(1, Math.ceil(entries.length / MATCHES_PER_PAGE));
   const pages = Array.from({ length: pageCount }, (__, page) => ({
     id: `history-${me}-${state.history.sync}-${page}`,

@@ -1,5 +1,9 @@
 import { validate } from '../../../../rules/schemas/validate.js';
-import { positionSchema, venueSchema } from '../../../../rules/schemas/venues.js';
+import {
+  positionSchema,
+  unlistedVenueSchema,
+  venueSchema,
+} from '../../../../rules/schemas/venues.js';
 import { pathId } from '../../http/input.js';
 import { perHour } from '../../http/limits.js';
 import { cursorFor, pageRequest } from '../../http/paging.js';
@@ -8,7 +12,7 @@ import { correctVenue, isAuthorOf } from './editing.js';
 import { VENUE_CURSOR } from './order.js';
 import { venuePage } from './search.js';
 import { similarVenues } from './similar.js';
-import { addVenue, publicVenue, requireListedVenue } from './venues.js';
+import { addUnlistedVenue, addVenue, publicVenue, requireListedVenue } from './venues.js';
 
 const numberFrom = text => (typeof text === 'string' && text.trim() ? Number(text) : text);
 
@@ -28,6 +32,10 @@ export const venueRoutes = (app, { db, settings }) => {
     '/venues',
     { config: { access: 'account', rateLimit: perHour(600) } },
     async ({ player, body }, reply) => {
+      if (body?.listed === false) {
+        const venue = await addUnlistedVenue(db, player.id, validate(unlistedVenueSchema, body));
+        return { venue, similar: [] };
+      }
       const values = validate(venueSchema, body);
       if (values.dry_run) return { similar: await similarVenues(db, values) };
       const { venue, isNew } = await addVenue(db, player.id, values, settings);
