@@ -12,7 +12,8 @@ import { correctVenue, isAuthorOf } from './editing.js';
 import { VENUE_CURSOR } from './order.js';
 import { venuePage } from './search.js';
 import { similarVenues } from './similar.js';
-import { addUnlistedVenue, addVenue, publicVenue, requireListedVenue } from './venues.js';
+import { addUnlistedVenue } from './unlisted.js';
+import { addVenue, publicVenue, requireListedVenue } from './venues.js';
 
 const numberFrom = text => (typeof text === 'string' && text.trim() ? Number(text) : text);
 
