@@ -1,11 +1,9 @@
 import { createSelector } from '@reduxjs/toolkit';
 
 import { rivalKey, rivalOf } from '../../../../rules/matches';
-import { byNewest } from '../../data/history/matchOrder';
 import { selectPlayerId } from '../../data/session/sessionSlice';
 import { selectApprovable } from '../../data/timeline/approvable';
-import { selectWaiting } from '../../data/timeline/timeline';
-import { selectTwinPairs } from '../../data/timeline/twins';
+import { selectQuestions } from '../../data/timeline/questions';
 import { formatDay } from '../../utils/days';
 import { formatNumber, joinDetails } from '../../utils/words';
 import { answerRoute, twinsRoute } from '../matches/answerRoute';
@@ -33,23 +31,6 @@ const QUESTIONS = {
     title: (name, count) => `${name} declined ${some(count, 'result')}`,
   },
 };
-
-const kindOf = match => {
-  if (match.declined) return 'declined';
-  return match.status === 'disputed' ? 'correction' : 'result';
-};
-
-/** Everything that the player has to answer, newest first. Twins are one question. */
-export const selectQuestions = createSelector(
-  [selectWaiting, selectTwinPairs],
-  (waiting, pairs) => {
-    const paired = new Set(pairs.flatMap(({ own, theirs }) => [own.id, theirs.id]));
-    return [
-      ...pairs.map(pair => ({ kind: 'twins', match: pair.theirs, pair })),
-      ...waiting.filter(({ id }) => !paired.has(id)).map(match => ({ kind: kindOf(match), match })),
-    ].sort((a, b) => byNewest(a.match, b.match));
-  },
-);
 
 const routeOf = (questions, approvableIds) => {
   const [{ kind, match }] = questions;
