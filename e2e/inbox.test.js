@@ -4,7 +4,7 @@ import { ok } from '../server/test/support/players.js';
 import { resultAt, seedMatches } from '../server/test/support/seed.js';
 import { journey } from './support/journey.js';
 import * as moves from './support/moves.js';
-import { dropRequests, intercept, loseSignal } from './support/network.js';
+import { dropRequests, failRequests, intercept, loseReply, loseSignal } from './support/network.js';
 import { storedOn } from './support/storage.js';
 import { eventually } from './support/waiting.js';
 
@@ -24,6 +24,30 @@ journey('an old alert never takes on a newer score', async scene => {
   await phone.offers(/^New result to confirm, About your match of 4 May 2024 with Tom Berg/);
   assert.equal(await phone.control(/You lost/).count(), 1);
   await phone.offers(/Tom Berg suggested a change to your match of 1 Mar 2024/);
+});
+
+journey('an alert never tells a score that is still unsent', async scene => {
+  const [maya, tom] = await scene.players('Maya Lind', 'Tom Berg');
+  await maya.addVenue();
+  const phone = await scene.phoneOf(maya);
+  await phone.tap('Record match');
+  await moves.enterResult(phone, { opponent: 'Tom Berg', venue: 'Riverside', score: [3, 1] });
+  const restoreFeed = await failRequests(phone, /^GET \/matches/, 500);
+  await phone.refresh();
+  const reconnect = await loseReply(phone, /^POST \/matches/);
+  await phone.tap('Save');
+  await phone.tap('Edit');
+  await phone.tap('I won 3-0');
+  await phone.tap('Save');
+  await moves.atMatch(phone);
+  await moves.goBack(phone);
+
+  await tom.approve((await tom.matches())[0]);
+  await dropRequests(phone, /^(POST|PATCH) \/matches/);
+  await restoreFeed();
+  await reconnect();
+  await phone.tap('Inbox, 1 unread');
+  await phone.offers(/^Result approved, You beat Tom Berg 3-1/);
 });
 
 journey('an alert of a kind that the app does not know is shown plainly', async scene => {

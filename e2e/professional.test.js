@@ -64,7 +64,8 @@ journey('10,000 matches and 200 fakes, declined and blocked, give true totals', 
   await phone.tap('Block and decline 200 pending results');
   await phone.sees('Stan Ger is blocked.');
   await moves.goBack(phone);
-  await phone.loses('Waiting for you');
+  await phone.tap('Back to Home');
+  await phone.lacks(/^Stan Ger recorded/);
   await phone.offers('Inbox');
   assert.deepEqual((await ok(stranger.get('/players?q=Nour'))).players, []);
 

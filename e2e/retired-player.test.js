@@ -120,6 +120,7 @@ journey('100 results from one player bury nobody, and the next is a tap away', a
   await moves.goBack(phone);
   await phone.offers(/^Priya Nair recorded a result/);
   await phone.tap(/^Ray Holt recorded 100 results/);
+  await phone.tap(phone.control(/^Open: /).first());
 
   await phone.tap('Approve');
   await phone.tap('Next (100 waiting)');
@@ -129,6 +130,7 @@ journey('100 results from one player bury nobody, and the next is a tap away', a
   await phone.tap('Decline');
   await phone.tap('Next (98 waiting)');
   await phone.offers('Approve');
+  await moves.goBack(phone);
   await moves.goBack(phone);
   await phone.offers(/^Ray Holt recorded 97 results/);
 

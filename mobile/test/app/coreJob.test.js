@@ -92,6 +92,7 @@ test('nobody approves a score that they did not see', async () => {
   // The edit is made while the phone cannot hear of it, up to the moment of approval.
   let approving = false;
   server.signal.set(request => !(approving ||= request.endsWith('/approve')) && 503);
+  await comeBack();
   await ana.edit(match, { opponent_games: 0 });
   await tap('Approve');
   await see('This match has changed');
@@ -131,6 +132,7 @@ test('a correction that arrived unnoticed is not passed off as the later one', a
   await tap('Suggest correction');
   await tap('I lost 0-3', 'radio');
   server.signal.set(request => (request.endsWith('/corrections') ? 'reply_as_504' : 503));
+  await comeBack();
   await tap('Send correction');
   await see("Couldn't save — try again");
 
@@ -172,5 +174,6 @@ test('Statistics draws its chart, and a head-to-head row opens those matches', a
   expect(within(chart).getByText('2')).toBeOnTheScreen();
 
   await tap('Uncle Ray: played 1, won 0, lost 0, drawn 1');
+  await tap('See this match');
   await see('Showing 1 match');
 });

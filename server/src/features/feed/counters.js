@@ -5,7 +5,8 @@
 import { sql } from 'kysely';
 
 import { prepared, preparedRow } from '../../db/prepared.js';
-import { asMembers, membersOf, selectUnreadCount } from '../inbox/alerts.js';
+import { selectUnreadCount } from '../inbox/alerts.js';
+import { isAmong } from '../matches/id-lists.js';
 
 const selectCounters = db =>
   db
@@ -20,15 +21,13 @@ const selectCounters = db =>
 
 const findOne = preparedRow((db, $) => selectCounters(db).where('hash', '=', $.hash));
 
-const findMany = prepared((db, $) =>
-  selectCounters(db).where('hash', 'in', db.selectFrom(membersOf(db, $.hashes)).select('value')),
-);
+const findMany = prepared((db, $) => selectCounters(db).where(isAmong(db, 'hash', $.hashes)));
 
 export const findCounters = (db, hash) => findOne(db, { hash });
 
 /** The counters of each token that still works, by its hash. */
 export const findAllCounters = async (db, hashes) =>
-  new Map((await findMany(db, { hashes: asMembers(hashes) })).map(row => [row.hash, row]));
+  new Map((await findMany(db, { hashes: JSON.stringify(hashes) })).map(row => [row.hash, row]));
 
 export const areSameCounters = (a, b) =>
   ['seq', 'revision', 'unread'].every(name => a?.[name] === b?.[name]);

@@ -14,10 +14,10 @@ export const ALERT_CURSOR = [isCursorInteger, isCursorText];
 const IS_UNREAD = sql`read = 0`;
 
 /** The members of a JSON object as rows of `key` and `value`: any number, in one parameter. */
-export const membersOf = (db, json) =>
+const membersOf = (db, json) =>
   (isSqlite(db) ? sql`json_each(${json})` : sql`json_each_text(${json})`).as('listed');
 
-export const asMembers = ids => JSON.stringify({ ...ids });
+const asMembers = ids => JSON.stringify({ ...ids });
 
 const isAboutAny = (db, json) =>
   sql`match_id in ${db.selectFrom(membersOf(db, json)).select('listed.value')}`;
