@@ -30,13 +30,16 @@ describe('deleting an account', () => {
 
     const note = { opponent_games: 2, note: `Note by ${marker}` };
     await leaver.record(`Guest of ${marker}`);
+    await ok(leaver.post('/invitations', { guest_name: `Guest of ${marker}` }));
     await ok(leaver.delete(`/matches/${(await leaver.record(`Deleted ${marker}`)).id}`));
     await bob.approve(await leaver.record(bob));
     await bob.correct(await leaver.record(bob), { opponent_games: 2, note: 'Note by Bob' });
-    await leaver.record(bob);
+    await leaver.edit(await leaver.record(bob), { opponent_games: 0 });
     await bob.accept(await leaver.correct(await bob.record(leaver), note));
     await leaver.correct(await bob.record(leaver), note);
-    await bob.record(leaver);
+    await bob.record(`Friend ${marker}`);
+    const invitation = await ok(bob.post('/invitations', { guest_name: `Friend ${marker}` }));
+    await ok(leaver.post('/invitations/accept', invitation));
     await leaver.correct(await gone.record(leaver), note);
     await ok(gone.delete('/account'));
 
@@ -81,7 +84,12 @@ describe('deleting an account', () => {
     await untilQueue(server.db);
     const account = server.db.selectFrom('accounts').selectAll().where('id', '=', leaver.id);
     const { password_hash } = await account.executeTakeFirst();
-    const traces = ['zqxmarker', password_hash, digest(leaver.email)];
+    const traces = [
+      'zqxmarker',
+      password_hash,
+      digest(leaver.email),
+      digest(`new.${leaver.email}`),
+    ];
     const tracesIn = text => traces.filter(trace => text.includes(trace));
     assert.deepEqual(tracesIn(JSON.stringify(await dumpTables(server.db))), traces);
     assert.deepEqual(tracesIn(await dumpFiles(server.dataDir)), isPostgres ? [traces[0]] : traces);

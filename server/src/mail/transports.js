@@ -18,7 +18,7 @@ const mailOptions = (from, { to, subject, paragraphs, headers }) => ({
   // As an object, the address is never parsed as a list of recipients.
   to: { address: to },
   subject,
-  text: paragraphs.filter(Boolean).join('\n\n'),
+  text: paragraphs.filter(Boolean).join('\r\n\r\n'),
   headers: { 'Auto-Submitted': 'auto-generated', ...headers },
 });
 

@@ -23,12 +23,19 @@ export const foundClub = async url => {
   await cy.correct(await ann.record(cy));
   await ann.decline(await cy.record(ann));
   await bob.record('Uncle Ray', { played_on: '1979-02-28' });
+  await ok(bob.post('/invitations', { guest_name: 'Uncle Ray' }));
+  await ann.record('Nour');
+  await ok(
+    cy.post('/invitations/accept', await ok(ann.post('/invitations', { guest_name: 'Nour' }))),
+  );
+  await ann.edit(await ann.record(bob), { played_on: '2024-05-05' });
   await ok(ann.delete(`/matches/${(await ann.record(bob)).id}`));
   await ann.approve(await gone.record(ann));
   await ok(gone.delete('/account'));
 
   await ok(bob.put(`/blocks/${cy.id}`));
   await ok(cy.post('/feedback', { category: 'idea', message: 'Doubles, please.' }));
+  await ok(cy.put('/account/reminders', { reminders: false }));
   await cy.updateProfile({ visibility: 'private' });
   await ok(clientFor(url).post('/auth/reset', { email: bob.email }));
   return { ann, bob, cy };

@@ -2,12 +2,12 @@ import { clearNotifications } from '../../services/notifications';
 import { clearSharedFiles } from '../../services/sharing';
 import { clearToken, readToken, saveToken } from '../../services/tokenStorage';
 import { thunk } from '../../utils/thunk';
-import { historyClaimed } from '../history/historySlice';
-import { selectOutbox, selectUnsentCount } from '../outbox/outboxSlice';
+import { historyClaimed, selectHistory } from '../history/historySlice';
+import { itemsRemoved, selectOutbox, selectUnsentCount } from '../outbox/outboxSlice';
 import { fetchProfile } from '../profile/profileThunks';
 import { findOut } from '../requests/findOut';
 import { setHistoryAside } from '../sending/lostMatches';
-import { discardMatch } from '../sending/sendingThunks';
+import { enqueue } from '../sending/queue';
 import { selectPlayerId, sessionEnded, sessionStarted } from '../session/sessionSlice';
 import { setPassword } from './passwordWrites';
 import { retireToken } from './retiredTokens';
@@ -85,14 +85,22 @@ const entering = (call, repeatMeets) =>
 export const signUp = entering('signUp', 'email_taken');
 export const resetPassword = entering('reset', 'bad_code');
 
+/** Leaves only the ids of new matches, to be deleted in case a send of one did arrive. */
+const emptyOutbox = async tools => {
+  const state = tools.getState();
+  const unsent = selectOutbox(state).filter(({ kind }) => kind === 'match' || kind === 'venue');
+  const stored = new Set(selectHistory(state).map(({ id }) => id));
+  const deletions = unsent
+    .filter(({ id, kind }) => kind === 'match' && !stored.has(id))
+    .map(({ id }) => ({ id, kind: 'deletion' }));
+  tools.dispatch(itemsRemoved(unsent.map(({ id }) => id)));
+  await enqueue(tools, deletions);
+};
+
 export const signOut = thunk('account/signOut', async ({ discardUnsent } = {}, tools) => {
-  const { dispatch, getState } = tools;
-  if (discardUnsent) {
-    const unsent = selectOutbox(getState()).filter(({ kind }) => kind === 'match');
-    for (const { id } of unsent) await dispatch(discardMatch(id)).unwrap();
-  }
+  if (discardUnsent) await emptyOutbox(tools);
   await retireStoredToken();
-  await dispatch(endSession('signed_out'));
+  await tools.dispatch(endSession('signed_out'));
 });
 
 export const loadAccountSummary = thunk('account/summary', (_, { api }) => api.account.summary());

@@ -3,6 +3,7 @@
 
 import { sql } from 'kysely';
 
+import { CODE_MINUTES } from '../../../../rules/codes.js';
 import { digest, HOUR, MINUTE, timestamp } from '../../db/values.js';
 import { rateLimited } from '../../http/limits.js';
 
@@ -24,7 +25,8 @@ export const LIMITS = {
   spareResetMail: [{ per: ['email'], max: 12, window: HOUR }],
   resetGuess: [{ per: ['email', 'network'], max: 15, window: HOUR }],
   addressMail: [{ per: ['email'], max: 5, window: HOUR }],
-  newAddressMail: [{ per: ['email'], max: 10, window: HOUR }],
+  // By the address that is mailed, whoever asks. It lasts no longer than the codes that it counts.
+  newAddressMail: [{ per: ['email'], max: 5, window: CODE_MINUTES * MINUTE }],
 };
 
 const keyOf = (kind, { per }, who) => ({

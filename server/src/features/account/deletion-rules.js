@@ -88,7 +88,11 @@ export const DELETION_RULES = {
   feedback: erase('feedback', 'user_id'),
   blocks: (trx, { id }) => trx.deleteFrom('blocks').where(isBlockOf(id)).execute(),
   reset_codes: erase('reset_codes', 'player_id'),
-  address_codes: erase('address_codes', 'player_id'),
+  address_codes: async (trx, { id }) => {
+    const codes = trx.deleteFrom('address_codes').where('player_id', '=', id).returning('email');
+    for (const { email } of await codes.execute())
+      await clearAttempts(trx, email, ['newAddressMail']);
+  },
   mail_queue: erase('mail_queue', 'player_id'),
   reminders: erase('reminders', 'player_id'),
   attempts: (trx, { email }) => clearAttempts(trx, email),

@@ -19,7 +19,7 @@ const reminderOf = (count, { email, unsubscribe_key }, publicUrl) => {
   const unsubscribeUrl = `${publicUrl}/unsubscribe/${unsubscribe_key}`;
   return {
     ...message,
-    paragraphs: [news, `${publicUrl}/app/inbox`, `To stop these reminders:\n${unsubscribeUrl}`],
+    paragraphs: [news, `${publicUrl}/app/inbox`, `To stop these reminders:\r\n${unsubscribeUrl}`],
     headers: {
       // Left on one line, since some mail providers miss a folded one.
       'List-Unsubscribe': { prepared: true, value: `<${unsubscribeUrl}>` },

@@ -13,7 +13,7 @@ const SignOutSheet = ({ unsent, onClose }) => {
   return (
     <ConfirmSheet
       title={`Sign out with ${unsentCount(unsent)}?`}
-      message="What you keep is sent when you next sign in on this phone. If the phone is not yours, you can discard it instead."
+      message="What you keep waits on this phone for your next sign-in. On a borrowed phone, you may prefer to discard it."
       answers={[
         { label: 'Keep and sign out', onPress: leave() },
         { label: 'Discard and sign out', kind: 'danger', onPress: leave({ discardUnsent: true }) },

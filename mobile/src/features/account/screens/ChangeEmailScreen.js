@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useDispatch, useSelector } from 'react-redux';
+import { useSelector } from 'react-redux';
 
 import { signInSchema } from '../../../../../rules/schemas/account';
 import Button from '../../../components/Button';
@@ -14,13 +14,14 @@ import EmailCodeForm from '../components/EmailCodeForm';
 import EmailField from '../components/EmailField';
 import PasswordField from '../components/PasswordField';
 import SendCodeButton from '../components/SendCodeButton';
+import { useCodeRequests } from '../useCodeRequests';
 
 const ChangeEmailScreen = () => {
-  const dispatch = useDispatch();
+  const { ask, requests } = useCodeRequests();
   const [oldEmail] = useState(useSelector(selectProfile).email);
   const form = useSchemaForm(signInSchema, { email: '', password: '' });
   const { save, saving } = useSaving({ form });
-  const [sent, setSent] = useState(null);
+  const [newEmail, setNewEmail] = useState(null);
 
   const selectChanged = state => (selectProfile(state)?.email ?? oldEmail) !== oldEmail;
 
@@ -30,23 +31,26 @@ const ChangeEmailScreen = () => {
       return;
     }
     await save(async () => {
-      await dispatch(requestEmailCode({ email, password })).unwrap();
-      setSent({ email, requests: (sent?.requests ?? 0) + 1 });
+      await ask(requestEmailCode({ email, password }));
+      setNewEmail(email);
     });
   });
 
   // Asking again can be refused at a field, which then has to be in view.
   const { errors } = form.formState;
-  const awaitsCode = Boolean(sent) && !errors.email && !errors.password;
+  const awaitsCode = Boolean(newEmail) && !errors.email && !errors.password;
 
   return (
     <Screen title="Change e-mail">
       <Text tone="muted">
-        {`You sign in as ${oldEmail} until you enter the code that is sent to the new address.`}
+        {awaitsCode
+          ? `Your address changes to ${newEmail} once you enter its code.`
+          : `You sign in as ${oldEmail}. A new address needs the code that is sent to it.`}
       </Text>
       {awaitsCode ? (
         <EmailCodeForm
-          {...sent}
+          email={newEmail}
+          requests={requests}
           label="Change e-mail"
           selectDone={selectChanged}
           doneText="Your e-mail is changed."
@@ -66,7 +70,7 @@ const ChangeEmailScreen = () => {
       <FieldError message={errors.root?.message} />
       <SendCodeButton again={awaitsCode} busy={Boolean(saving)} onPress={sendCode} />
       {awaitsCode && (
-        <Button kind="quiet" label="Use another address" onPress={() => setSent(null)} />
+        <Button kind="quiet" label="Use another address" onPress={() => setNewEmail(null)} />
       )}
     </Screen>
   );

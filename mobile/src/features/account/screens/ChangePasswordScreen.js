@@ -1,4 +1,4 @@
-import { useDispatch } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 
 import { newPasswordSchema } from '../../../../../rules/schemas/account';
 import Button from '../../../components/Button';
@@ -7,12 +7,18 @@ import Screen from '../../../components/Screen';
 import Text from '../../../components/Text';
 import { changePassword } from '../../../data/account/credentialThunks';
 import { useSaving } from '../../../data/requests/useSaving';
+import { selectProfile } from '../../../data/session/sessionSlice';
 import { toastShown } from '../../../data/toasts/toastsSlice';
 import { useSchemaForm } from '../../../utils/useSchemaForm';
 import PasswordField from '../components/PasswordField';
 
+const RESET = 'Sign out, then choose Reset password.';
+// With a mistyped address, signing out would lose the account.
+const CONFIRM_FIRST = 'Confirm your e-mail first. Then you can sign out and reset it.';
+
 const ChangePasswordScreen = ({ navigation }) => {
   const dispatch = useDispatch();
+  const { email_confirmed } = useSelector(selectProfile);
   const form = useSchemaForm(newPasswordSchema, { password: '', new_password: '' });
   const { save, saving } = useSaving({ form });
 
@@ -26,11 +32,11 @@ const ChangePasswordScreen = ({ navigation }) => {
 
   return (
     <Screen title="Change password">
-      <Text tone="muted">You stay signed in here. Your other devices are signed out.</Text>
+      <Text tone="muted">You stay signed in here. Your other devices will be signed out.</Text>
       <PasswordField
         form={form}
         label="Current password"
-        hint="Forgotten it? Sign out, then choose Reset password."
+        hint={`Forgotten it? ${email_confirmed ? RESET : CONFIRM_FIRST}`}
         enterKeyHint="next"
         onSubmitEditing={() => form.setFocus('new_password')}
       />

@@ -1,5 +1,4 @@
-import { useState } from 'react';
-import { useDispatch, useSelector } from 'react-redux';
+import { useSelector } from 'react-redux';
 
 import Button from '../../../components/Button';
 import Card from '../../../components/Card';
@@ -11,30 +10,26 @@ import { useSaving } from '../../../data/requests/useSaving';
 import { selectProfile } from '../../../data/session/sessionSlice';
 import EmailCodeForm from '../components/EmailCodeForm';
 import SendCodeButton from '../components/SendCodeButton';
+import { useCodeRequests } from '../useCodeRequests';
 
 const selectConfirmed = state => Boolean(selectProfile(state)?.email_confirmed);
 
 const ConfirmEmailScreen = ({ navigation }) => {
-  const dispatch = useDispatch();
+  const { ask, requests } = useCodeRequests();
   const { email, email_confirmed } = useSelector(selectProfile);
   const { save, saving } = useSaving();
-  const [requests, setRequests] = useState(0);
 
-  const sendCode = () =>
-    save(async () => {
-      await dispatch(requestEmailCode()).unwrap();
-      setRequests(requests + 1);
-    });
+  const sendCode = () => save(() => ask(requestEmailCode()));
 
   if (email_confirmed && requests === 0) {
     return (
-      <Screen title="Confirm your e-mail">
+      <Screen title="Confirm e-mail">
         <Notice tone="good" message={`${email} is confirmed.`} />
       </Screen>
     );
   }
   return (
-    <Screen title="Confirm your e-mail">
+    <Screen title="Confirm e-mail">
       {requests > 0 ? (
         <EmailCodeForm
           email={email}

@@ -10,21 +10,21 @@ import Text from '../../../components/Text';
 import { resetPassword } from '../../../data/account/accountThunks';
 import { requestResetCode } from '../../../data/account/credentialThunks';
 import { useSaving } from '../../../data/requests/useSaving';
-import { toastShown } from '../../../data/toasts/toastsSlice';
 import { useSchemaForm } from '../../../utils/useSchemaForm';
 import CodeField from '../components/CodeField';
 import CodeNotice from '../components/CodeNotice';
 import EmailField from '../components/EmailField';
 import PasswordField from '../components/PasswordField';
 import SendCodeButton from '../components/SendCodeButton';
+import { useCodeRequests } from '../useCodeRequests';
 
 // The server does not say whether it sent a mail, since that would show who has an account.
 const WHERE_TO_LOOK = `If this address has an account, use the newest ${CODE_DIGITS}-digit code in its mailbox. A code works for ${CODE_MINUTES} minutes. After many requests, a new one is sent only once the last is running out.`;
 
 const ResetPasswordScreen = () => {
   const dispatch = useDispatch();
+  const { ask, requests } = useCodeRequests();
   const [hasCode, setHasCode] = useState(false);
-  const [requests, setRequests] = useState(0);
   const form = useSchemaForm(hasCode ? resetSchema : resetRequestSchema, {
     email: '',
     code: '',
@@ -36,9 +36,7 @@ const ResetPasswordScreen = () => {
     if (!(await form.trigger('email'))) return;
     form.clearErrors();
     await save(async () => {
-      await dispatch(requestResetCode(form.getValues('email'))).unwrap();
-      if (requests > 0) dispatch(toastShown('Asked again. Use the newest code.'));
-      setRequests(requests + 1);
+      await ask(requestResetCode(form.getValues('email')));
       setHasCode(true);
     }, 'send');
   };
