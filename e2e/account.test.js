@@ -3,7 +3,7 @@ import { after } from 'node:test';
 
 import { parse } from 'csv-parse/sync';
 
-import { startMailbox, untilQueue } from '../server/test/support/mail.js';
+import { startMailbox, untilAllMailed } from '../server/test/support/mail.js';
 import { clientFor, ok, PASSWORD } from '../server/test/support/players.js';
 import { freePort } from '../server/test/support/postgres.js';
 import { startTestServer } from '../server/test/support/server.js';
@@ -83,7 +83,7 @@ journey(
     await laptop.tap('Settings');
     await laptop.tap(laptop.role('switch', 'Reminders by e-mail, Off'));
     await laptop.sees('Reminders are on.');
-    await untilQueue(scene.server.db);
+    await untilAllMailed(scene.server.db);
     assert.deepEqual(mailbox.unread(), []);
   },
   WITH_MAIL,

@@ -6,7 +6,7 @@ import { clientFor, ok, signUpPlayer } from '../server/test/support/players.js';
 import { labelsOf, listsMatches, sheetRows, showsFigures } from './support/assertions.js';
 import { journey } from './support/journey.js';
 import * as moves from './support/moves.js';
-import { dropRequests, loseReply, loseSignal } from './support/network.js';
+import { dropRequests, holdRequests, loseReply, loseSignal } from './support/network.js';
 import { notificationsOn, withNotifications } from './support/notifications.js';
 import { regulars, scoresOf } from './support/scenes.js';
 import { tracesOn } from './support/storage.js';
@@ -91,6 +91,7 @@ journey('the opponent keeps every match and total, and nothing of the name', asy
   await phone.tap('Statistics');
   await showsFigures(phone, totals);
   await phone.tap(/^Maya .*: played 3/);
+  await phone.tap('See these matches');
   await holds(phone, [MARKER, 'says otherwise']);
   const isNameless = async () =>
     assert.doesNotMatch(await phone.page.locator('#root').innerHTML(), RegExp(MARKER));
@@ -161,6 +162,9 @@ journey('a deletion whose reply is lost resolves by itself', async scene => {
   const { maya } = await regulars(scene);
   const phone = await scene.phoneOf(maya);
   await moves.openDeleteAccount(phone);
+  // A request that the server already holds would bring the news by itself.
+  await holdRequests(phone, /^GET .*wait=/);
+  await phone.refresh();
   const reconnect = await loseReply(phone, DELETING);
   await moves.confirmDeletion(phone);
   await phone.sees(NO_ANSWER);

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, describe, test } from 'node:test';
 
-import { startMailbox, untilQueue } from './support/mail.js';
+import { startMailbox, untilAllMailed } from './support/mail.js';
 import { clientFor, ok, PASSWORD, signUpPlayer } from './support/players.js';
 import { refused, times, useServer } from './support/suite.js';
 
@@ -31,7 +31,7 @@ describe('keeping an account', () => {
 
   test('signing up sends no mail, and a code confirms the address, once', async () => {
     const ann = await signUpPlayer(server.url);
-    await untilQueue(server.db);
+    await untilAllMailed(server.db);
     assert.deepEqual(mailbox.unread(ann.email), []);
 
     assert.equal((await ann.post('/account/email', {})).status, 202);
@@ -53,7 +53,7 @@ describe('keeping an account', () => {
     await ok(confirm(ann, code));
     await refused(post('/auth/signin', ann), 401, 'wrong_credentials');
     assert.equal((await ok(reset(email, await resetCodeFor(email)))).profile_id, ann.id);
-    await untilQueue(server.db);
+    await untilAllMailed(server.db);
     assert.deepEqual(mailbox.unread(typo), []);
   });
 

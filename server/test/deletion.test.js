@@ -7,7 +7,7 @@ import { DELETION_RULES } from '../src/features/account/deletion-rules.js';
 import { queueReminders } from '../src/features/reminders/schedule.js';
 import { dumpFiles, dumpTables, tableNames } from './support/dump.js';
 import { assertInvariants } from './support/invariants.js';
-import { latestSavedCode, savedMails, untilQueue } from './support/mail.js';
+import { latestSavedCode, savedMails, untilAllMailed } from './support/mail.js';
 import { openPhone } from './support/phone.js';
 import { clientFor, ok, PASSWORD, signUpPlayer } from './support/players.js';
 import { isPostgres, refused, useServer } from './support/suite.js';
@@ -81,7 +81,7 @@ describe('deleting an account', () => {
     const { leaver, bob } = await playerWithEverything('zqxmarker');
     await ok(anyone().post('/auth/reset', { email: bob.email }));
     await queueReminders({ db: server.db, settings: { reminderDelayMs: 0 } }, { everyone: true });
-    await untilQueue(server.db);
+    await untilAllMailed(server.db);
     const account = server.db.selectFrom('accounts').selectAll().where('id', '=', leaver.id);
     const { password_hash } = await account.executeTakeFirst();
     const traces = [

@@ -3,12 +3,13 @@ import { describe, test } from 'node:test';
 
 import { timestamp } from '../src/db/values.js';
 import { startServer } from '../src/server.js';
-import { codeIn, startMailbox, untilQueue } from './support/mail.js';
+import { codeIn, startMailbox, untilAllMailed } from './support/mail.js';
 import { clientFor, ok, signUpPlayer } from './support/players.js';
 import { seedPlayers } from './support/seed.js';
 import { startTestServer } from './support/server.js';
 import { createSite } from './support/site.js';
 import { times } from './support/suite.js';
+import { until } from './support/until.js';
 
 const askForCode = (url, { email }) => ok(clientFor(url).post('/auth/reset', { email }));
 const mailStatus = async url => (await ok(clientFor(url).get('/mail'))).status;
@@ -49,10 +50,10 @@ describe('the mail queue', { concurrency: true }, () => {
     );
     mailbox.isDown = true;
     await Promise.all(players.map(player => askForCode(server.url, player)));
-    await untilQueue(server.db, () => server.logged.length >= players.length);
+    await until(() => server.logged.length >= players.length);
     mailbox.isDown = false;
 
-    await untilQueue(server.db).finally(second.close);
+    await untilAllMailed(server.db).finally(second.close);
     assert.deepEqual(
       players.map(({ email }) => mailbox.unread(email).length),
       players.map(() => 1),
@@ -71,10 +72,10 @@ describe('the mail queue', { concurrency: true }, () => {
       const queued = server.db.updateTable('mail_queue').where('player_id', '=', player.id);
       await queued.set({ expires_at: timestamp(left) }).execute();
     }
-    await untilQueue(server.db, () => server.logged.length >= 2);
+    await until(() => server.logged.length >= 2);
     mailbox.isDown = false;
 
-    await untilQueue(server.db);
+    await untilAllMailed(server.db);
     const [mail, ...others] = mailbox.unread();
     assert.deepEqual([mail.to, others], [[late.email], []]);
     assert.match(mail.text, /for 4 minutes/);
@@ -103,7 +104,7 @@ describe('the mail queue', { concurrency: true }, () => {
     const { server } = await setUp(t, { options: { onRcptTo } });
     const ann = await signUpPlayer(server.url);
     await askForCode(server.url, ann);
-    await untilQueue(server.db);
+    await untilAllMailed(server.db);
     assert.equal(server.logged.length, 1);
     assert.ok(!server.logged[0].includes(ann.email));
   });
@@ -127,7 +128,7 @@ describe('mail with SMTP credentials', { concurrency: true }, () => {
   for (const query of ['', '?requireTLS=false', '?ignoreTLS=true', '?opportunisticTLS=true']) {
     test(`never goes in plain text, given "${query}"`, async t => {
       const { mailbox, server, signIns } = await signingIn(t, query, ['STARTTLS']);
-      await untilQueue(server.db, () => server.logged.length + signIns.length > 0);
+      await until(() => server.logged.length + signIns.length > 0);
       assert.equal(await mailStatus(server.url), 'failing');
       assert.deepEqual([signIns, mailbox.unread()], [[], []]);
     });

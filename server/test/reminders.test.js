@@ -4,9 +4,10 @@ import { after, describe, test } from 'node:test';
 import { DAY, timestamp } from '../src/db/values.js';
 import { queueReminders } from '../src/features/reminders/schedule.js';
 import { startServer } from '../src/server.js';
-import { startMailbox, untilQueue } from './support/mail.js';
+import { startMailbox, untilAllMailed } from './support/mail.js';
 import { ok } from './support/players.js';
 import { times, useServer } from './support/suite.js';
+import { until } from './support/until.js';
 
 const PUBLIC_URL = 'https://squash.example.org';
 
@@ -39,7 +40,7 @@ describe('a reminder', () => {
     assert.doesNotMatch(mail.text, /Annabel|Robert|Riverside|2024|\b3-1\b/);
 
     await queueReminders(server, { everyone: true });
-    await untilQueue(server.db);
+    await untilAllMailed(server.db);
     assert.deepEqual(mailbox.unread(), []);
   });
 });
@@ -49,7 +50,7 @@ describe('reminders', () => {
   const server = useServer({ env: { ...mailbox.env, PUBLIC_URL } });
   const queueDue = () =>
     queueReminders({ db: server.db, settings: { reminderDelayMs: 0 } }, { everyone: true });
-  const passDelay = () => queueDue().then(() => untilQueue(server.db));
+  const passDelay = () => queueDue().then(() => untilAllMailed(server.db));
   const setReminders = (player, reminders) => ok(player.put('/account/reminders', { reminders }));
 
   test('go only to those who want them, and only for what still waits', async () => {
@@ -106,10 +107,10 @@ describe('reminders', () => {
   test('that an outage held up say what is so when they leave', async () => {
     const [ann, bob, cy] = await confirmedPlayers(server, 'Ann', 'Bob', 'Cy');
     await Promise.all([ann.record(bob), ann.record(cy)]);
-    await untilQueue(server.db);
+    await untilAllMailed(server.db);
     mailbox.isDown = true;
     await queueDue();
-    await untilQueue(server.db, () => server.logged.length >= 2);
+    await until(() => server.logged.length >= 2);
     await Promise.all([ann.record(bob), ok(cy.post('/alerts/read'))]);
     mailbox.isDown = false;
 

@@ -20,15 +20,13 @@ export const foundClub = async url => {
   const note = 'You won "two",\nnot\u2028three \\ 😅';
   await ann.accept(await bob.correct(await ann.record(bob), { recorder_games: 2, note }));
   await bob.reject(await ann.correct(await bob.record(ann)));
-  await cy.correct(await ann.record(cy));
+  const invited = await ann.record('Nour');
+  const invitation = await ok(ann.post('/invitations', { guest_name: 'Nour' }));
+  await ok(cy.post('/invitations/accept', invitation));
+  await cy.correct(await ann.edit(await ann.match(invited), { played_on: '2024-05-05' }));
   await ann.decline(await cy.record(ann));
   await bob.record('Uncle Ray', { played_on: '1979-02-28' });
   await ok(bob.post('/invitations', { guest_name: 'Uncle Ray' }));
-  await ann.record('Nour');
-  await ok(
-    cy.post('/invitations/accept', await ok(ann.post('/invitations', { guest_name: 'Nour' }))),
-  );
-  await ann.edit(await ann.record(bob), { played_on: '2024-05-05' });
   await ok(ann.delete(`/matches/${(await ann.record(bob)).id}`));
   await ann.approve(await gone.record(ann));
   await ok(gone.delete('/account'));

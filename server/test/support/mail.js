@@ -2,11 +2,11 @@ import { once } from 'node:events';
 import { readdir, readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { text } from 'node:stream/consumers';
-import { setTimeout as sleep } from 'node:timers/promises';
 
 import { SMTPServer } from 'smtp-server';
 
 import { ok } from './players.js';
+import { until } from './until.js';
 
 const PATIENCE_MS = 30_000;
 
@@ -21,13 +21,8 @@ export const savedMails = async dataDir => {
 
 export const latestSavedCode = async dataDir => codeIn((await savedMails(dataDir)).at(-1));
 
-/** Waits until the rows of the mail queue satisfy `isSo`, by default until there are none. */
-export const untilQueue = async (db, isSo = rows => rows.length === 0) => {
-  const signal = AbortSignal.timeout(PATIENCE_MS);
-  while (!isSo(await db.selectFrom('mail_queue').selectAll().execute())) {
-    await sleep(20, null, { signal });
-  }
-};
+export const untilAllMailed = db =>
+  until(async () => !(await db.selectFrom('mail_queue').select('id').executeTakeFirst()));
 
 /**
  * A real SMTP server on loopback, which takes smtp-server's `options`. `env` points a server at it.
