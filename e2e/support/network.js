@@ -41,7 +41,8 @@ export const loseSignal = async phone => {
 /** A fate for a request: the server does it, and the phone gets `answer` for a reply. */
 export const afterCommit = answer => async route => {
   await route.fetch();
-  return answer(route);
+  // The feed may have told the phone first, and the test gone on without this request.
+  await answer(route).catch(() => {});
 };
 
 export const noReply = route => route.abort();
