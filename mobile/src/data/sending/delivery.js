@@ -34,7 +34,7 @@ export const deliver = {
     if (revised && stored && changedFields(stored.venue, body, Object.keys(body)).length > 0) {
       await api.venues.correct(id, body);
     }
-    if (stored) dispatch(venueAdded(body));
+    if (stored && body.listed !== false) dispatch(venueAdded(body));
   },
 
   match: async (item, tools) => {

@@ -9,7 +9,7 @@ import { selectOutbox } from '../outbox/outboxSlice';
 import { selectUnsentNames } from '../players/playersSlice';
 import { selectPlayerId, selectProfile } from '../session/sessionSlice';
 
-const opponentOf = ({ body: { opponent_id } }, history, names, me) => {
+const opponentOf = (opponent_id, history, names, me) => {
   if (!opponent_id) return null;
   const earlier = history.find(match => rivalKey(match, me) === opponent_id);
   if (earlier) return rivalOf(earlier, me);
@@ -33,13 +33,15 @@ export const selectTimeline = createSelector(
     if (outbox.length === 0 || !profile) return history;
     const { id: me, display_name } = profile;
     const queued = new Set(outbox.map(({ id }) => id));
+    const opponentIds = [...new Set(outbox.map(({ body }) => body?.opponent_id))];
+    const opponents = new Map(opponentIds.map(id => [id, opponentOf(id, history, names, me)]));
     const unsent = outbox
       .filter(({ kind }) => kind === 'match')
       .map(item => ({
         ...item.body,
         recorder_id: me,
         recorder: { id: me, display_name, deleted: false },
-        opponent: opponentOf(item, history, names, me),
+        opponent: opponents.get(item.body.opponent_id),
         venue: item.venue,
         status: 'pending',
         declined: false,
