@@ -189,7 +189,7 @@ journey('two old rivals settle the matches that both entered together', async sc
   await maya.approve(await maya.match(second), {});
 
   const mayas = await phoneAt(scene, maya, 'recorded-by-both');
-  await mayas.tap('Same 39 matches');
+  await mayas.tap('Same match for these 39');
   await mayas.sees('39 validated · 1 left out');
   await mayas.tap(/^You lost .*Left out: your scores differ/);
   await mayas.tap('Same match');

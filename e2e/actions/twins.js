@@ -51,7 +51,7 @@ export default {
     await openAt(scene, 'recorded-by-both');
     return {
       request: /^POST \/matches\/settle$/,
-      send: 'Same 2 matches',
+      send: 'Same match for these 2',
       done: '2 validated',
       timesDone: async () => (await countApprovals(scene.rival)) / 2,
     };

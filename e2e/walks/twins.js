@@ -24,7 +24,7 @@ export default {
     'MatchDetailScreen, declined': tapping(/^Tom Berg declined/, 'Keep it in my record'),
     ApproveManyScreen: inOrder(at('confirm'), tapping('Approve 3 results')),
     'ApproveManyScreen, done': tapping('Approve 3 results', 'Back to Home'),
-    SettleTwinsScreen: inOrder(at('recorded-by-both'), tapping('Same 2 matches')),
+    SettleTwinsScreen: inOrder(at('recorded-by-both'), tapping('Same match for these 2')),
     'MatchDetailScreen, twins that differ': tapping(/^Open: .*scores differ/, 'We played twice'),
     'MatchDetailScreen, a validated twin': tapping('Back', /^Open: .*12 Jun/, 'We played twice'),
     'MatchDetailScreen, a rematch': tapping('We played twice', /^One of you said/),

@@ -41,7 +41,8 @@ export const versionSchema = object({ version: fields.version });
 /** As many as fit into one request with room to spare. */
 export const MAX_ANSWERED_AT_ONCE = 250;
 
-const MAX_KNOWN_TWINS = 20;
+/** More matches than a pair plays in a day. */
+export const MAX_KNOWN_TWINS = 50;
 
 const listOf = (isItem, items, { max = MAX_ANSWERED_AT_ONCE, ...options } = {}) =>
   fields.field(

@@ -130,18 +130,17 @@ describe('a match that both players recorded', () => {
     assert.deepEqual(await ann.match(bobs), bobs);
   });
 
-  test('takes that word from a recorder too, without outdating the version', async () => {
+  test('takes that word without an approval too, and changes nothing else', async () => {
     const { ann, bob, anns, bobs } = await bothRecord();
-    await ok(approving(bob, anns));
+    const approved = await ok(approving(bob, anns));
     const { sync } = await ok(ann.get('/matches'));
-    const body = { distinct_from: [anns.id, randomUUID()] };
-    await ok(bob.post(`/matches/${bobs.id}/rematch`, body));
-    await ok(bob.post(`/matches/${bobs.id}/rematch`, body));
+    const tell = player => player.post(`/matches/${anns.id}/rematch`, { distinct_from: [bobs.id] });
+    await ok(tell(bob));
+    await ok(tell(bob));
 
     const news = await ok(ann.get(`/matches?since=${sync}`));
-    assert.deepEqual(news.matches, [{ ...bobs, distinct_from: [anns.id] }]);
-    const [cy] = await server.players('Cy');
-    await refused(cy.post(`/matches/${bobs.id}/rematch`, body), 404, 'not_found');
+    assert.deepEqual(news.matches, [{ ...approved, distinct_from: [bobs.id] }]);
+    await refused(tell((await server.players('Cy'))[0]), 404, 'not_found');
   });
 
   test('does not stretch that word to a twin that the player had not seen', async () => {

@@ -1,15 +1,17 @@
-import { selectBlockedIds } from '../../data/players/playersSlice';
+import { blockedReceived, selectBlockedIds } from '../../data/players/playersSlice';
 import { loadBlocked } from '../../data/players/playerThunks';
 import { findOut } from '../../data/requests/findOut';
 import { syncHistory } from '../../data/sync/historySync';
 import { thunk } from '../../utils/thunk';
 
 const setBlocked = async (tools, id, blocked, write) => {
-  const { dispatch } = tools;
-  await findOut(tools, () => write().then(() => dispatch(loadBlocked())), {
+  const { dispatch, getState } = tools;
+  await findOut(tools, write, {
     refresh: () => dispatch(loadBlocked()).unwrap(),
     selectDone: state => selectBlockedIds(state).includes(id) === blocked,
   });
+  const others = selectBlockedIds(getState()).filter(other => other !== id);
+  dispatch(blockedReceived(blocked ? [...others, id] : others));
 };
 
 export const blockPlayer = thunk('blocks/block', async ({ id, decline }, tools) => {

@@ -4,6 +4,7 @@
 import { sql } from 'kysely';
 
 import { rivalOf } from '../../../../rules/matches.js';
+import { MAX_KNOWN_TWINS } from '../../../../rules/schemas/matches.js';
 import { prepared } from '../../db/prepared.js';
 import { invalid, Refusal } from '../../http/refusal.js';
 import { actOnMatch, requireAllowed } from './guards.js';
@@ -23,9 +24,8 @@ const findTwins = prepared(selectTwinsOf);
 
 const isValidated = ({ status }) => status === 'approved';
 
-const withDistinct = (match, twins) => [
-  ...new Set([...match.distinct_from, ...twins.map(({ id }) => id)]),
-];
+const withDistinct = (match, ids) =>
+  [...new Set([...match.distinct_from, ...ids])].slice(-MAX_KNOWN_TWINS);
 
 /**
  * Refuses a match that has a validated twin, unless it is a `rematch`. `distinct_from` limits that
@@ -38,7 +38,7 @@ export const requireNoDuplicate = async (trx, match, { rematch, distinct_from })
   if (!twins.filter(isValidated).every(isOtherMatch)) throw new Refusal('possible_duplicate');
   return withDistinct(
     match,
-    twins.filter(twin => !isValidated(twin) && isOtherMatch(twin)),
+    twins.filter(twin => !isValidated(twin) && isOtherMatch(twin)).map(({ id }) => id),
   );
 };
 
@@ -59,16 +59,8 @@ export const removeReplaced = async (change, match, copyId) => {
   await removeMatches(change, rivalId, [copyId]);
 };
 
-/** "We played twice", from a player who has nothing to approve. Ids of no twin are passed over. */
+/** "We played twice". A twin that is named may still be on its way from the player's phone. */
 export const markRematch = (db, actorId, matchId, twinIds) =>
-  actOnMatch(db, { actorId, matchId }, async (change, match) => {
-    if (isValidated(match)) return;
-    const twins = await findTwins(change.trx, match);
-    const distinct_from = withDistinct(
-      match,
-      twins.filter(({ id }) => twinIds.includes(id)),
-    );
-    if (distinct_from.length > match.distinct_from.length) {
-      await annotateMatch(change, match, { distinct_from });
-    }
-  });
+  actOnMatch(db, { actorId, matchId }, (change, match) =>
+    annotateMatch(change, match, { distinct_from: withDistinct(match, twinIds) }),
+  );

@@ -43,7 +43,7 @@ const explain = (match, me) => {
     return {
       title: `${name} says they didn't play this`,
       message:
-        'Edit it to ask again or to name someone else, or delete it. If you keep it, it counts in your statistics as Not Validated.',
+        'Edit it to ask again, or to name someone else. Unless you delete it, it counts in your own statistics as Not Validated.',
     };
   }
   return recorded ? null : explainCorrection(match, name);
@@ -60,7 +60,7 @@ const MatchNotices = ({ match, me }) => {
       {explanation && <Notice {...explanation} />}
       {other && (
         <Notice
-          tone="muted"
+          tone={match.opponent_id === me ? 'waiting' : 'muted'}
           message={`One of you said that you played twice that day. In the other match, ${resultPhrase(roleOf(other, me), other, rivalOf(other, me).display_name, 'you')}.`}
         />
       )}

@@ -38,6 +38,7 @@ const TwinActions = ({ pair, me }) => {
     <ActionBar sentence={sentence(consequenceOf(pair, validates))}>
       <Button
         {...stateOf('same')}
+        kind={validates && differs ? 'outline' : 'primary'}
         label="Same match"
         onPress={() => (validates ? sameDay.beforeValidating(theirs, merge) : merge())}
       />

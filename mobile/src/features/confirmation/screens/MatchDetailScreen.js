@@ -47,8 +47,7 @@ const MatchDetailScreen = ({ match, me }) => {
 
   const OwnActions = match.recorder_id === me ? RecorderActions : OpponentActions;
   const actions = () => {
-    if (unseenChange) return null;
-    if (pair) return <TwinActions pair={pair} me={me} />;
+    if (unseenChange || pair) return null;
     if (match.status !== 'approved') return <OwnActions match={match} me={me} />;
     return (
       othersWaiting && (
@@ -78,6 +77,7 @@ const MatchDetailScreen = ({ match, me }) => {
       actionBar={actions()}
     >
       {pair ? <TwinQuestion pair={pair} me={me} /> : <ResultCard match={match} me={me} />}
+      {pair && !unseenChange && <TwinActions pair={pair} me={me} />}
       <MatchNotices match={match} me={me} />
       <GuestNotices match={match} me={me} />
       <Card title="Details">
@@ -86,7 +86,7 @@ const MatchDetailScreen = ({ match, me }) => {
         <DetailRow label="Recorded by" value={recorder.name} />
       </Card>
       {!match.unsent && <MatchHistory match={match} me={me} />}
-      {pair && <OwnActions secondary match={match} me={me} />}
+      {pair && !unseenChange && <OwnActions secondary match={match} me={me} />}
       {rival.id && !rival.deleted && !match.unsent && (
         <>
           <BlockPlayer player={rival} />

@@ -73,7 +73,9 @@ const SettleTwinsScreen = () => {
       standingOf={seen =>
         countsOnce(seen, find) ? { done: true } : { leftOut: reasonToLeaveOut(seen, find, twins) }
       }
-      labelFor={count => (count === 1 ? 'Same match' : `Same ${formatNumber(count)} matches`)}
+      labelFor={count =>
+        count === 1 ? 'Same match' : `Same match for these ${formatNumber(count)}`
+      }
       action={settleTwins}
     />
   );
