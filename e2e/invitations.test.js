@@ -127,6 +127,8 @@ journey('a revoked link says so, signed in or out, and a new one then works', as
   await moves.signUp(strangers, { email: 'stan@example.com', name: 'Stan Ger' });
 
   await jos.open(pathIn(await share(mayas, 'Invite them to confirm')));
+  await jos.offers('Accept invitation');
+  await jos.loses(`${DEAD}.`);
   await jos.tap('Accept invitation');
   await jos.offers('Approve');
 });

@@ -34,7 +34,7 @@ export const useAccepting = ({ token, preview, dead }, goHome) => {
         leadOn(await dispatch(acceptInvitation(token)).unwrap());
       } catch (error) {
         if (!error.final) throw error;
-        setRefusal(error.message);
+        setRefusal({ token, message: error.message });
       }
     });
 
@@ -45,5 +45,10 @@ export const useAccepting = ({ token, preview, dead }, goHome) => {
     accept();
   });
 
-  return { accept, accepting: Boolean(saving), unknown, refusal };
+  return {
+    accept,
+    accepting: Boolean(saving),
+    unknown,
+    refusal: refusal && refusal.token === token ? refusal.message : null,
+  };
 };

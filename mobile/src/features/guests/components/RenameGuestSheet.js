@@ -3,12 +3,12 @@ import { useDispatch, useStore } from 'react-redux';
 import { renameSchema } from '../../../../../rules/schemas/guests';
 import Button from '../../../components/Button';
 import FieldError from '../../../components/FieldError';
-import FormText from '../../../components/FormText';
 import Sheet from '../../../components/Sheet';
 import { useSaving } from '../../../data/requests/useSaving';
 import { toastShown } from '../../../data/toasts/toastsSlice';
 import { useSchemaForm } from '../../../utils/useSchemaForm';
 import { matchCount } from '../../../utils/words';
+import GuestNameField from '../../players/components/GuestNameField';
 import { selectGuest } from '../guestList';
 import { renameGuest } from '../guestThunks';
 
@@ -18,7 +18,7 @@ const RenameGuestSheet = ({ guest, onTaken, onClose }) => {
   const store = useStore();
   const name = guest.display_name;
   const form = useSchemaForm(renameSchema, { guest_name: name, new_name: name });
-  const { save, saving } = useSaving({ form });
+  const { save, saving } = useSaving({ form, onWentThrough: onClose });
 
   const submit = form.handleSubmit(values => {
     const state = store.getState();
@@ -33,16 +33,11 @@ const RenameGuestSheet = ({ guest, onTaken, onClose }) => {
 
   return (
     <Sheet title="Rename guest" onClose={onClose}>
-      <FormText
+      <GuestNameField
         form={form}
         name="new_name"
-        label="Their name"
         hint={`It changes on ${matchCount(guest.played)}.`}
         autoFocus
-        autoCapitalize="words"
-        autoComplete="off"
-        autoCorrect={false}
-        enterKeyHint="done"
         onSubmitEditing={submit}
       />
       <FieldError message={form.formState.errors.root?.message} />

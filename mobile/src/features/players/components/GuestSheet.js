@@ -1,9 +1,9 @@
 import { guestSchema } from '../../../../../rules/schemas/guests';
 import Button from '../../../components/Button';
-import FormText from '../../../components/FormText';
 import Sheet from '../../../components/Sheet';
 import Text from '../../../components/Text';
 import { useSchemaForm } from '../../../utils/useSchemaForm';
+import GuestNameField from './GuestNameField';
 
 /** Takes the name of an opponent who has no account. */
 const GuestSheet = ({ name, onPick, onClose }) => {
@@ -13,17 +13,7 @@ const GuestSheet = ({ name, onPick, onClose }) => {
   );
   return (
     <Sheet title="Not on the app" onClose={onClose}>
-      <FormText
-        form={form}
-        name="guest_name"
-        label="Their name"
-        autoFocus={!name}
-        autoCapitalize="words"
-        autoComplete="off"
-        autoCorrect={false}
-        enterKeyHint="done"
-        onSubmitEditing={submit}
-      />
+      <GuestNameField form={form} name="guest_name" autoFocus={!name} onSubmitEditing={submit} />
       <Text kind="detail" tone="muted">
         Only you see these matches, and they stay Not Validated. After saving, you can invite this
         person to confirm them.
