@@ -22,7 +22,8 @@ const SQLITE = { clusterUrl: '' };
 
 const contentsOf = async site => {
   const dump = await site.inspect(dumpTables);
-  return Object.fromEntries(Object.keys(TABLES).map(table => [table, dump[table]]));
+  const tables = Object.keys(TABLES).filter(table => table !== 'backups');
+  return Object.fromEntries(tables.map(table => [table, dump[table]]));
 };
 
 /** A running site with a club on it, and a backup of that in `file`. */

@@ -21,23 +21,25 @@ const KEPT = [
   'backups',
 ];
 
+const IS_UNMAILED = sql`(read = 0 and mailed = 0)`;
+
 const newer = table => `newer_${table}`;
 
 const exists = async query => Boolean(await query.selectAll().limit(1).executeTakeFirst());
 
 /** Copies the newer state into temporary tables, from the database `previous` if one is given. */
 export const setNewerStateAside = async (trx, previous) => {
-  const copy = (table, condition = sql`true`) =>
-    sql`create temporary table ${sql.id(newer(table))} as
-        select * from ${sql.id(table)} where ${previous ? sql`false` : condition}`.execute(trx);
-
-  const tables = ['profiles', ...KEPT];
-  for (const table of tables) await copy(table);
-  await copy('alerts', sql`read = 0 and mailed = 0`);
+  const tables = ['profiles', 'alerts', ...KEPT];
+  const conditionFor = table => (table === 'alerts' ? IS_UNMAILED : sql`true`);
+  for (const table of tables) {
+    const condition = previous ? sql`false` : conditionFor(table);
+    await sql`create temporary table ${sql.id(newer(table))} as
+              select * from ${sql.id(table)} where ${condition}`.execute(trx);
+  }
   if (!previous) return;
 
   const lasting = tables.filter(table => table in TABLES);
-  for await (const page of pagesOf(previous, lasting)) {
+  for await (const page of pagesOf(previous, lasting, conditionFor)) {
     await insertPage(trx, { ...page, table: newer(page.table) });
   }
 };
@@ -123,10 +125,8 @@ export const applyNewerState = async (trx, madeAt) => {
   const isKept = await isReallyNewer(trx, madeAt);
   await (isKept ? keepNewerState(trx) : closeEveryWayIn(trx, madeAt));
 
-  const unmailed = trx
-    .selectFrom('alerts')
-    .select('id')
-    .where(sql`read = 0 and mailed = 0`);
+  // An alert is mailed once, so only those that are known not to have been still can be.
+  const unmailed = trx.selectFrom('alerts').select('id').where(IS_UNMAILED);
   await trx
     .updateTable('alerts')
     .set({ mailed: 1 })

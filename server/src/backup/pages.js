@@ -7,12 +7,13 @@ import { TABLES } from './tables.js';
 // A page is inserted with one statement, and SQLite takes 32,766 values in one.
 const ROWS_PER_PAGE = 500;
 
-const rowsAfter = (db, table, last) => {
+const rowsAfter = (db, table, condition, last) => {
   const key = TABLES[table];
   const columns = sql.join(key.map(column => sql.ref(column)));
   return db
     .selectFrom(table)
     .selectAll()
+    .where(condition)
     .$if(Boolean(last), query =>
       query.where(sql`(${columns}) > (${sql.join(key.map(column => last[column]))})`),
     )
@@ -21,12 +22,13 @@ const rowsAfter = (db, table, last) => {
     .execute();
 };
 
-export async function* pagesOf(db, tables) {
+export async function* pagesOf(db, tables, conditionFor = () => sql`true`) {
   for (const table of tables) {
-    let rows = await rowsAfter(db, table);
+    const condition = conditionFor(table);
+    let rows = await rowsAfter(db, table, condition);
     while (rows.length > 0) {
       yield { table, columns: Object.keys(rows[0]), rows: rows.map(Object.values) };
-      rows = await rowsAfter(db, table, rows.at(-1));
+      rows = await rowsAfter(db, table, condition, rows.at(-1));
     }
   }
 }

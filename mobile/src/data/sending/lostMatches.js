@@ -146,5 +146,3 @@ export const settleLostMatches = thunk('outbox/settleLost', async (_, tools) => 
   tools.dispatch(itemsRemoved(lost.filter(isBack).map(({ id }) => id)));
   forgetUnneededNames(tools);
 });
-
-export { settleLostMatches as releaseFoundMatches };
