@@ -36,11 +36,15 @@ export const type = async (label, text) =>
 /** Coming back to the app makes it catch up at once. */
 export const comeBack = () => act(async () => setAppState('active'));
 
-export const signIn = async ({ email, password }) => {
+export const submitSignIn = async ({ email, password }) => {
   await tap('Sign in', 'tab');
   await type('E-mail', email);
   await type('Password', password);
   await tap('Sign in');
+};
+
+export const signIn = async player => {
+  await submitSignIn(player);
   await control('Record match');
 };
 
