@@ -16,13 +16,12 @@ import assert from 'node:assert/strict';
 import { readdir } from 'node:fs/promises';
 import { test } from 'node:test';
 
-import { playerFor } from '../server/test/support/players.js';
-import { seedPlayers } from '../server/test/support/seed.js';
 import { startTestServer } from '../server/test/support/server.js';
 import { launchBrowser } from './support/browser.js';
 import { FAULTS } from './support/faults.js';
 import { signIn } from './support/moves.js';
 import { openPhone } from './support/phone.js';
+import { seedClients } from './support/seed-clients.js';
 
 // A case mostly waits, so a few share a core.
 const CASES_AT_ONCE = 3;
@@ -39,14 +38,9 @@ const cases = Object.entries(ACTIONS)
   )
   .filter(({ name }) => wanted.test(name));
 
-const tryCase = async (t, browser, { prepare, run }) => {
-  const server = await startTestServer();
-  const players = async (...people) => {
-    const given = people.map(person => (person.name ? person : { name: person }));
-    return (await seedPlayers(server.db, given)).map(player => playerFor(server.url, player));
-  };
+const tryCase = async (t, { phone, server }, { prepare, run }) => {
+  const players = (...people) => seedClients(server, people);
   const [me, rival] = await players('Maya Lind', 'Tom Berg');
-  const phone = await openPhone(browser, server.url);
   const open = () => signIn(phone, me);
   try {
     await run(phone, await prepare({ phone, open, me, rival, players, server }));
@@ -54,14 +48,33 @@ const tryCase = async (t, browser, { prepare, run }) => {
   } catch (error) {
     t.diagnostic(await phone.page.locator('body').ariaSnapshot());
     throw error;
-  } finally {
-    await phone.close();
-    await server.close();
+  }
+};
+
+/**
+ * Takes cases until none is left. Each has a new server at the same address, on one phone that is
+ * wiped in between: opening a phone costs more than a whole case.
+ */
+const workThrough = async (t, browser) => {
+  let phone;
+  let port = '0';
+  while (cases.length > 0) {
+    const next = cases.shift();
+    const server = await startTestServer({ env: { PORT: port } });
+    try {
+      port = new URL(server.url).port;
+      if (phone) await phone.open();
+      else phone = await openPhone(browser, server.url);
+      await t.test(next.name, sub => tryCase(sub, { phone, server }, next));
+      await phone.wipe();
+    } finally {
+      await server.close();
+    }
   }
 };
 
 test('every write survives every fault', { concurrency: CASES_AT_ONCE }, async t => {
   const browser = await launchBrowser();
   t.after(() => browser.close());
-  await Promise.all(cases.map(each => t.test(each.name, sub => tryCase(sub, browser, each))));
+  await Promise.all(Array.from({ length: CASES_AT_ONCE }, () => workThrough(t, browser)));
 });

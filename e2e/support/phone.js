@@ -76,6 +76,14 @@ const openTab = async (context, url, { textScale, path }) => {
     disables: name => control(name).and(page.locator('[aria-disabled="true"]')).waitFor(),
     /** Brings the app to the front, which makes it sync at once. */
     refresh: () => page.evaluate(() => document.dispatchEvent(new Event('visibilitychange'))),
+    /** Closes the app, and clears its storage and whatever a test has put in the network's way. */
+    wipe: async () => {
+      await context.unrouteAll({ behavior: 'ignoreErrors' });
+      await page.goto(`${url}/health`);
+      await devtools.send('Storage.clearDataForOrigin', { origin: url, storageTypes: 'all' });
+      page.removeAllListeners('request');
+      crashes.length = 0;
+    },
     newTab: () => openTab(context, url, { textScale, path: '' }),
     close: () => context.close(),
   };
