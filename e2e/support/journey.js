@@ -1,12 +1,11 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 
-import { playerFor } from '../../server/test/support/players.js';
-import { seedPlayers } from '../../server/test/support/seed.js';
 import { startTestServer } from '../../server/test/support/server.js';
 import { launchBrowser } from './browser.js';
 import { signIn } from './moves.js';
 import { openPhone } from './phone.js';
+import { seedClients } from './seed-clients.js';
 
 let launching;
 after(async () => (await launching)?.close());
@@ -27,10 +26,7 @@ export const journey = (name, play, { start = startTestServer } = {}) =>
     const server = await start();
     const phones = [];
 
-    const players = async (...people) => {
-      const given = people.map(person => (person.name ? person : { name: person }));
-      return (await seedPlayers(server.db, given)).map(player => playerFor(server.url, player));
-    };
+    const players = (...people) => seedClients(server, people);
     const newPhone = async settings => {
       const phone = await openPhone(browser, server.url, settings);
       phones.push(phone);

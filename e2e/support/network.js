@@ -18,12 +18,22 @@ export const intercept = async (phone, pattern, handle) => {
   return () => phone.context.unroute(isApi, handler);
 };
 
+/** A fate for a request: the server does it, and the phone gets `answer` for a reply. */
+export const afterCommit = answer => async route => {
+  await route.fetch();
+  // The feed may have told the phone first, and the test gone on without this request.
+  await answer(route).catch(() => {});
+};
+
+export const noReply = route => route.abort();
+
+export const status = code => route => route.fulfill({ status: code });
+
 /** Makes requests fail before they reach the server. Returns a way to stop. */
-export const dropRequests = (phone, pattern) => intercept(phone, pattern, route => route.abort());
+export const dropRequests = (phone, pattern) => intercept(phone, pattern, noReply);
 
 /** Has a gateway answer requests with this status in the server's place. Returns a way to stop. */
-export const failRequests = (phone, pattern, status) =>
-  intercept(phone, pattern, route => route.fulfill({ status }));
+export const failRequests = (phone, pattern, code) => intercept(phone, pattern, status(code));
 
 const reconnecting = (phone, stop) => async () => {
   await stop();
@@ -37,17 +47,6 @@ export const loseSignal = async phone => {
   await phone.sees('Offline');
   return reconnecting(phone, stop);
 };
-
-/** A fate for a request: the server does it, and the phone gets `answer` for a reply. */
-export const afterCommit = answer => async route => {
-  await route.fetch();
-  // The feed may have told the phone first, and the test gone on without this request.
-  await answer(route).catch(() => {});
-};
-
-export const noReply = route => route.abort();
-
-export const status = code => route => route.fulfill({ status: code });
 
 /**
  * The next request that fits meets `first`, and every request after it `rest`.

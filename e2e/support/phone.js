@@ -79,7 +79,8 @@ const openTab = async (context, url, { textScale, path }) => {
     /** Closes the app, and clears its storage and whatever a test has put in the network's way. */
     wipe: async () => {
       await context.unrouteAll({ behavior: 'ignoreErrors' });
-      await page.goto(`${url}/health`);
+      // Any of the app's files shows as text, and keeps the page's warm process.
+      await page.goto(`${url}/app/sw.js`);
       await devtools.send('Storage.clearDataForOrigin', { origin: url, storageTypes: 'all' });
       page.removeAllListeners('request');
       crashes.length = 0;
