@@ -8,11 +8,6 @@ export const FILE_TOO_LARGE =
 /** Nobody may be called "Deleted player", so an export's matches against one come in under this. */
 export const FORMER_PLAYER = 'Former player';
 
-/** How the id of an unlisted venue starts, so that a phone never sends one to be published. */
-export const UNLISTED_ID_START = '00000000-';
-
-export const isUnlistedVenue = id => id.startsWith(UNLISTED_ID_START);
-
 export const DATE_ORDERS = ['dmy', 'mdy'];
 
 /**

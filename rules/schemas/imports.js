@@ -1,7 +1,7 @@
 import { object } from 'yup';
 
 import * as fields from '../fields.js';
-import { COLUMN_ROLES, DATE_ORDERS, isUnlistedVenue, MAX_IMPORT_COLUMNS } from '../imports.js';
+import { COLUMN_ROLES, DATE_ORDERS, MAX_IMPORT_COLUMNS } from '../imports.js';
 import { clientId, optional } from './common.js';
 
 const MAX_SPELLINGS = 20;
@@ -41,18 +41,6 @@ export const importSchema = object({
     list =>
       !(typeof list === 'string' && list.split(',').every(isVenueChoice)) &&
       'List the chosen venues as key:id, with commas between them.',
-    optional,
-  ),
-});
-
-export const unlistedVenueSchema = object({
-  id: fields.field(
-    id => !(fields.isId(id) && isUnlistedVenue(id)) && 'That is not the id of a venue from a file.',
-  ),
-  name: fields.placeName('Name', 1, 80),
-  city: fields.placeName('City', 1, 80, optional),
-  country: fields.field(
-    code => !(typeof code === 'string' && /^[A-Z]{2}$/.test(code)) && 'Choose a country.',
     optional,
   ),
 });

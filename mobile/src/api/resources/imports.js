@@ -9,6 +9,5 @@ const UPLOAD = {
 export const imports = client => ({
   list: () => client.get('/imports', undefined, { expect: 'imports' }),
   send: (bytes, params) => client.post('/imports', bytes, { ...UPLOAD, params }),
-  restoreVenue: venue => client.post('/imports/venues', venue),
   undo: id => client.delete(`/imports/${id}`),
 });

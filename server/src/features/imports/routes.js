@@ -2,7 +2,7 @@ import { Readable } from 'node:stream';
 
 import { latestDayOnEarth } from '../../../../rules/dates.js';
 import { FILE_TOO_LARGE, MAX_IMPORT_BYTES } from '../../../../rules/imports.js';
-import { importSchema, unlistedVenueSchema } from '../../../../rules/schemas/imports.js';
+import { importSchema } from '../../../../rules/schemas/imports.js';
 import { validate } from '../../../../rules/schemas/validate.js';
 import { newId } from '../../db/values.js';
 import { pathId } from '../../http/input.js';
@@ -12,7 +12,6 @@ import { findProfile } from '../profile/profiles.js';
 import { importCareer, previewImport } from './importing.js';
 import { importsOf, undoImport } from './past-imports.js';
 import { createReader } from './reader.js';
-import { restoreUnlistedVenue } from './venues.js';
 
 // Each answer to a question sends the file again.
 const FILES_PER_HOUR = 300;
@@ -73,15 +72,6 @@ export const importRoutes = (app, { db }) => {
   app.get('/imports', async ({ player }) => ({
     imports: await db.longRead(lane => importsOf(lane, player.id)),
   }));
-
-  app.post(
-    '/imports/venues',
-    { config: { rateLimit: perHour(600) } },
-    async ({ player, body }, reply) => {
-      await restoreUnlistedVenue(db, player.id, validate(unlistedVenueSchema, body));
-      return reply.code(204).send();
-    },
-  );
 
   app.delete('/imports/:id', async (request, reply) => {
     await undoImport(db, request.player.id, pathId(request));

@@ -1,16 +1,14 @@
 // A file never publishes a venue. One that is neither in the shared list nor chosen by the player is
 // stored unlisted, so that its name stays on their matches and nobody can find it.
 
-import { randomUUID } from 'node:crypto';
 import { setImmediate } from 'node:timers/promises';
 
 import { sql } from 'kysely';
 
-import { UNLISTED_ID_START } from '../../../../rules/imports.js';
 import { searchKey } from '../../../../rules/search.js';
 import { fold } from '../../../../rules/text.js';
 import { NO_VENUE } from '../../../../rules/venues.js';
-import { withAccountLocked } from '../../players/locks.js';
+import { newId } from '../../db/values.js';
 import { isAmong } from '../matches/id-lists.js';
 import {
   detailColumns,
@@ -23,8 +21,6 @@ import {
 import { batchesOf } from './batches.js';
 
 const VENUES_PER_BATCH = 100;
-
-const newUnlistedId = () => UNLISTED_ID_START + randomUUID().slice(UNLISTED_ID_START.length);
 
 const isPrivateTo = playerId =>
   sql`(created_by = ${playerId} and listed = 0 and merged_into is null)`;
@@ -74,7 +70,7 @@ export const matchPlaces = async (db, playerId, places, choices) => {
       matched.set(place.key, {
         ...place,
         venue,
-        id: stored?.id ?? newUnlistedId(),
+        id: stored?.id ?? newId(),
         isStored: Boolean(stored),
       });
     }
@@ -101,13 +97,6 @@ export const storePlaces = async ({ trx, actorId }, places) => {
     await setImmediate();
   }
 };
-
-/** Takes back, from a phone, an unlisted venue that a restore has lost. */
-export const restoreUnlistedVenue = (db, playerId, { id, name, city, country }) =>
-  withAccountLocked(db, playerId, async trx => {
-    await storeNoVenue(trx);
-    await insertUnlisted(trx, [{ id, name, city: city ?? '', country: country ?? '' }], playerId);
-  });
 
 /**
  * Wipes the player's private venues that no match names any longer. Their rows stay, standing for

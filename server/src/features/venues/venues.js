@@ -1,6 +1,5 @@
 import { sql } from 'kysely';
 
-import { isUnlistedVenue } from '../../../../rules/imports.js';
 import { searchKey, searchText } from '../../../../rules/search.js';
 import { NO_VENUE, VENUE_DETAILS } from '../../../../rules/venues.js';
 import { preparedRow } from '../../db/prepared.js';
@@ -106,8 +105,8 @@ const requireWithinAllowance = async (trx, playerId) => {
 /** Returns `{ venue, isNew }`. Repeating one's own id returns the stored venue. */
 export const addVenue = (db, playerId, values, { rateLimits } = {}) =>
   withAccountLocked(db, playerId, async trx => {
-    // The built-in venue and those from files are never published.
-    if (values.id && isUnlistedVenue(values.id)) throw new Refusal('id_taken');
+    // The built-in venue is stored on first use, and nobody may get there before it.
+    if (values.id === NO_VENUE.id) throw new Refusal('id_taken');
     const row = venueRow(values, playerId);
     const added = await trx
       .insertInto('venues')

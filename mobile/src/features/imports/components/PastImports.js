@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { useDispatch } from 'react-redux';
 
 import Button from '../../../components/Button';
@@ -26,18 +26,34 @@ const PastImports = ({ onUndone }) => {
   // Linking a guest, on a screen above this one, changes what an undo would remove.
   const remote = useRemote(loadImports, null, { enabled: useIsFocused() });
   const { save, saving } = useSaving();
+  const [askedId, setAskedId] = useState(null);
   const [undoneIds, setUndoneIds] = useState([]);
   const undoable = (remote.data ?? []).filter(
     ({ id, removable }) => removable > 0 && !undoneIds.includes(id),
   );
 
-  const undo = id =>
-    save(async () => {
-      await dispatch(undoImport(id)).unwrap();
+  const settle = useCallback(
+    id => {
+      setAskedId(null);
       setUndoneIds(ids => [...ids, id]);
       dispatch(toastShown('Import undone.'));
       onUndone();
+    },
+    [dispatch, onUndone],
+  );
+
+  const undo = id =>
+    save(async () => {
+      setAskedId(id);
+      await dispatch(undoImport(id)).unwrap();
+      settle(id);
     }, id);
+
+  // When the reply was lost with the signal, the list tells once the signal is back.
+  const hasWorked = remote.data?.some(({ id, removable }) => id === askedId && removable === 0);
+  useEffect(() => {
+    if (hasWorked && !saving) settle(askedId);
+  }, [askedId, hasWorked, saving, settle]);
 
   return (
     <>
