@@ -7,7 +7,8 @@ import { GOOD_REQUESTS, routesOf, setScene } from './support/scene.js';
 import { setSecretScene } from './support/secrets.js';
 import { partsOf, send } from './support/wire.js';
 
-const OPEN = /^(GET \/(app.*|health)?|POST \/auth\/(signup|signin|reset))$/;
+const OPEN =
+  /^(GET \/(app.*|health)?|POST \/auth\/(signup|signin|reset)|POST \/invitations\/preview)$/;
 
 onBothDatabases("no route shows or changes another player's data", async (t, clusterUrl) => {
   const site = await createSite(t, { clusterUrl });

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 
 import { startServer } from '../../../src/server.js';
+import { invite } from '../../support/guests.js';
 import { ok, resultOf } from '../../support/players.js';
 
 /**
@@ -14,6 +15,9 @@ export const setScene = async (site, mark, day = '2024-05-04') => {
   const note = { opponent_games: 2, note: `${mark} note` };
   await player.updateProfile({ region: `${mark} region` });
   await ok(player.post('/feedback', { category: 'other', message: `${mark} feedback` }));
+  await rival.record(`${mark} friend`, values);
+  const usedToken = await invite(rival, `${mark} friend`);
+  await ok(spare.post('/invitations/accept', { token: usedToken }));
   return {
     player,
     rival,
@@ -22,6 +26,8 @@ export const setScene = async (site, mark, day = '2024-05-04') => {
     theirs: await rival.record(player, values),
     disputed: await rival.correct(await player.record(rival, values), note),
     guest: await player.record(`${mark} guest`, values),
+    liveToken: await invite(player, `${mark} guest`),
+    usedToken,
     alert: (await player.alerts())[0],
   };
 };
@@ -29,6 +35,8 @@ export const setScene = async (site, mark, day = '2024-05-04') => {
 const credentials = ({ email, password }) => ({ email, password });
 const review = ({ disputed }) => ({ id: disputed.corrections[0].id });
 const entry = ({ own, rival }) => ({ ...resultOf(own), opponent_id: rival.id, guest_name: null });
+const guestOf = ({ guest }) => ({ guest_name: guest.guest_name });
+const linkOf = s => ({ ...guestOf(s), opponent_id: s.rival.id });
 const place = { lat: 53.8, lng: -1.5 };
 const page = { limit: 1, cursor: undefined };
 const plain = () => ({});
@@ -87,6 +95,14 @@ export const GOOD_REQUESTS = {
   'POST /matches/:id/read': s => ({ id: s.theirs.id }),
   'POST /corrections/:id/accept': review,
   'POST /corrections/:id/reject': review,
+  'GET /guests/handovers': plain,
+  'POST /guests/rename': s => ({ body: { ...guestOf(s), new_name: 'New name', merge: true } }),
+  'POST /guests/link': s => ({ body: { ...linkOf(s), match_ids: [s.guest.id] } }),
+  'POST /guests/unlink': s => ({ body: linkOf(s) }),
+  'POST /invitations': s => ({ body: guestOf(s) }),
+  'POST /invitations/revoke': s => ({ body: guestOf(s) }),
+  'POST /invitations/preview': s => ({ body: { token: s.liveToken } }),
+  'POST /invitations/accept': s => ({ by: s.spare, body: { token: s.usedToken } }),
   'GET /alerts': () => ({ query: page }),
   'POST /alerts/read': plain,
   'POST /alerts/:id/read': s => ({ id: s.alert.id }),
