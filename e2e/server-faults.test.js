@@ -36,7 +36,7 @@ const FORMS = {
     typed: { 'Display name': 'Alexandra Morgan', 'Region (optional)': 'Yorkshire' },
     chosen: [/^Public/],
     send: 'Save profile',
-    request: 'PUT /profile',
+    request: 'PATCH /profile',
   },
   'Record match': {
     taps: ['Record match'],
@@ -85,7 +85,8 @@ const FORMS = {
   },
 };
 
-const fillIn = async (phone, { taps = [], typed = {}, chosen = [] }) => {
+const fillIn = async (phone, { signedOut, taps = [], typed = {}, chosen = [] }) => {
+  if (signedOut) await moves.switchTo(phone, 'Sign in');
   for (const name of [...taps, ...chosen]) await phone.tap(name);
   for (const [field, value] of Object.entries(typed)) await phone.type(field, value);
 };
