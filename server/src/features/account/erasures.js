@@ -40,12 +40,12 @@ export const eraseOutsideDatabase = async (db, settings, isDone = () => false) =
 export const createEraser = (database, settings) => {
   // By player: `{ noticedAt, isOverwritten, isRewritten }`. After a crash every step is repeated.
   const erasures = new Map();
-  let lastNoticedAt = 0;
+  let lastDeletionAt = 0;
   let restsUntil = 0;
 
   const isRewriteDue = async (db, waiting) => {
     if (waiting.length === 0 || performance.now() < restsUntil) return false;
-    const hasPaused = performance.now() - lastNoticedAt > PAUSE_MS;
+    const hasPaused = performance.now() - lastDeletionAt > PAUSE_MS;
     return hasPaused || waiting.some(hasWaited(MAX_GATHERING_MS)) || isSmall(db);
   };
 
@@ -64,7 +64,11 @@ export const createEraser = (database, settings) => {
   const removeStaleCopies = async db => {
     // While a backup reads, a rewrite could free nothing and would only fill the disk.
     if (!(await emptyWriteAheadLog(db))) return [];
-    for (const erasure of erasures.values()) erasure.isOverwritten = true;
+    for (const erasure of erasures.values()) {
+      // Counted from here, a slow deletion is never taken for the pause that follows it.
+      if (!erasure.isOverwritten) lastDeletionAt = performance.now();
+      erasure.isOverwritten = true;
+    }
 
     const waiting = [...erasures.values()].filter(({ isRewritten }) => !isRewritten);
     if (await isRewriteDue(db, waiting)) {
@@ -77,8 +81,7 @@ export const createEraser = (database, settings) => {
 
   const advance = async db => {
     for (const id of await eraseOutsideDatabase(db, settings, each => erasures.has(each))) {
-      lastNoticedAt = performance.now();
-      erasures.set(id, { noticedAt: lastNoticedAt });
+      erasures.set(id, { noticedAt: performance.now() });
     }
     const finished = isSqlite(db) ? await removeStaleCopies(db) : [...erasures.keys()];
     if (finished.length === 0) return;
