@@ -24,7 +24,7 @@ const sessionOf = token => ({ token, requests: new AbortController() });
 /**
  * Speaks HTTP for one sign-in at a time. It is told its token, and knows nothing of the store.
  * A call takes axios's options, such as `timeout`, `signal` and `headers`, and these:
- * - `expect`: a key of the reply, without which the reply is somebody else's;
+ * - `expect`: a key without which the reply is somebody else's; a write that returns data needs it;
  * - `quiet`: a proxy may cut this long request, so an unknown outcome does not mean offline;
  * - `once`: a write that is not repeated when its reply is lost;
  * - `token`: sent in place of the sign-in's, on a request that neither ends with it nor ends it.

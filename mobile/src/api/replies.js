@@ -1,13 +1,14 @@
 import { ApiError, unanswered } from './ApiError';
 
-const NO_CONTENT = 204;
+// How the server answers a write that has nothing to return.
+const EMPTY_REPLIES = [202, 204];
 
 // Wifi sign-in pages also answer 200, in HTML, plain text or JSON of their own.
-const isExpected = ({ status, headers, data }, { expect, responseType }) => {
+const isExpected = ({ status, headers, data }, { method, expect, responseType }) => {
   if (status >= 300) return false;
   if (responseType === 'text') return /json|csv/.test(headers['content-type']);
   if (expect) return data?.[expect] !== undefined;
-  return status === NO_CONTENT || (typeof data === 'object' && data !== null);
+  return method === 'GET' ? Object(data) === data : EMPTY_REPLIES.includes(status);
 };
 
 // An export is asked for as text, so its refusal arrives unparsed.

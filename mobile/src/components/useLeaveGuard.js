@@ -7,7 +7,7 @@ import ConfirmSheet from './ConfirmSheet';
 const UNSAVED = { title: 'Leave without saving?', message: 'What you entered here will be lost.' };
 const UNCONFIRMED = {
   title: 'Leave without an answer?',
-  message: 'What you sent may have been saved. If it was not, you will have to enter it again.',
+  message: 'What you sent may have been saved, but this form will not be kept.',
 };
 
 /**

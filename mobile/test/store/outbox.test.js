@@ -90,14 +90,17 @@ test('discarding a send that arrived unnoticed deletes it', async () => {
   expect([await ben.matches(), phone.timeline(), phone.outbox()]).toEqual([[], [], []]);
 });
 
-test("a proxy's 404 does not pass for the server's word that a discarded match is gone", async () => {
-  await saveWithFault('reply_lost');
-  await phone.run(discardMatch(entry.id));
-  server.signal.set(() => 404);
-  await phone.catchUp();
-  await reconnect();
-  expect(await ben.matches()).toEqual([]);
-});
+test.each([404, 'json_portal'])(
+  "a stranger's %s is no word that a discarded match is gone",
+  async fault => {
+    await saveWithFault('reply_lost');
+    await phone.run(discardMatch(entry.id));
+    server.signal.set(() => fault);
+    await phone.catchUp();
+    await reconnect();
+    expect(await ben.matches()).toEqual([]);
+  },
+);
 
 test('a refused edit leaves the queued match with its own opponent and name', async () => {
   const cas = await signUpPlayer(server.url, { name: 'Cas Wu', visibility: 'private' });
