@@ -2,8 +2,8 @@ import { randomBytes } from 'node:crypto';
 import { access } from 'node:fs/promises';
 import { setTimeout as sleep } from 'node:timers/promises';
 
-import { isSqlite } from './db/dialect.js';
 import { watchForUntrustedProxy } from './http/proxies.js';
+import { hasDatabaseFile } from './settings.js';
 
 // More than recording a match writes, or the last free pages of a full disk would pass for room.
 const PROBE_BYTES = 128 * 1024;
@@ -49,7 +49,7 @@ export const healthRoutes = (app, { db, eraser, log, settings }) => {
 
   app.get('/health', { config: { access: 'open', rateLimit: false } }, async request => {
     // SQLite goes on writing to a file that has been deleted, and all of it is lost at the exit.
-    if (isSqlite(db)) await access(settings.databaseFile);
+    if (hasDatabaseFile(settings)) await access(settings.databaseFile);
     const warnings = [
       hasSeenUntrustedProxy(request) && WARNINGS.proxy,
       (await eraser.isOverdue()) && WARNINGS.erasure,

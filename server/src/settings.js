@@ -102,6 +102,10 @@ const iosAppIdOf = ({ IOS_APP_ID }) => {
   return IOS_APP_ID || null;
 };
 
+/** False on PostgreSQL, and for the stand-in, whose database is in memory. */
+export const hasDatabaseFile = ({ databaseUrl, databaseFile }) =>
+  !databaseUrl && databaseFile !== ':memory:';
+
 /** Where the data is: all that a command needs when it does not listen. */
 export const readStorageSettings = env => {
   const dataDir = resolve(env.DATA_DIR || envPaths('squash-match-record', { suffix: '' }).data);

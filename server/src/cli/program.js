@@ -17,6 +17,9 @@ Settings, as environment variables:
   CONTACT               how players reach you; shown on the Privacy screen
   TLS_CERT, TLS_KEY     serve HTTPS from these PEM files
   TRUST_PROXY           "true", or the addresses of the HTTPS proxies in front
+  IOS_APP_ID            the iOS app that opens this server's links, as TEAM.bundle.id
+  ANDROID_APP_ID, ANDROID_CERT_SHA256
+                        the Android app that does, and its signing fingerprints
   RATE_LIMITS           "off" for tests and benchmarks, on loopback only`;
 
 // Each command loads its own code, so that --help is instant and serving loads nothing spare.

@@ -3,7 +3,7 @@
 
 import { stat } from 'node:fs/promises';
 
-import { isSqlite } from './dialect.js';
+import { hasDatabaseFile } from '../settings.js';
 import { checkpoint } from './stale-copies.js';
 import { MINUTE } from './values.js';
 
@@ -15,12 +15,12 @@ const SMALL_LOG_BYTES = 1024 * 1024;
 const emptyLog = async db => (await checkpoint(db, 'passive')) && checkpoint(db, 'truncate');
 
 /** The chore that brings the file up to date once writes pause, or after a minute if they don't. */
-export const keepingFileCurrent = (db, { databaseFile }) => {
+export const keepingFileCurrent = (db, settings) => {
   let currentAt = Date.now();
 
   return async () => {
-    if (!isSqlite(db)) return;
-    const { size, mtimeMs } = await stat(`${databaseFile}-wal`);
+    if (!hasDatabaseFile(settings)) return;
+    const { size, mtimeMs } = await stat(`${settings.databaseFile}-wal`);
     if (size > 0) {
       const isIdle = Date.now() - mtimeMs > IDLE_MS;
       if (!isIdle && Date.now() - currentAt < MAX_LAG_MS) return;

@@ -22,11 +22,22 @@ class TransactionalAdapter extends SqliteAdapter {
   }
 }
 
+const dialect = {
+  createAdapter: () => new TransactionalAdapter(),
+  createIntrospector: db => new SqliteIntrospector(db),
+  createQueryCompiler: () => new SqliteQueryCompiler(),
+};
+
 /** The parts of a `Database` on a SQLite file. */
 export const sqliteEngine = (file, { isServing = false, patienceMs = PATIENCE_MS }) => {
   // A commit group's savepoints would spill to a file. Commands keep that, for their large sorts.
   const connection = connect(file, isServing ? [...MAIN, 'temp_store = memory'] : MAIN);
   const main = createSqliteDriver(connection, patienceMs);
+  if (connection.sqlite.memory) {
+    // No other connection can reach it.
+    const shared = { ...main, destroy: async () => {} };
+    return { dialect, drivers: { main, longReads: shared, longWrites: shared } };
+  }
 
   const aroundLongWrite = async (job, db) => {
     await main.finishWaitingWrites();
@@ -42,11 +53,7 @@ export const sqliteEngine = (file, { isServing = false, patienceMs = PATIENCE_MS
   };
 
   return {
-    dialect: {
-      createAdapter: () => new TransactionalAdapter(),
-      createIntrospector: db => new SqliteIntrospector(db),
-      createQueryCompiler: () => new SqliteQueryCompiler(),
-    },
+    dialect,
     drivers: {
       main,
       longReads: createThreadDriver({ file, pragmas: LONG_READS, patienceMs }),
