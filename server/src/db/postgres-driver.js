@@ -9,6 +9,13 @@ const nameOf = text => {
   return statementNames.get(text);
 };
 
+/** Whatever is sent before the next tick leaves in one packet. */
+const gatherWrites = ({ connection: { stream } }) => {
+  if (stream.writableCorked) return;
+  stream.cork();
+  process.nextTick(() => stream.uncork());
+};
+
 /** Borrows from the pool at its first statement, so a transaction holds nothing while it queues. */
 class Connection {
   #pool;
@@ -26,6 +33,7 @@ class Connection {
 
   async executeQuery({ sql: text, parameters: values = [] }) {
     this.#client = await (this.#borrowing ??= this.#pool.connect());
+    gatherWrites(this.#client);
     // BEGIN travels with the first statement, which saves a round trip.
     const beginning = this.#owesBegin && this.#client.query('begin');
     this.#owesBegin = false;

@@ -8,13 +8,22 @@ class Slot {
 
 const slots = new Proxy({}, { get: (_, name) => sql.val(new Slot(name)) });
 
-/**
- * A query that is compiled once, since building one costs more than SQLite takes to run it.
- * `build(db, $)` writes `$.name` where a value goes; the result is `(db, { name }) => rows`.
- */
-export const prepared = build => {
+const connections = new WeakMap();
+
+// Kysely would hold each of a transaction's statements back until the one before is answered.
+const sendWithin = (trx, query) => {
+  if (!connections.has(trx)) {
+    connections.set(
+      trx,
+      trx.getExecutor().provideConnection(connection => connection),
+    );
+  }
+  return connections.get(trx).then(connection => connection.executeQuery(query));
+};
+
+const prepare = (build, resultOf) => {
   const compiledFor = new WeakMap();
-  return async (db, values) => {
+  return (db, values) => {
     const executor = db.getExecutor();
     if (!compiledFor.has(executor.adapter)) {
       compiledFor.set(executor.adapter, build(db, slots).compile());
@@ -23,15 +32,25 @@ export const prepared = build => {
     const parameters = compiled.parameters.map(parameter =>
       parameter instanceof Slot ? (values[parameter.name] ?? null) : parameter,
     );
-    return (await executor.executeQuery({ ...compiled, parameters })).rows;
+    const query = { sql: compiled.sql, parameters };
+    return (db.isTransaction ? sendWithin(db, query) : executor.executeQuery(query)).then(resultOf);
   };
 };
 
+/**
+ * A query that is compiled once, since building one costs more than SQLite takes to run it.
+ * `build(db, $)` writes `$.name` where a value goes; the result is `(db, { name }) => rows`.
+ *
+ * In a transaction, prepared queries run in the order in which they are started, and on PostgreSQL
+ * those that are started together share a round trip.
+ */
+export const prepared = build => prepare(build, ({ rows }) => rows);
+
 /** Like `prepared`, for a query that finds one row or none. */
-export const preparedRow = build => {
-  const query = prepared(build);
-  return async (db, values) => (await query(db, values))[0];
-};
+export const preparedRow = build => prepare(build, ({ rows }) => rows[0]);
+
+/** Like `prepared`, for a write. It resolves to whether any row was written. */
+export const preparedWrite = build => prepare(build, ({ numAffectedRows }) => numAffectedRows > 0);
 
 /** `{ column: $.column }` for each column, to insert or set them all. */
 export const slotsFor = ($, columns) => Object.fromEntries(columns.map(name => [name, $[name]]));

@@ -87,6 +87,8 @@ export const createSqliteDriver = ({ sqlite, execute }, patienceMs) => {
     async executeQuery(query) {
       const { member } = this;
       if (!member) return retryWhileBusy(() => executeAlone(query), patienceMs);
+      // Once SQLite has rolled the group back, a statement would commit by itself.
+      if (!sqlite.inTransaction) throw member.error;
       try {
         return execute(query);
       } catch (error) {
