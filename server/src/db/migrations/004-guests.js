@@ -3,7 +3,11 @@ import { sql } from 'kysely';
 import { isSqlite } from '../dialect.js';
 
 const schema = text => [
-  'create index matches_by_guest on matches (recorder_id, guest_name) where guest_name is not null',
+  `create index matches_by_guest on matches (
+    recorder_id,
+    (case when length(guest_name) = octet_length(guest_name) then lower(guest_name) else '' end),
+    guest_name
+  ) where guest_name is not null`,
 
   // One row for each link that was shared. An accepted one stays until it expires, to answer repeats.
   `create table invitations (

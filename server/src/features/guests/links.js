@@ -9,11 +9,12 @@ import { idsIn } from '../matches/id-lists.js';
 
 const KEPT_ONCE_SETTLED = 30 * DAY;
 
-const IS_UNDOABLE = sql`exists (
-  select 1 from matches
-  where id = match_id and matches.recorder_id = linked_matches.recorder_id
+// Looked up by id alone. Offered the pair's index, PostgreSQL scans the rivalry for each match.
+const IS_UNDOABLE = sql`((
+  select matches.recorder_id = linked_matches.recorder_id
     and opponent_id = player_id and status <> 'approved'
-)`;
+  from matches where id = match_id
+) is true)`;
 
 // The WHERE keeps SQLite from reading ON CONFLICT as part of a join.
 const insertLinks = prepared((db, $) =>

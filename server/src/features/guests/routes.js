@@ -16,6 +16,8 @@ import { listOpenInvitations, revokeInvitations } from './open-invitations.js';
 import { renameGuest } from './renaming.js';
 
 const limited = { config: { rateLimit: perHour(300) } };
+// Counted by network address, behind which a whole club may be signing up.
+const open = { config: { access: 'open', rateLimit: perHour(1000) } };
 
 export const guestRoutes = (app, { db, settings }) => {
   /** The handler of a change that may cover a whole career. */
@@ -47,7 +49,7 @@ export const guestRoutes = (app, { db, settings }) => {
     return reply.code(204).send();
   });
 
-  app.post('/invitations/preview', { config: { access: 'open' } }, async ({ body }) =>
+  app.post('/invitations/preview', open, async ({ body }) =>
     previewInvitation(db, validate(tokenSchema, body).token),
   );
 
