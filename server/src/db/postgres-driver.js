@@ -25,6 +25,7 @@ class Connection {
   #endTurn = null;
   #owesBegin = false;
   #isSuspect = false;
+  #isReleased = false;
 
   constructor(pool, timeoutMs) {
     this.#timeoutMs = timeoutMs;
@@ -32,6 +33,7 @@ class Connection {
   }
 
   async executeQuery({ sql: text, parameters: values = [] }) {
+    if (this.#isReleased) throw new Error('The connection has gone back to the pool.');
     this.#client = await (this.#borrowing ??= this.#pool.connect());
     gatherWrites(this.#client);
     // BEGIN travels with the first statement, which saves a round trip.
@@ -66,6 +68,7 @@ class Connection {
   }
 
   release() {
+    this.#isReleased = true;
     this.#client?.release(this.#isSuspect);
   }
 }
