@@ -24,10 +24,11 @@ const lockProfile = preparedRow((db, $) =>
 );
 
 const lockPlayers = async (trx, actorId, ids, step) => {
+  const inOrder = [...ids].sort();
+  const profiles = await Promise.all(inOrder.map(id => lockProfile(trx, { id, step })));
   const players = new Map();
-  for (const id of [...ids].sort()) {
-    const profile = await lockProfile(trx, { id, step });
-    if (profile) players.set(id, profile);
+  for (const [index, profile] of profiles.entries()) {
+    if (profile) players.set(inOrder[index], profile);
   }
   if (actorId && !players.has(actorId)) throw new Refusal('account_deleted');
   return players;

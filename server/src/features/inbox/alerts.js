@@ -5,7 +5,7 @@ import { isSqlite } from '../../db/dialect.js';
 import { prepared, preparedRow, rowLimit } from '../../db/prepared.js';
 import { newId, timestamp } from '../../db/values.js';
 import { cutPage, isCursorInteger, isCursorText, MAX_INTEGER } from '../../http/paging.js';
-import { hasBlocked } from '../../players/blocks.js';
+import { selectBlock } from '../../players/blocks.js';
 import { seqOf } from '../../players/locks.js';
 
 export const ALERT_CURSOR = [isCursorInteger, isCursorText];
@@ -28,11 +28,13 @@ const insertFor = (db, $, matches, id) =>
     .insertInto('alerts')
     .columns(['id', 'user_id', 'seq', 'kind', 'created_at', 'match_id', ...ALERT_RESULT_FIELDS])
     .expression(
-      matches.select([
-        sql`${id}, ${$.playerId}, cast(${$.seq} as integer), ${$.kind}, ${$.now}`.as('now'),
-        'matches.id',
-        ...ALERT_RESULT_FIELDS,
-      ]),
+      matches
+        .where(sql`not exists ${selectBlock(db, $.playerId, $.actorId)}`)
+        .select([
+          sql`${id}, ${$.playerId}, cast(${$.seq} as integer), ${$.kind}, ${$.now}`.as('now'),
+          'matches.id',
+          ...ALERT_RESULT_FIELDS,
+        ]),
     );
 
 const insertAlert = prepared((db, $) =>
@@ -96,9 +98,16 @@ const deleteUnreadResults = prepared((db, $) =>
 
 const deleteAlerts = prepared((db, $) => db.deleteFrom('alerts').where(isAboutAny(db, $.matchIds)));
 
-const raise = async (insert, change, playerId, values) => {
-  if (!playerId || (await hasBlocked(change.trx, playerId, change.actorId))) return;
-  await insert(change.trx, { ...values, playerId, seq: seqOf(change, playerId), now: timestamp() });
+const raise = (insert, change, playerId, values) => {
+  if (!playerId) return null;
+  const { trx, actorId } = change;
+  return insert(trx, {
+    actorId,
+    playerId,
+    seq: seqOf(change, playerId),
+    now: timestamp(),
+    ...values,
+  });
 };
 
 /**
