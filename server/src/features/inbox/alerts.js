@@ -160,7 +160,7 @@ export const markMatchRead = (trx, playerId, matchId) => setMatchRead(trx, { pla
 export const markMatchesRead = (trx, playerId, matchIds) =>
   setMatchesRead(trx, { playerId, matchIds: asMembers(matchIds) });
 
-export const removeUnreadResults = (trx, playerId, matchIds) =>
+const removeUnreadResults = (trx, playerId, matchIds) =>
   deleteUnreadResults(trx, { playerId, matchIds: asMembers(matchIds) });
 
 export const removeUnreadResult = (trx, playerId, matchId) =>
