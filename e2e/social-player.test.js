@@ -14,7 +14,7 @@ import { eventually } from './support/waiting.js';
 
 const NEW_PASSWORD = 'a boast and a drop';
 const BAD_CODE = 'That code is wrong or has expired.';
-const CODE_SENT = /^If this address has an account, an 8-digit code is on its way/;
+const CODE_SENT = /^If this address has an account, use the newest 8-digit code/;
 
 const withMailbox = async () => {
   const mailbox = await startMailbox();
