@@ -30,7 +30,7 @@ const findSummary = preparedRow((db, $) =>
 
 export const findVenueSummary = (db, id) => findSummary(db, { id });
 
-const selectCurrentId = (db, id) =>
+export const selectCurrentId = (db, id) =>
   db
     .selectFrom('venues')
     .select(sql`coalesce(merged_into, id)`.as('id'))
@@ -38,12 +38,12 @@ const selectCurrentId = (db, id) =>
 
 const findCurrentId = preparedRow((db, $) => selectCurrentId(db, $.id));
 
+export const unknownVenue = field => invalid(field, 'Choose a venue from the list.');
+
 /** The id to store for a venue that a request names: its own, or that of the one it was merged into. */
 export const requireVenue = async (db, id, field) => {
   const venue = await findCurrentId(db, { id });
-  if (!venue || (id === NO_VENUE.id && field === 'home_venue_id')) {
-    throw invalid(field, 'Choose a venue from the list.');
-  }
+  if (!venue || (id === NO_VENUE.id && field === 'home_venue_id')) throw unknownVenue(field);
   return venue.id;
 };
 
