@@ -22,7 +22,6 @@ const LAYERS = {
     'imports',
     'confirmation',
     'guests',
-    'invitations',
     'outbox',
     'recording',
     'filters',
