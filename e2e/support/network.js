@@ -63,13 +63,6 @@ export const breakFrom = async (phone, pattern, first, rest = first) => {
   return reconnecting(phone, () => Promise.all([stopFirst(), stopRest()]));
 };
 
-/**
- * The next request that fits reaches the server, and the signal is lost before its reply.
- * Returns a way to reconnect.
- */
-export const loseReply = (phone, pattern) =>
-  breakFrom(phone, pattern, afterCommit(noReply), noReply);
-
 /** Leaves requests unanswered. Returns a way to let them, and later ones, through. */
 export const holdRequests = async (phone, pattern) => {
   let release;
@@ -82,6 +75,20 @@ export const holdRequests = async (phone, pattern) => {
     await route.fallback().catch(() => {});
   });
   return release;
+};
+
+/**
+ * The next request that fits reaches the server, and the signal is lost before its reply. The held
+ * feed is kept from the server meanwhile, or it would bring the news. Returns a way to reconnect.
+ */
+export const loseReply = async (phone, pattern) => {
+  const releaseFeed = await holdRequests(phone, /wait=/);
+  await phone.refresh();
+  const reconnect = await breakFrom(phone, pattern, afterCommit(noReply), noReply);
+  return () => {
+    releaseFeed();
+    return reconnect();
+  };
 };
 
 /** Lists "METHOD /path" for each API request other than a read, from now on. */
