@@ -20,6 +20,7 @@ const LAYERS = {
     'home',
     'statistics',
     'imports',
+    'invitations',
     'confirmation',
     'guests',
     'outbox',
