@@ -1,5 +1,6 @@
 import { Kysely } from 'kysely';
 
+import { trackingTransactions } from './pipelining.js';
 import { createTurns } from './turns.js';
 
 /** What a long job is given. A long job that it starts in turn is simply a part of it. */
@@ -42,7 +43,11 @@ export class Database extends Kysely {
     // One adapter for all three, since it is what a transaction knows its database by.
     const adapter = dialect.createAdapter();
     const configFor = driver => ({
-      dialect: { ...dialect, createAdapter: () => adapter, createDriver: () => driver },
+      dialect: {
+        ...dialect,
+        createAdapter: () => adapter,
+        createDriver: () => trackingTransactions(driver),
+      },
     });
     super(configFor(drivers.main));
     this.#reads = createLane(new JobDatabase(configFor(drivers.longReads)));

@@ -1,5 +1,7 @@
 import { sql } from 'kysely';
 
+import { sendWithin } from './pipelining.js';
+
 class Slot {
   constructor(name) {
     this.name = name;
@@ -7,19 +9,6 @@ class Slot {
 }
 
 const slots = new Proxy({}, { get: (_, name) => sql.val(new Slot(name)) });
-
-const connections = new WeakMap();
-
-// Kysely would hold each of a transaction's statements back until the one before is answered.
-const sendWithin = (trx, query) => {
-  if (!connections.has(trx)) {
-    connections.set(
-      trx,
-      trx.getExecutor().provideConnection(connection => connection),
-    );
-  }
-  return connections.get(trx).then(connection => connection.executeQuery(query));
-};
 
 const prepare = (build, resultOf) => {
   const compiledFor = new WeakMap();
