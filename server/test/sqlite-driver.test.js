@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { stat } from 'node:fs/promises';
 import { afterEach, beforeEach, describe, test } from 'node:test';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 
@@ -7,6 +8,7 @@ import { sql } from 'kysely';
 import { openDatabase } from '../src/db/open.js';
 import { readStorageSettings } from '../src/settings.js';
 import { createStorage } from './support/server.js';
+import { until } from './support/until.js';
 
 describe('group commit on SQLite', () => {
   let storage;
@@ -41,6 +43,15 @@ describe('group commit on SQLite', () => {
   test('every commit is synced, and deleted text is overwritten', async () => {
     const pragmas = await run(db, 'select * from pragma_synchronous, pragma_secure_delete');
     assert.deepEqual(pragmas.rows, [{ synchronous: 2, secure_delete: 1 }]);
+  });
+
+  test('a server copies a growing log into the file before SQLite itself would', async () => {
+    const settings = readStorageSettings(storage.env);
+    const bytes = 4_000_000;
+    await db.destroy();
+    db = await openDatabase(settings, { isServing: true });
+    await insert(1, trx => run(trx, `update t set filler = randomblob(${bytes})`));
+    await until(async () => (await stat(settings.databaseFile)).size > bytes);
   });
 
   test('no transaction returns before its whole group has committed', async () => {

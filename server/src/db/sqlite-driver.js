@@ -13,17 +13,18 @@ const deferred = () => {
 /**
  * A Kysely driver for one better-sqlite3 connection, with group commit.
  *
- * Transactions that begin in the same turn of the event loop run one after another, each in a
- * savepoint, inside one real transaction. They share its sync to disk, and none of them returns
+ * Transactions that begin together run one after another, each in a savepoint, inside one real
+ * transaction. They share its sync to disk, and none of them returns
  * before that sync. Queries from outside wait for the group, so they never see what might still be
  * lost. It follows that using the outer `db` inside a transaction hangs.
  *
  * While another connection writes, transactions queue and reads go on.
  */
-export const createSqliteDriver = ({ sqlite, execute }, patienceMs) => {
+export const createSqliteDriver = ({ sqlite, execute }, patienceMs, afterCommit) => {
   const waiting = [];
   let runningGroup = null;
   let draining = null;
+  let isClosing = false;
 
   const run = sql => execute({ sql });
 
@@ -58,12 +59,22 @@ export const createSqliteDriver = ({ sqlite, execute }, patienceMs) => {
     return running;
   };
 
+  // Requests that arrive while the last ones are being read may as well share their sync.
+  const gather = async () => {
+    let size;
+    do {
+      size = waiting.length;
+      await nextTurn();
+    } while (waiting.length > size && waiting.length < MAX_GROUP_SIZE);
+  };
+
   const drain = async () => {
     while (waiting.length > 0) {
-      await nextTurn();
+      await gather();
       await retryWhileBusy(startGroup, patienceMs).catch(error => {
         for (const member of waiting.splice(0)) member.turn.reject(error);
       });
+      if (!isClosing) afterCommit?.();
     }
     draining = null;
   };
@@ -114,6 +125,7 @@ export const createSqliteDriver = ({ sqlite, execute }, patienceMs) => {
     /** Resolves once every transaction that is queued now has had its turn. */
     finishWaitingWrites: () => waiting.at(-1)?.turn.promise.catch(() => {}),
     destroy: async () => {
+      isClosing = true;
       while (draining) await draining;
       // Closing copies the log into the file only if no other process, such as a backup, has it open.
       await executeAlone({ sql: 'pragma wal_checkpoint(passive)' }).catch(() => {});

@@ -1,5 +1,6 @@
 import { sql, SqliteAdapter, SqliteIntrospector, SqliteQueryCompiler } from 'kysely';
 
+import { copyingAhead } from './copying-ahead.js';
 import { connect } from './sqlite-connection.js';
 import { createSqliteDriver } from './sqlite-driver.js';
 import { createThreadDriver } from './sqlite-thread-driver.js';
@@ -32,12 +33,16 @@ const dialect = {
 export const sqliteEngine = (file, { isServing = false, patienceMs = PATIENCE_MS }) => {
   // A commit group's savepoints would spill to a file. Commands keep that, for their large sorts.
   const connection = connect(file, isServing ? [...MAIN, 'temp_store = memory'] : MAIN);
-  const main = createSqliteDriver(connection, patienceMs);
   if (connection.sqlite.memory) {
+    const main = createSqliteDriver(connection, patienceMs);
     // No other connection can reach it.
     const shared = { ...main, destroy: async () => {} };
     return { dialect, drivers: { main, longReads: shared, longWrites: shared } };
   }
+
+  const longWrites = createThreadDriver({ file, pragmas: LONG_WRITES, patienceMs });
+  const afterCommit = isServing ? copyingAhead(connection, longWrites, CHECKPOINT_PAGES) : null;
+  const main = createSqliteDriver(connection, patienceMs, afterCommit);
 
   const aroundLongWrite = async (job, db) => {
     await main.finishWaitingWrites();
@@ -57,7 +62,7 @@ export const sqliteEngine = (file, { isServing = false, patienceMs = PATIENCE_MS
     drivers: {
       main,
       longReads: createThreadDriver({ file, pragmas: LONG_READS, patienceMs }),
-      longWrites: createThreadDriver({ file, pragmas: LONG_WRITES, patienceMs }),
+      longWrites,
     },
     aroundLongWrite,
   };
