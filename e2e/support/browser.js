@@ -5,6 +5,21 @@ import { chromium } from 'playwright-core';
 
 const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
+const UNUSED_FEATURES = [
+  // The address bar's pop-ups would cost each phone a second of CPU time.
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  'PreloadTopChromeWebUI',
+  'SpareRendererForSitePerProcess',
+  // This list replaces Playwright's own, which has these.
+  'DialMediaRouteProvider',
+  'HttpsUpgrades',
+  'MediaRouter',
+  'OptimizationHints',
+  'PaintHolding',
+  'Translate',
+];
+
 const onPath = () =>
   NAMES.flatMap(name => process.env.PATH.split(delimiter).map(dir => join(dir, name))).find(
     existsSync,
@@ -13,5 +28,5 @@ const onPath = () =>
 export const launchBrowser = () => {
   const executablePath = process.env.CHROMIUM ?? onPath();
   if (!executablePath) throw new Error('Install Chromium, or set CHROMIUM to its path.');
-  return chromium.launch({ executablePath });
+  return chromium.launch({ executablePath, args: [`--disable-features=${UNUSED_FEATURES}`] });
 };
