@@ -12,12 +12,15 @@ const UNUSED_FEATURES = [
   'PreloadTopChromeWebUI',
   'SpareRendererForSitePerProcess',
   // This list replaces Playwright's own, which has these.
-  'DialMediaRouteProvider',
+  'AimEnabled',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
   'HttpsUpgrades',
   'MediaRouter',
+  'NetworkTimeServiceQuerying',
   'OptimizationHints',
   'PaintHolding',
-  'Translate',
+  'PreconnectToSearch',
 ];
 
 const onPath = () =>
