@@ -4,6 +4,7 @@ import { prepared, rowLimit } from '../../db/prepared.js';
 import { AFTER_ALL_TEXT, cutPage, isCursorText } from '../../http/paging.js';
 import { selectMatchJson } from './match-json.js';
 import { matchSides } from './sides.js';
+import { fillGaps, gapForSummary } from './summaries.js';
 
 export const HISTORY_CURSOR = [isCursorText, isCursorText, isCursorText];
 
@@ -21,7 +22,7 @@ const findPage = prepared((db, $) => {
     .where(sql`(played_on, created_at, id) < (${$.playedOn}, ${$.createdAt}, ${$.id})`)
     .$call(newestFirst('sides'))
     .limit(rowLimit($.limit));
-  return selectMatchJson(db, page.as('m')).$call(newestFirst('m'));
+  return selectMatchJson(db, page.as('m'), gapForSummary).$call(newestFirst('m'));
 });
 
 const sortKeyOf = json => {
@@ -32,10 +33,7 @@ const sortKeyOf = json => {
 /** A page of the player's matches, newest first, each as JSON text. */
 export const historyPage = async (db, playerId, { limit, after = [AFTER_ALL_TEXT, '', ''] }) => {
   const [playedOn, createdAt, id] = after;
-  const rows = await findPage(db, { playerId, playedOn, createdAt, id, limit: limit + 1 });
-  return cutPage(
-    rows.map(row => row.json),
-    limit,
-    sortKeyOf,
-  );
+  const values = { playerId, playedOn, createdAt, id, limit: limit + 1 };
+  const texts = (await findPage(db, values)).map(row => row.json);
+  return cutPage(await fillGaps(db, texts), limit, sortKeyOf);
 };
