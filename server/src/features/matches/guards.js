@@ -72,17 +72,22 @@ export const requireNameable = async (change, opponentId) => {
   await requireNotBlockedBy(change, opponentId);
 };
 
-const findStanding = preparedRow((db, $) =>
-  selectUnansweredCount(db, $.actorId, $.opponentId).select(
-    sql`exists ${selectBlock(db, $.opponentId, $.actorId)}`.as('blocked'),
-  ),
-);
+/** Selects what `requireStanding` judges. */
+export const selectStanding = (db, actorId, opponentId) =>
+  selectUnansweredCount(db, actorId, opponentId).select(
+    sql`exists ${selectBlock(db, opponentId, actorId)}`.as('blocked'),
+  );
 
-/** `requireNameable`, and room for one more result where `rateLimits` holds, in one statement. */
-export const requireAskable = async (change, opponentId, { rateLimits } = {}) => {
-  if (!rateLimits) return requireNameable(change, opponentId);
+const findStanding = preparedRow((db, $) => selectStanding(db, $.actorId, $.opponentId));
+
+/** What `requireNameable` asks, and room for one more result where `rateLimits` holds. */
+export const requireStanding = (change, opponentId, standing, { rateLimits } = {}) => {
   requireFindable(change, opponentId);
-  const { blocked, unanswered } = await findStanding(change.trx, { ...change, opponentId });
-  if (blocked) throw opponentUnavailable();
-  if (unanswered >= MAX_UNANSWERED) throw tooManyUnanswered();
+  if (standing.blocked) throw opponentUnavailable();
+  if (rateLimits && standing.unanswered >= MAX_UNANSWERED) throw tooManyUnanswered();
+};
+
+export const requireAskable = async (change, opponentId, settings) => {
+  const standing = await findStanding(change.trx, { actorId: change.actorId, opponentId });
+  requireStanding(change, opponentId, standing, settings);
 };

@@ -4,11 +4,12 @@ import { isId } from '../../../../rules/fields.js';
 import { changedFields, ENTRY_FIELDS } from '../../../../rules/matches.js';
 import { matchSchema } from '../../../../rules/schemas/matches.js';
 import { validate } from '../../../../rules/schemas/validate.js';
+import { preparedRow } from '../../db/prepared.js';
 import { newId } from '../../db/values.js';
 import { invalid, Refusal } from '../../http/refusal.js';
 import { withPlayersLocked } from '../../players/locks.js';
 import { markMatchRead, raiseAlert, removeAlerts, removeUnreadResult } from '../inbox/alerts.js';
-import { requireVenue } from '../venues/venues.js';
+import { requireVenue, selectCurrentId, unknownVenue } from '../venues/venues.js';
 import {
   actOnMatch,
   playerIdsOf,
@@ -17,14 +18,15 @@ import {
   requireMatch,
   requireNotBlockedBy,
   requireRole,
+  requireStanding,
   requireVersion,
+  selectStanding,
 } from './guards.js';
 import { closeCorrections, insertEdit, removeSteps } from './steps.js';
 import {
   announceRemovals,
   findDeletedMatch,
-  findMatch,
-  findMatchPlayers,
+  findMatchText,
   insertMatch,
   removeMatches,
   updateMatch,
@@ -33,30 +35,44 @@ import { roomForResults, tooManyUnanswered } from './unanswered.js';
 
 const MAX_EDITS = 100;
 
-const isRecordedAlready = async ({ trx, actorId }, id) => {
-  const stored = await findMatchPlayers(trx, id);
-  if (stored?.recorder_id === actorId) return true;
-  if (stored || (await findDeletedMatch(trx, id))) throw new Refusal('id_taken');
-  return false;
+// All that a recording has to check, in one statement.
+const findCircumstances = preparedRow((db, $) =>
+  selectStanding(db, $.actorId, $.opponentId).select([
+    db.selectFrom('matches').select('recorder_id').where('id', '=', $.id).as('recordedBy'),
+    db.selectFrom('deleted_matches').select('id').where('id', '=', $.id).as('deletedId'),
+    selectCurrentId(db, $.venueId).as('venueId'),
+  ]),
+);
+
+const record = async (change, entry, settings) => {
+  const { trx, actorId } = change;
+  const id = entry.id ?? newId();
+  const opponentId = entry.opponent_id;
+  const found = await findCircumstances(trx, { id, actorId, opponentId, venueId: entry.venue_id });
+  if (found.recordedBy === actorId) return { match: await findMatchText(trx, id), isNew: false };
+  if (found.recordedBy || found.deletedId) throw new Refusal('id_taken');
+  if (opponentId) requireStanding(change, opponentId, found, settings);
+  if (!found.venueId) throw unknownVenue('venue_id');
+
+  const [isStored, , match] = await Promise.all([
+    insertMatch(change, id, found.venueId, entry),
+    raiseAlert(change, opponentId, id, 'new_result'),
+    findMatchText(trx, id),
+  ]);
+  if (!isStored) throw new Refusal('id_taken');
+  return { match, isNew: true };
 };
 
-/** Returns `{ match, isNew }`. Repeating an id returns the stored match, whatever else is sent. */
+/**
+ * Returns `{ match, isNew }`, with the match as JSON text. Repeating an id returns the stored match,
+ * whatever else is sent.
+ */
 export const recordMatch = (db, actorId, entry, settings) =>
   withPlayersLocked(
     db,
     actorId,
     () => [entry.opponent_id],
-    async change => {
-      const id = entry.id ?? newId();
-      const isNew = !(entry.id && (await isRecordedAlready(change, id)));
-      if (isNew) {
-        if (entry.opponent_id) await requireAskable(change, entry.opponent_id, settings);
-        const venue_id = await requireVenue(change.trx, entry.venue_id, 'venue_id');
-        if (!(await insertMatch(change, { ...entry, id, venue_id }))) throw new Refusal('id_taken');
-        await raiseAlert(change, entry.opponent_id, id, 'new_result');
-      }
-      return { match: await findMatch(change.trx, id), isNew };
-    },
+    change => record(change, entry, settings),
   );
 
 /** The match's entry with an edit laid over it. Naming one kind of opponent clears the other. */

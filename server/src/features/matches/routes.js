@@ -25,7 +25,11 @@ import { requireMatch } from './guards.js';
 import { deleteMatch, editMatch, recordMatch } from './recording.js';
 import { markRematch } from './twins.js';
 
-const sendSaved = (reply, { match, isNew }) => reply.code(isNew ? 201 : 200).send(match);
+const sendSaved = (reply, { match, isNew }) =>
+  reply
+    .code(isNew ? 201 : 200)
+    .type('application/json; charset=utf-8')
+    .send(match);
 
 const versionOf = request => validate(versionSchema, request.body).version;
 

@@ -4,7 +4,7 @@
 import { sql } from 'kysely';
 
 import { ENTRY_FIELDS } from '../../../../rules/matches.js';
-import { prepared, preparedRow, slotsFor } from '../../db/prepared.js';
+import { prepared, preparedRow, preparedWrite, slotsFor } from '../../db/prepared.js';
 import { timestamp } from '../../db/values.js';
 import { seqOf } from '../../players/locks.js';
 import { idsIn, isAmong } from './id-lists.js';
@@ -28,21 +28,30 @@ const findDeleted = preparedRow((db, $) =>
   db.selectFrom('deleted_matches').select('recorder_id').where('id', '=', $.id),
 );
 
-const insertRow = preparedRow((db, $) =>
+const insertRow = preparedWrite((db, $) =>
   db
     .insertInto('matches')
-    .values(slotsFor($, ['id', 'recorder_id', 'created_at', ...CHANGING_COLUMNS]))
-    .onConflict(conflict => conflict.column('id').doNothing())
-    .returning('id'),
+    .values({
+      ...slotsFor($, ['id', 'recorder_id', ...ENTRY_FIELDS, 'distinct_from']),
+      ...slotsFor($, ['recorder_seq', 'opponent_seq']),
+      status: 'pending',
+      declined: 0,
+      version: 1,
+      created_at: $.now,
+      updated_at: $.now,
+    })
+    .onConflict(conflict => conflict.column('id').doNothing()),
 );
 
 const updateRow = prepared((db, $) =>
   db.updateTable('matches').set(slotsFor($, CHANGING_COLUMNS)).where('id', '=', $.id),
 );
 
+export const findMatchText = async (db, id) => (await findJson(db, { id }))?.json;
+
 export const findMatch = async (db, id) => {
-  const row = await findJson(db, { id });
-  return row && JSON.parse(row.json);
+  const text = await findMatchText(db, id);
+  return text && JSON.parse(text);
 };
 
 /** `{ recorder_id, opponent_id }`, or nothing. */
@@ -61,20 +70,21 @@ const rowOf = (change, match) => ({
 });
 
 /** Stores a new match of the actor's. False if somebody else has just taken its id. */
-export const insertMatch = async (change, entry) => {
-  const now = timestamp();
-  const match = {
-    ...entry,
+export const insertMatch = (change, id, venueId, entry) =>
+  insertRow(change.trx, {
+    id,
     recorder_id: change.actorId,
-    status: 'pending',
-    declined: false,
-    distinct_from: entry.distinct_from ?? [],
-    version: 1,
-    created_at: now,
-    updated_at: now,
-  };
-  return Boolean(await insertRow(change.trx, rowOf(change, match)));
-};
+    opponent_id: entry.opponent_id,
+    guest_name: entry.guest_name,
+    venue_id: venueId,
+    played_on: entry.played_on,
+    recorder_games: entry.recorder_games,
+    opponent_games: entry.opponent_games,
+    distinct_from: JSON.stringify(entry.distinct_from ?? []),
+    recorder_seq: seqOf(change, change.actorId),
+    opponent_seq: seqOf(change, entry.opponent_id),
+    now: timestamp(),
+  });
 
 /** Stores the next version of a match. */
 export const updateMatch = (change, match, values) =>
