@@ -88,6 +88,21 @@ journey('a filter left on hides neither what waits nor the match just saved', as
   await listsMatches(phone, [/Uncle Ray/, /Omar Haddad/, /Tom Berg/]);
 });
 
+journey('an edit lets go of the filter that would hide its match, and no other', async scene => {
+  const { maya } = await regulars(scene);
+  await maya.record('Uncle Ray');
+  const phone = await scene.phoneOf(maya);
+  await filterBy(phone, 'opponent', 'Uncle Ray');
+  await filterBy(phone, 'year', 2024);
+  await moves.openMatch(phone, 'You beat Uncle Ray');
+  await phone.tap('Edit');
+  await moves.typeDate(phone, '14 Mar 1985');
+  await phone.tap('Save');
+  await moves.atMatch(phone);
+  await moves.goBack(phone);
+  await listsMatches(phone, [/Uncle Ray.*14 Mar 1985/]);
+});
+
 journey('a filter for a guest who is no longer in the record lapses', async scene => {
   const { maya } = await regulars(scene);
   const match = await maya.record('T. Reed');

@@ -10,13 +10,21 @@ export const NO_FILTERS = { status: 'all', year: null, rival: null, venue: null 
 const filtersSlice = createSlice({
   name: 'filters',
   initialState: NO_FILTERS,
-  reducers: { filtersChanged: (state, { payload }) => Object.assign(state, payload) },
+  reducers: {
+    filtersChanged: (state, { payload }) => Object.assign(state, payload),
+    /** Lets go of each filter that a match fitted `before` it changed, and does not fit `after`. */
+    matchMoved: (state, { payload: { before, after } }) => {
+      for (const name of Object.keys(before)) {
+        if (state[name] === before[name] && state[name] !== after[name]) state[name] = null;
+      }
+    },
+  },
   // A filter that was left on must not hide the match just saved.
   extraReducers: builder =>
     builder.addCase(matchRecorded, state => Object.assign(state, NO_FILTERS)),
 });
 
-export const { filtersChanged } = filtersSlice.actions;
+export const { filtersChanged, matchMoved } = filtersSlice.actions;
 export const filtersCleared = () => filtersChanged(NO_FILTERS);
 
 export const selectStatusFilter = state => state.filters.status;

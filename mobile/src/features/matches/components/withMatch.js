@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 import { useSelector } from 'react-redux';
 
 import Screen from '../../../components/Screen';
+import { useKeptListed } from '../../../data/filters/useKeptListed';
 import { selectPlayerId } from '../../../data/session/sessionSlice';
 import { selectMatch } from '../../../data/timeline/timeline';
 import { selectTwins } from '../../../data/timeline/twins';
@@ -27,6 +28,7 @@ export const withMatch = (MatchScreen, { followsTwin = false } = {}) => {
     }, [navigation, twin]);
 
     const match = named || twin;
+    useKeptListed(match, me);
     if (match) return <MatchScreen key={match.id} match={match} me={me} navigation={navigation} />;
     return (
       <Screen title="Match">
