@@ -180,3 +180,21 @@ journey('a queued match keeps the name of an opponent who has gone private', asy
   await phone.open();
   await listsMatches(phone, [/You beat Priya Nair 3-0/, /, Validated/]);
 });
+
+journey('feedback that is left unanswered is seen through, and stored once', async scene => {
+  const [maya] = await scene.players('Maya Lind');
+  const phone = await scene.phoneOf(maya);
+  await phone.tap('Settings');
+  await phone.tap(/^Feedback/);
+  await phone.type('Message', 'The ball is too warm. ');
+  const reconnect = await loseReply(phone, /^POST \/feedback/);
+  await phone.tap('Send feedback');
+  await phone.sees('If you leave, the app will send this as soon as it can.');
+  await moves.goBack(phone);
+  await phone.lacks('Send feedback');
+
+  await reconnect();
+  await phone.hears('Thank you. Your feedback was sent.');
+  const stored = await scene.server.db.selectFrom('feedback').select('message').execute();
+  assert.equal(stored.length, 1);
+});

@@ -5,7 +5,7 @@ import { selectPlayerId, sessionEnded } from '../session/sessionSlice';
 /**
  * What waits to be sent, for every player who has used this phone. An item is
  * `{ id, owner, kind, order, queued_at, body, venue?, revised?, held? }`: its kind is 'match',
- * 'venue' or 'deletion', and `held` is the reason it waits for its player instead of for a signal.
+ * 'venue', 'feedback' or 'deletion', and `held` is why it waits for its player and not for a signal.
  * A `revised` match has its `earlier` bodies, and the `seenVersion` that it may overwrite.
  * After a restore, lostMatches.js also keeps items of the kind 'history' here, which are never sent.
  */

@@ -1,5 +1,6 @@
 import { changedFields, ENTRY_FIELDS, openCorrectionOf } from '../../../../rules/matches';
 import { ApiError } from '../../api/ApiError';
+import { feedbackNoun, thanksFor } from '../../utils/feedbackText';
 import { requestMatchChange } from '../history/historySlice';
 import { toastShown } from '../toasts/toastsSlice';
 import { venueAdded } from '../venues/venuesSlice';
@@ -52,6 +53,16 @@ export const deliver = {
     await requestMatchChange(tools, edit).catch(error => {
       throw error.code in CONFLICT_BY_REFUSAL ? conflict(CONFLICT_BY_REFUSAL[error.code]) : error;
     });
+  },
+
+  feedback: async ({ body }, { api, dispatch }) => {
+    try {
+      await api.feedback.send(body);
+      dispatch(toastShown(thanksFor(body)));
+    } catch (error) {
+      if (!error.final) throw error;
+      dispatch(toastShown(`Your ${feedbackNoun(body)} was not sent. ${error.message}`));
+    }
   },
 
   deletion: ({ id }, tools) =>

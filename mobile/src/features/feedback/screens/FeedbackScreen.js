@@ -1,18 +1,22 @@
-import { useState } from 'react';
-import { useDispatch } from 'react-redux';
+import { useEffect, useState } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
 import { v4 as uuid } from 'uuid';
 
 import { FEEDBACK_CATEGORIES, feedbackSchema } from '../../../../../rules/schemas/feedback';
 import ActionBar from '../../../components/ActionBar';
 import Button from '../../../components/Button';
 import FormText from '../../../components/FormText';
+import Notice from '../../../components/Notice';
 import Pill from '../../../components/Pill';
 import PillRow from '../../../components/PillRow';
 import Screen from '../../../components/Screen';
 import Text from '../../../components/Text';
 import { useLeaveGuard } from '../../../components/useLeaveGuard';
+import { itemClaimed, itemReleased } from '../../../data/connection/connectionSlice';
+import { selectItem } from '../../../data/outbox/outboxSlice';
 import { useSaving } from '../../../data/requests/useSaving';
 import { toastShown } from '../../../data/toasts/toastsSlice';
+import { feedbackNoun, thanksFor } from '../../../utils/feedbackText';
 import { useSchemaForm } from '../../../utils/useSchemaForm';
 import { sendFeedback } from '../feedbackThunks';
 
@@ -28,15 +32,19 @@ const FeedbackScreen = ({ route: { params: { player_id, venue_id, name } = {} } 
     player_id,
     venue_id,
   });
-  const noun = reporting ? 'report' : 'feedback';
+  const noun = feedbackNoun({ player_id, venue_id });
   const { save, saving } = useSaving({ form });
   const [chosen, message] = form.watch(['category', 'message']);
-  const { leave, confirmSheet } = useLeaveGuard(Boolean(message));
+  const isQueued = useSelector(state => selectItem(state, id)?.body.message === message.trim());
+  const { leave, confirmSheet } = useLeaveGuard(Boolean(message) && !isQueued);
+
+  useEffect(() => () => void dispatch(itemReleased(id)), [dispatch, id]);
 
   const submit = form.handleSubmit(values =>
     save(async () => {
+      dispatch(itemClaimed(id));
       await dispatch(sendFeedback(values)).unwrap();
-      dispatch(toastShown(`Thank you. Your ${noun} was sent.`));
+      dispatch(toastShown(thanksFor(values)));
       leave();
     }),
   );
@@ -77,6 +85,9 @@ const FeedbackScreen = ({ route: { params: { player_id, venue_id, name } = {} } 
         label="Message"
         hint="10 to 2,000 characters."
       />
+      {isQueued && (
+        <Notice tone="muted" message="If you leave, the app will send this as soon as it can." />
+      )}
       {confirmSheet}
     </Screen>
   );
