@@ -12,3 +12,6 @@ export const twinRoute = ({ own, theirs }) => [
 
 /** Where the open questions about twins get their answers: one by itself, or many in a list. */
 export const twinsRoute = pairs => (pairs.length === 1 ? twinRoute(pairs[0]) : ['SettleTwins']);
+
+/** The screen that asks one of `selectQuestions`. */
+export const questionRoute = ({ match, pair }) => (pair ? twinRoute(pair) : answerRoute(match));

@@ -5,21 +5,22 @@ import { rivalKey } from '../../../../../rules/matches';
 import Button from '../../../components/Button';
 import { selectQuestions } from '../../../data/timeline/questions';
 import { formatNumber } from '../../../utils/words';
-import { answerRoute, twinRoute } from '../../matches/answerRoute';
+import { questionRoute } from '../../matches/answerRoute';
 
 /** Leads on to the next match that needs an answer, from the same player if there is one. */
 const NextWaiting = ({ match, me }) => {
   const navigation = useNavigation();
-  const waiting = useSelector(selectQuestions).filter(question => question.match.id !== match.id);
+  // A validated match asks nothing itself, even while its twin does.
+  const waiting = useSelector(selectQuestions).filter(
+    question => match.status === 'approved' || question.match.id !== match.id,
+  );
   const next =
     waiting.find(question => rivalKey(question.match, me) === rivalKey(match, me)) ?? waiting[0];
   if (!next) return null;
   return (
     <Button
       label={`Next (${formatNumber(waiting.length)} waiting)`}
-      onPress={() =>
-        navigation.replace(...(next.pair ? twinRoute(next.pair) : answerRoute(next.match)))
-      }
+      onPress={() => navigation.replace(...questionRoute(next))}
     />
   );
 };
