@@ -7,6 +7,8 @@ export const RESULT_FIELDS = ['venue_id', 'played_on', 'recorder_games', 'oppone
 /** What the recorder enters, and an edit can change. */
 export const ENTRY_FIELDS = ['opponent_id', 'guest_name', ...RESULT_FIELDS];
 
+export const resultOf = match => Object.fromEntries(RESULT_FIELDS.map(name => [name, match[name]]));
+
 export const changedFields = (before, after, fields) =>
   fields.filter(field => (before[field] ?? null) !== (after[field] ?? null));
 

@@ -3,6 +3,7 @@
 import { v4 as uuid } from 'uuid';
 
 import { may } from '../../../../rules/actions';
+import { resultOf } from '../../../../rules/matches';
 import { thunk } from '../../utils/thunk';
 import { selectItem } from '../outbox/outboxSlice';
 import { discardMatch, sendOutbox } from '../sending/sendingThunks';
@@ -45,9 +46,7 @@ export const answerSameMatch = thunk('twins/same', async ({ own, theirs, aboutTw
 
 /** The same match, but the player's own values are the right ones. */
 export const suggestOwnVersion = thunk('twins/suggestOwn', ({ own, theirs }, tools) => {
-  const { venue_id, played_on, recorder_games, opponent_games } = mirrored(own);
-  const result = { venue_id, played_on, recorder_games, opponent_games };
-  const correction = { id: uuid(), version: theirs.version, ...result };
+  const correction = { id: uuid(), version: theirs.version, ...resultOf(mirrored(own)) };
   return giveUpOwn(tools, own, replaces =>
     suggestCorrection({ matchId: theirs.id, ...correction, replaces }),
   );

@@ -5,6 +5,7 @@ import { selectPlayerId } from '../../data/session/sessionSlice';
 import { selectApprovable } from '../../data/timeline/approvable';
 import { selectQuestions } from '../../data/timeline/questions';
 import { formatDay } from '../../utils/days';
+import { formatDaySpan } from '../../utils/daySpan';
 import { formatNumber, joinDetails } from '../../utils/words';
 import { answerRoute, twinsRoute } from '../matches/answerRoute';
 
@@ -44,7 +45,7 @@ const routeOf = (questions, approvableIds) => {
 const subtitleOf = questions => {
   const [latest, earliest] = [questions[0].match, questions.at(-1).match];
   if (latest.played_on !== earliest.played_on) {
-    return `${formatDay(earliest.played_on)} – ${formatDay(latest.played_on)}`;
+    return formatDaySpan(earliest.played_on, latest.played_on);
   }
   const atOneVenue = questions.every(({ match }) => match.venue_id === latest.venue_id);
   return joinDetails(atOneVenue && latest.venue.name, formatDay(latest.played_on));

@@ -1,8 +1,5 @@
 import { outcomeOf } from '../../../../rules/score';
-import { formatDay } from '../../utils/days';
-
-export const spanOfDays = (first, last) =>
-  first === last ? formatDay(first) : `${formatDay(first)} to ${formatDay(last)}`;
+import { formatDaySpan } from '../../utils/daySpan';
 
 /** A preview's rows by state, and what the new ones add up to. */
 export const summarise = preview => {
@@ -26,7 +23,7 @@ export const summarise = preview => {
   return {
     rows,
     outcomes,
-    span: rows.new.length > 0 && spanOfDays(first, last),
+    span: rows.new.length > 0 && formatDaySpan(first, last),
     places,
     withoutVenue: atVenue.get(null) ?? 0,
   };

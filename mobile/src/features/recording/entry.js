@@ -1,7 +1,7 @@
 import { v7 as timeOrderedId } from 'uuid';
 
 import { localDay } from '../../../../rules/dates';
-import { changedFields, RESULT_FIELDS, rivalOf, roleOf } from '../../../../rules/matches';
+import { changedFields, resultOf, rivalOf, roleOf } from '../../../../rules/matches';
 import { isValidScore } from '../../../../rules/score';
 import { resultPhrase } from '../../utils/matchText';
 
@@ -29,8 +29,6 @@ export const newEntry = (me, kept) => ({
   recorder_games: 0,
   opponent_games: 0,
 });
-
-export const resultOf = match => Object.fromEntries(RESULT_FIELDS.map(name => [name, match[name]]));
 
 export const entryOf = (match, me) => ({
   ...resultOf(match),

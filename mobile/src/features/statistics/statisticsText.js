@@ -1,4 +1,4 @@
-import { formatDay } from '../../utils/days';
+import { formatDaySpan } from '../../utils/daySpan';
 import { formatNumber, matchCount } from '../../utils/words';
 import { filterPhrase } from '../filters/filterPhrase';
 
@@ -8,8 +8,7 @@ export const OUTCOMES = {
   draw: { letter: 'D', word: 'drawn' },
 };
 
-export const runDates = ({ from, to }) =>
-  from === to ? formatDay(to) : `${formatDay(from)} – ${formatDay(to)}`;
+export const runDates = ({ from, to }) => formatDaySpan(from, to);
 
 /** What Statistics shows, as a few lines to send to somebody. */
 export const statisticsText = (statistics, { names, approvedOnly }) => {

@@ -1,7 +1,7 @@
 import { useDispatch } from 'react-redux';
 import { v4 as uuid } from 'uuid';
 
-import { changedFields, RESULT_FIELDS } from '../../../../../rules/matches';
+import { changedFields, RESULT_FIELDS, resultOf } from '../../../../../rules/matches';
 import {
   correctionSchema,
   MAX_NOTE_LENGTH,
@@ -15,7 +15,7 @@ import { toastShown } from '../../../data/toasts/toastsSlice';
 import { useSchemaForm } from '../../../utils/useSchemaForm';
 import { withMatch } from '../../matches/components/withMatch';
 import EntryScreen from '../../recording/components/EntryScreen';
-import { entryOf, resultOf } from '../../recording/entry';
+import { entryOf } from '../../recording/entry';
 import { useEditGuard } from '../../recording/useEditGuard';
 import { useEntrySaving } from '../../recording/useEntrySaving';
 

@@ -11,9 +11,9 @@ import { useRemote } from '../../../data/requests/useRemote';
 import { useSaving } from '../../../data/requests/useSaving';
 import { toastShown } from '../../../data/toasts/toastsSlice';
 import { dayOfMoment, formatDay } from '../../../utils/days';
+import { formatDaySpan } from '../../../utils/daySpan';
 import { formatNumber, matchCount } from '../../../utils/words';
 import { loadImports, undoImport } from '../importThunks';
-import { spanOfDays } from '../summary';
 
 const undoSentence = ({ matches, removable }) =>
   removable === matches
@@ -61,7 +61,7 @@ const PastImports = ({ onUndone }) => {
         <Card key={past.id} title={`Imported on ${formatDay(dayOfMoment(past.created_at))}`}>
           <Row
             title={matchCount(past.matches)}
-            subtitle={spanOfDays(past.first_day, past.last_day)}
+            subtitle={formatDaySpan(past.first_day, past.last_day)}
           />
           <Text kind="detail" tone="muted">
             {undoSentence(past)}

@@ -1,3 +1,4 @@
+import { resultOf } from '../../../../../rules/matches';
 import { matchSchema } from '../../../../../rules/schemas/matches';
 import Button from '../../../components/Button';
 import { useLeaveGuard } from '../../../components/useLeaveGuard';
@@ -7,7 +8,7 @@ import { useSchemaForm } from '../../../utils/useSchemaForm';
 import { withMatch } from '../../matches/components/withMatch';
 import { useSameDayWarning } from '../../matches/useSameDayWarning';
 import EntryScreen from '../components/EntryScreen';
-import { entryOf, isAnotherMeeting, resultOf } from '../entry';
+import { entryOf, isAnotherMeeting } from '../entry';
 import { queueEntry } from '../recordingThunks';
 import { useEditGuard } from '../useEditGuard';
 import { useEntrySaving } from '../useEntrySaving';
