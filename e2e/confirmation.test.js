@@ -130,7 +130,7 @@ journey('an edit form that approval overtakes cannot save', async scene => {
   await tom.approve(match);
   await mayas.refresh();
 
-  await mayas.sees('This match can no longer be changed here. Approved by both players.');
+  await mayas.sees('This can no longer be saved. Both players have approved the match.');
   await mayas.disables('Save');
   assert.deepEqual(await scoresOf(maya), ['3-1', '3-1']);
 });

@@ -72,7 +72,7 @@ journey(
   async scene => {
     const { maya, phones } = await facingTwins(scene, { recorder_games: 2 });
     const [mayas, toms] = phones;
-    await toms.sees(/the records differ in score\.$/);
+    await toms.sees(/the two differ in score\.$/);
     await toms.tap('Suggest mine as a correction');
     await toms.sees('Disputed · waiting for Maya Lind');
 
@@ -102,7 +102,7 @@ journey(
     const { maya, tom, mayasCopy, phones } = await facingTwins(scene);
     const [mayas, toms] = phones;
     await tom.approve(mayasCopy, {});
-    await mayas.sees('“Same match” keeps your validated record and declines theirs.');
+    await mayas.sees('“Same match” keeps your validated copy and declines theirs.');
     await mayas.lacks('Approve');
     await mayas.tap('Same match');
     await mayas.sees(AGREED);

@@ -51,6 +51,17 @@ export const standingOf = (match, me) => {
   return `${status} · waiting for ${awaitedPlayer(match) === me ? 'you' : name}`;
 };
 
+/** The same for a sent match, as a sentence. */
+export const standingSentence = (match, me) => {
+  const name = rivalOf(match, me).display_name;
+  if (match.status === 'approved') return 'Both players have approved the match.';
+  if (!match.opponent_id) return `${name} is not on the app.`;
+  if (isFrozen(match)) return 'The other player has deleted their account.';
+  if (match.declined) return `${match.opponent_id === me ? 'You' : name} declined the match.`;
+  const awaited = awaitedPlayer(match) === me ? 'you' : name;
+  return `${match.status === 'disputed' ? 'A correction' : 'The result'} is waiting for ${awaited}.`;
+};
+
 const ASPECTS = [
   { label: 'Score', fields: ['recorder_games', 'opponent_games'], show: namedScore },
   { label: 'Date', fields: ['played_on'], show: (match, result) => formatDay(result.played_on) },

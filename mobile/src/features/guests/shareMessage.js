@@ -1,5 +1,6 @@
 import { awaitedPlayer } from '../../../../rules/actions';
 import { rivalOf, roleOf } from '../../../../rules/matches';
+import { NO_VENUE } from '../../../../rules/venues';
 import { APP_URL } from '../../services/serverAddress';
 import { formatDay } from '../../utils/days';
 import { resultPhrase } from '../../utils/matchText';
@@ -8,7 +9,8 @@ import { formatNumber } from '../../utils/words';
 /** A reminder or the result, whichever fits the match. */
 export const shareMessage = (match, me) => {
   const rival = rivalOf(match, me);
-  const whereAndWhen = `at ${match.venue.name} on ${formatDay(match.played_on)}`;
+  const where = match.venue_id === NO_VENUE.id ? '' : `at ${match.venue.name} `;
+  const whereAndWhen = `${where}on ${formatDay(match.played_on)}`;
   const told = name => `${resultPhrase(roleOf(match, me), match, name, 'I')} ${whereAndWhen}`;
 
   if (!rival.id || match.unsent || awaitedPlayer(match) !== rival.id) {

@@ -4,7 +4,7 @@ import { useSelector } from 'react-redux';
 import { may } from '../../../../rules/actions';
 import Notice from '../../components/Notice';
 import { selectOffline } from '../../data/connection/connectionSlice';
-import { standingOf } from '../../utils/matchText';
+import { standingSentence } from '../../utils/matchText';
 import MatchNews from './components/MatchNews';
 import { entryOf, ownChanges } from './entry';
 
@@ -30,14 +30,14 @@ export const useEditGuard = ({ action, form, match, me, busy }) => {
   if (busy) return {};
   if (!match.unsent && !may(action, match, me)) {
     return {
-      disabledReason: `This match can no longer be changed here. ${standingOf(match, me)}.`,
+      disabledReason: `This can no longer be saved. ${standingSentence(match, me)}`,
     };
   }
   if (versionOf(seen) !== versionOf(match)) {
     const notice = (
       <Notice
         title="This match has changed"
-        message={`It is now: ${standingOf(match, me)}.`}
+        message={standingSentence(match, me)}
         action={{ label: 'I have seen the change', onPress: acknowledge }}
       >
         <MatchNews seen={seen} match={match} me={me} />

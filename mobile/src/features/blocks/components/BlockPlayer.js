@@ -13,6 +13,12 @@ import { toastShown } from '../../../data/toasts/toastsSlice';
 import { countOf } from '../../../utils/words';
 import { blockPlayer, unblockPlayer } from '../blockThunks';
 
+const WHAT_A_BLOCK_DOES = [
+  'They will not be able to find you, name you in a new result, or edit or correct the matches you share. You get no alerts from them.',
+  'They can still answer your results and corrections, and delete or move their own that you have not approved.',
+  'They are not told, and you can undo this in Settings.',
+].join('\n\n');
+
 const countPendingFrom = (state, playerId) =>
   selectHistory(state).filter(
     match =>
@@ -52,7 +58,7 @@ const BlockPlayer = ({ player: { id, display_name: name } }) => {
       {asking && (
         <ConfirmSheet
           title={`Block ${name}?`}
-          message="They will not be able to find you, name you in a new result, or edit or correct the matches you share, and you get no alerts from them. They can still answer your results and corrections, and delete or move their own unvalidated ones. They are not told. You can undo this in Settings."
+          message={WHAT_A_BLOCK_DOES}
           answers={[
             asking.pending > 0 && {
               label: `Block and decline ${countOf(asking.pending, 'pending result')}`,

@@ -1,15 +1,21 @@
 import { useSelector } from 'react-redux';
 
 import { isFrozen } from '../../../../../rules/actions';
-import { rivalOf, roleOf } from '../../../../../rules/matches';
+import { openCorrectionOf, rivalOf, roleOf } from '../../../../../rules/matches';
 import Notice from '../../../components/Notice';
 import { areDistinct, selectAllTwins } from '../../../data/timeline/twins';
-import { resultPhrase } from '../../../utils/matchText';
+import { differences, resultPhrase } from '../../../utils/matchText';
 import UnsentNotice from '../../outbox/components/UnsentNotice';
 import { isTakenUp, stepsOf } from '../history';
 
-/** What became of the opponent's correction, while that is the last thing to have happened. */
-const explainCorrection = (match, name) => {
+/** How the opponent's correction stands, while that is the last thing to have happened. */
+const explainCorrection = (match, me) => {
+  const name = match.recorder.display_name;
+  const open = openCorrectionOf(match);
+  if (open) {
+    const suggested = differences(match, open.previous, open, me).map(({ to }) => to);
+    return { tone: 'muted', title: 'You suggested', message: suggested.join('\n') };
+  }
   const steps = stepsOf(match);
   if (steps.at(-1)?.closed_by === 'review') {
     return {
@@ -46,7 +52,7 @@ const explain = (match, me) => {
         'Edit it to ask again, or to name someone else. Unless you delete it, it counts in your own statistics as Not Validated.',
     };
   }
-  return recorded ? null : explainCorrection(match, name);
+  return recorded ? null : explainCorrection(match, me);
 };
 
 /** Why a match stands as it does, when its status alone would leave the player wondering. */

@@ -3,13 +3,14 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { may } from '../../../../../rules/actions';
+import { isFrozen, may } from '../../../../../rules/actions';
 import ActionBar from '../../../components/ActionBar';
 import Button from '../../../components/Button';
 import ConfirmSheet from '../../../components/ConfirmSheet';
 import { selectOffline } from '../../../data/connection/connectionSlice';
 import { deleteMatch, keepMatch } from '../../../data/matches/matchThunks';
 import { useSaving } from '../../../data/requests/useSaving';
+import { ALREADY_APPROVED } from '../../../data/sending/delivery';
 import { discardMatch } from '../../../data/sending/sendingThunks';
 import { spacing } from '../../../theme';
 import GuestActions from '../../guests/components/GuestActions';
@@ -35,10 +36,11 @@ const RecorderActions = ({ match, me, secondary }) => {
       await dispatch(unsent ? discardMatch(id) : deleteMatch({ id })).unwrap();
       navigation.goBack();
     }, 'remove');
+  const isInBothRecords = match.opponent_id && !unsent && !match.declined && !isFrozen(match);
   const canKeep = may('keep', match, me) && !match.kept && !secondary;
   const isAnswered = match.declined ? match.kept : stepsOf(match).at(-1)?.closed_by === 'review';
 
-  if (match.held?.code === 'already_approved') {
+  if (match.held?.code === ALREADY_APPROVED) {
     return (
       <ActionBar>
         <Button
@@ -91,7 +93,7 @@ const RecorderActions = ({ match, me, secondary }) => {
       {removing && (
         <ConfirmSheet
           title={`${verb} this match?`}
-          message={`It leaves your record${match.opponent_id ? " and your opponent's" : ''}. This cannot be undone.`}
+          message={`It leaves your record${isInBothRecords ? " and your opponent's" : ''}. This cannot be undone.`}
           answers={[{ label: `${verb} match`, kind: 'danger', onPress: remove }]}
           onClose={() => setRemoving(false)}
         />

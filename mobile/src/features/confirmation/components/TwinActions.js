@@ -16,10 +16,10 @@ import { useAnswering } from '../useAnswering';
 
 const consequenceOf = ({ own, theirs }, validates) => {
   if (own.status === 'approved')
-    return '“Same match” keeps your validated record and declines theirs.';
-  if (!validates) return '“Same match” keeps their record and deletes yours.';
+    return '“Same match” keeps your validated copy and declines theirs.';
+  if (!validates) return '“Same match” keeps their copy and deletes yours.';
   const result = resultPhrase('opponent', theirs, theirs.recorder.display_name, 'you');
-  return `“Same match” deletes your record and validates theirs: ${result}.`;
+  return `“Same match” deletes your copy and validates theirs: ${result}.`;
 };
 
 /** The answers to a TwinQuestion. */

@@ -16,7 +16,7 @@ const TwinQuestion = ({ pair: { own, theirs }, me }) => {
   const comparison = differing.length > 0 ? `differ in ${listOf(differing)}` : 'agree';
   const name = theirs.recorder.display_name;
   const declined = own.declined ? ` ${name} declined yours.` : '';
-  const explanation = `You and ${name} each recorded a match on this day, and the records ${comparison}.${declined}`;
+  const explanation = `You and ${name} each recorded a match on this day, and the two ${comparison}.${declined}`;
   useAnnouncement(`${QUESTION} ${explanation}`);
   return (
     <>

@@ -40,7 +40,7 @@ const MatchDetailScreen = ({ match, me }) => {
   const twinNotice = useSeenVersion(
     pair?.own.id === match.id ? pair.theirs : pair?.own,
     me,
-    'The other record',
+    'The other copy',
   );
   const unseenChange = (may('approve', match, me) && changeNotice) || twinNotice;
   useAlertsRead(match);

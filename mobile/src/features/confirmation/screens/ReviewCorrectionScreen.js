@@ -9,7 +9,7 @@ import EmptyState from '../../../components/EmptyState';
 import Screen from '../../../components/Screen';
 import Text from '../../../components/Text';
 import { acceptCorrection, deleteMatch, rejectCorrection } from '../../../data/matches/matchThunks';
-import { differences, resultPhrase, standingOf } from '../../../utils/matchText';
+import { differences, resultPhrase, standingSentence } from '../../../utils/matchText';
 import { listOf } from '../../../utils/words';
 import { useAlertsRead } from '../../inbox/useAlertsRead';
 import { withMatch } from '../../matches/components/withMatch';
@@ -40,7 +40,7 @@ const ReviewCorrectionScreen = ({ match, me, navigation }) => {
         <EmptyState
           icon="swap-horizontal"
           title={`This correction ${withdrawn ? 'was withdrawn' : 'is no longer open'}`}
-          message={`The match is now: ${standingOf(match, me)}.`}
+          message={standingSentence(match, me)}
           action={{ label: 'See the match', onPress: () => setAnswered(true) }}
         />
       </Screen>

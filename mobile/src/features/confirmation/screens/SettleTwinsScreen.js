@@ -19,7 +19,7 @@ const isValidated = ({ status }) => status === 'approved';
 
 const reasonToLeaveOut = (seen, find, twins) => {
   const [own, theirs] = [find(seen.own.id), find(seen.theirs.id)];
-  if (!own || !theirs) return 'one of the records is gone';
+  if (!own || !theirs) return 'one of the copies is gone';
   if (areDistinct(own, theirs)) return 'you played twice';
   if (own.unsent) return 'yours is not synced';
   if (own.version !== seen.own.version || theirs.version !== seen.theirs.version) {

@@ -30,7 +30,7 @@ const LinkCard = ({ link }) => {
         toastShown(
           count > 0
             ? `${matchCount(count)} taken back from ${player.display_name}.`
-            : 'No unapproved match was left to take back.',
+            : 'No match was left to take back.',
         ),
       );
     });

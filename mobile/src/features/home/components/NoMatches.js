@@ -4,8 +4,9 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import Button from '../../../components/Button';
 import EmptyState from '../../../components/EmptyState';
-import { filtersCleared } from '../../../data/filters/filtersSlice';
+import { filtersCleared, selectStatusFilter } from '../../../data/filters/filtersSlice';
 import { selectHistoryComplete } from '../../../data/history/historySlice';
+import { selectQuestions } from '../../../data/timeline/questions';
 import { spacing } from '../../../theme';
 import HistoryLoading from '../../matches/components/HistoryLoading';
 
@@ -14,12 +15,15 @@ const NoMatches = ({ filtered }) => {
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const complete = useSelector(selectHistoryComplete);
+  const allAnswered = useSelector(
+    state => selectStatusFilter(state) === 'waiting' && selectQuestions(state).length === 0,
+  );
 
   if (!complete) return <HistoryLoading />;
   return filtered ? (
     <EmptyState
       icon="filter-outline"
-      title="No matches fit these filters"
+      title={allAnswered ? 'Nothing is waiting for you' : 'No matches fit these filters'}
       action={{
         label: 'Show all matches',
         kind: 'outline',
