@@ -58,8 +58,9 @@ const LAYERS = {
     'connection',
     'session',
   ],
-  'server/src': ['cli', 'backup', 'features', 'mail', 'players', 'http', 'db'],
+  'server/src': ['cli', 'backup', 'features', 'mail', 'players', 'http', 'db', 'utils'],
   'server/src/features': [
+    'health',
     'account',
     'reminders',
     'imports',
@@ -96,7 +97,7 @@ export const zones = [
   { target: './rules', from: ['./server', './mobile'] },
   { target: './server', from: './mobile' },
   { target: './mobile/src', from: ['./server', './mobile/App.js'] },
-  { target: './server/src/!(cli)/**/*', from: './server/src/{app,housekeeping,server}.js' },
+  { target: './server/src/!(cli)/**/*', from: './server/src/{app,housekeeping,mailing,server}.js' },
   {
     target: './mobile/src/features/*/{screens,components}/**',
     from: './mobile/src/api',

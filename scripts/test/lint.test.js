@@ -44,7 +44,7 @@ refusesImport(
   'server/src/features/inbox/example.js',
   '../matches/routes.js',
 );
-refusesImport('rules that import the server', 'rules/example.js', '../server/src/log.js');
+refusesImport('rules that import the server', 'rules/example.js', '../server/src/settings.js');
 
 for (const file of ['rules/example.js', 'mobile/src/utils/example.js']) {
   refuses(`toSorted in ${file}`, 'no-restricted-properties', file, '[].toSorted();');
