@@ -244,7 +244,7 @@ journey('11. a deleted account cannot sign in, and shows as "Deleted player"', a
   await toms.lacks(/^(Approve|Suggest correction)$/);
   await moves.goBack(toms);
   await moves.openMatch(toms, / 2 Jan 2024/);
-  await toms.sees(/^Rejected · suggested by Deleted player/);
+  await toms.sees(/^Closed when an account was deleted · suggested by Deleted player/);
   await toms.offers('Delete');
   await toms.lacks(/^(Edit|Review correction)$/);
   await moves.goBack(toms);
