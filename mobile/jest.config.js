@@ -28,7 +28,7 @@ const project = (platform, testMatch) => ({
 });
 
 module.exports = {
-  // A first run compiles React Native while the first test's clock is running.
+  // React Native loads its parts as they are used, and a first run then compiles them.
   testTimeout: 120_000,
   projects: [
     project('ios', ['**/*.test.js']),

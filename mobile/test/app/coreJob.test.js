@@ -1,10 +1,18 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 
 import { PASSWORD, signUpPlayer } from '../../../server/test/support/players';
-import { comeBack, launch, launchAs, see, tap, type } from '../support/screens';
-import { serverForFile } from '../support/server';
+import {
+  comeBack,
+  control,
+  launch,
+  launchAs,
+  see,
+  serverForApp,
+  tap,
+  type,
+} from '../support/screens';
 
-const server = serverForFile();
+const server = serverForApp();
 const twoPlayers = () =>
   Promise.all(['Ana Roy', 'Ben Oke'].map(name => signUpPlayer(server.url, { name })));
 
@@ -116,7 +124,10 @@ test('a failed save keeps the form, and saving again makes one match', async () 
   server.signal.set(request => request === 'POST /matches' && 500);
   await tap('Save');
   await see("Couldn't save — try again");
-  await see('You lost 2-3 to Ben Oke. They will be asked to confirm.');
+  await see('The server has not confirmed this. Sending it again is safe.');
+  for (const choice of ['Ben Oke', 'I lost 2-3']) {
+    expect(await control(choice, 'radio')).toBeChecked();
+  }
 
   server.signal.clear();
   await tap('Save');
@@ -134,7 +145,7 @@ test('a correction that arrived unnoticed is not passed off as the later one', a
   server.signal.set(request => (request.endsWith('/corrections') ? 'reply_as_504' : 503));
   await comeBack();
   await tap('Send correction');
-  await see("Couldn't save — try again");
+  await see('No answer came. This may have gone through.');
 
   server.signal.set(request => !request.endsWith('/corrections') && 503);
   await tap('I lost 2-3', 'radio');

@@ -3,10 +3,18 @@ import { Platform } from 'react-native';
 
 import { signUpPlayer } from '../../../server/test/support/players';
 import { device, tapNotification } from '../device';
-import { comeBack, control, launch, launchAs, see, tap, type } from '../support/screens';
-import { serverForFile } from '../support/server';
+import {
+  comeBack,
+  control,
+  launch,
+  launchAs,
+  see,
+  serverForApp,
+  tap,
+  type,
+} from '../support/screens';
 
-const server = serverForFile();
+const server = serverForApp();
 let ana;
 let ben;
 let match;

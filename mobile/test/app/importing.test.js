@@ -3,10 +3,9 @@ import { Platform } from 'react-native';
 import { MAX_IMPORT_BYTES } from '../../../rules/imports';
 import { signUpPlayer } from '../../../server/test/support/players';
 import { device } from '../device';
-import { launchAs, see, tap } from '../support/screens';
-import { serverForFile } from '../support/server';
+import { launchAs, see, serverForApp, tap } from '../support/screens';
 
-const server = serverForFile();
+const server = serverForApp();
 
 test("a file from the phone's picker reaches the server byte for byte", async () => {
   const ray = await signUpPlayer(server.url, { name: 'Ray Holt' });

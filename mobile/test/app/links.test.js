@@ -8,16 +8,16 @@ import {
   launch,
   launchAs,
   see,
+  serverForApp,
   signIn,
   submitSignIn,
   tap,
   type,
 } from '../support/screens';
-import { serverForFile } from '../support/server';
 
 const TWO_DAYS_MS = 2 * 24 * 60 * 60 * 1000;
 
-const server = serverForFile();
+const server = serverForApp();
 let ana;
 let ben;
 let listeners;

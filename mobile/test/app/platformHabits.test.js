@@ -4,10 +4,9 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
 import { signUpPlayer } from '../../../server/test/support/players';
-import { comeBack, control, launchAs, see, tap, type } from '../support/screens';
-import { serverForFile } from '../support/server';
+import { comeBack, control, launchAs, see, serverForApp, tap, type } from '../support/screens';
 
-const server = serverForFile();
+const server = serverForApp();
 let ben;
 
 beforeEach(async () => {

@@ -2,6 +2,7 @@ import { act, configure, fireEvent, render, screen, waitFor } from '@testing-lib
 import { Dimensions } from 'react-native';
 
 import { setAppState } from '../device';
+import { serverForFile } from './server';
 
 configure({ asyncUtilTimeout: 15000 });
 
@@ -14,8 +15,20 @@ beforeEach(() => {
 });
 
 /** The app reads the server's address as it loads, so it is loaded only once there is one. */
+const loadApp = () => require('../../App').default;
+
+// With no cache, loading the app compiles it and React Native, which is no test's own time.
+const COMPILING_MS = 600_000;
+
+/** `serverForFile`, for a file that launches the app. */
+export const serverForApp = () => {
+  const server = serverForFile();
+  beforeAll(() => void loadApp(), COMPILING_MS);
+  return server;
+};
+
 export const launch = () => {
-  const App = require('../../App').default;
+  const App = loadApp();
   return render(<App />);
 };
 
