@@ -1,13 +1,12 @@
-// First, so that it holds while the rest loads.
-import './tune-heap.js';
-
 import { existsSync } from 'node:fs';
 
-import { startServer } from '../server.js';
 import { readSettings } from '../settings.js';
 import { closeOnSignal } from '../signals.js';
+import { tuneHeap } from './tune-heap.js';
 
 export const run = async () => {
+  tuneHeap();
+  const { startServer } = await import('../server.js');
   const settings = readSettings(process.env);
   const { url, close } = await startServer(settings);
   closeOnSignal(close);
