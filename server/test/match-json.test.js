@@ -1,10 +1,23 @@
 import assert from 'node:assert/strict';
+import { availableParallelism } from 'node:os';
 import { describe, test } from 'node:test';
 
-import { useServer } from './support/suite.js';
+import { historyPage } from '../src/features/matches/history.js';
+import { isPostgres, times, useServer } from './support/suite.js';
+import { until } from './support/until.js';
 
 describe('the JSON of a match', () => {
   const server = useServer();
+
+  const skip = isPostgres || availableParallelism() < 2;
+
+  test("is the same, and as fresh, from a busy server's second thread", { skip }, async () => {
+    const [ann, bob] = await server.players('Ann', 'Bob');
+    await until(() => times(2, () => server.db.spareReader()).some(Boolean));
+    const match = await bob.correct(await ann.record(bob));
+    const pages = await Promise.all(times(3, () => historyPage(server.db, ann.id, { limit: 1 })));
+    for (const { rows } of pages) assert.deepEqual(JSON.parse(rows[0]), match);
+  });
 
   test('is the same in a page as alone, whatever its names and notes hold', async () => {
     const [ann, bob] = await server.players('Ann', 'Bob');

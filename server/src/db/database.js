@@ -37,10 +37,12 @@ const createLane = (db, around = job => job()) => {
 export class Database extends Kysely {
   #reads;
   #writes;
+  #spare;
+  #isOverflowing;
 
   /** `engine` is what sqlite.js or postgres.js makes. */
-  constructor({ dialect, drivers, aroundLongWrite }) {
-    // One adapter for all three, since it is what a transaction knows its database by.
+  constructor({ dialect, drivers, aroundLongWrite, isOverflowing }) {
+    // One adapter for them all, since it is what a transaction knows its database by.
     const adapter = dialect.createAdapter();
     const configFor = driver => ({
       dialect: {
@@ -52,6 +54,13 @@ export class Database extends Kysely {
     super(configFor(drivers.main));
     this.#reads = createLane(new JobDatabase(configFor(drivers.longReads)));
     this.#writes = createLane(new JobDatabase(configFor(drivers.longWrites)), aroundLongWrite);
+    this.#spare = drivers.spare && new Kysely(configFor(drivers.spare));
+    this.#isOverflowing = isOverflowing;
+  }
+
+  /** While reads queue on this thread, a handle on which to run one on another. Otherwise null. */
+  spareReader() {
+    return this.#isOverflowing?.() ? this.#spare : null;
   }
 
   longRead(work) {
@@ -63,7 +72,7 @@ export class Database extends Kysely {
   }
 
   async destroy() {
-    await Promise.all([this.#reads.close(), this.#writes.close()]);
+    await Promise.all([this.#reads.close(), this.#writes.close(), this.#spare?.destroy()]);
     await super.destroy();
   }
 }

@@ -17,8 +17,8 @@ const PRAGMAS = [
 ];
 
 /** Returns `{ sqlite, execute }`, where `execute({ sql, parameters })` answers as Kysely expects. */
-export const connect = (file, morePragmas) => {
-  const sqlite = new Sqlite(file);
+export const connect = (file, morePragmas, options) => {
+  const sqlite = new Sqlite(file, options);
   for (const pragma of [...PRAGMAS, ...morePragmas]) sqlite.pragma(pragma);
   const statements = new Map();
 

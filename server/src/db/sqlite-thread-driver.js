@@ -16,6 +16,7 @@ const startThread = workerData => {
 
   worker.on('message', ({ result, failure }) => {
     const { resolve, reject } = unanswered.shift();
+    thread.isReady = true;
     if (failure) reject(Object.assign(new Error(failure.message), { code: failure.code }));
     else resolve(result);
   });
@@ -23,8 +24,10 @@ const startThread = workerData => {
 
   const thread = {
     worker,
+    isReady: false,
     hasEnded: false,
     ended: new Promise(resolve => worker.on('exit', resolve)).then(() => {
+      thread.isReady = false;
       thread.hasEnded = true;
       for (const { reject } of unanswered.splice(0)) reject(cause);
     }),
@@ -40,7 +43,7 @@ const startThread = workerData => {
 
 /**
  * A Kysely driver whose one connection lives on a worker thread, for as long as it is in use.
- * It serves one job at a time.
+ * It serves one job at a time, or any number of single reads.
  */
 export const createThreadDriver = ({ file, pragmas, patienceMs }) => {
   let thread = null;
@@ -73,7 +76,7 @@ export const createThreadDriver = ({ file, pragmas, patienceMs }) => {
     connection.isInTransaction = isInTransaction;
   };
 
-  return {
+  const driver = {
     init: async () => {},
     acquireConnection: async () => {
       clearTimeout(idleTimer);
@@ -92,5 +95,17 @@ export const createThreadDriver = ({ file, pragmas, patienceMs }) => {
     commitTransaction: step('commit', false),
     rollbackTransaction: step('rollback', false),
     destroy: async () => stopThread(),
+    /** True if the thread is ready. Otherwise starts it, for the next time. */
+    warmUp: () => {
+      if (users === 0 && (!thread || thread.hasEnded)) {
+        driver
+          .acquireConnection()
+          .then(connection => connection.executeQuery({ sql: 'select 1' }))
+          .finally(driver.releaseConnection)
+          .catch(() => {});
+      }
+      return Boolean(thread?.isReady);
+    },
   };
+  return driver;
 };

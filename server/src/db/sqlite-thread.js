@@ -4,7 +4,8 @@ import { parentPort, workerData } from 'node:worker_threads';
 
 import { connect } from './sqlite-connection.js';
 
-const { sqlite, execute } = connect(workerData.file, workerData.pragmas);
+// An empty file in place of one that has gone would hide the loss.
+const { sqlite, execute } = connect(workerData.file, workerData.pragmas, { fileMustExist: true });
 
 const answer = ({ query, isInTransaction }) => {
   // After some errors, such as a full disk, SQLite has already rolled back.

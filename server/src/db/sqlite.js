@@ -1,6 +1,7 @@
 import { sql, SqliteAdapter, SqliteIntrospector, SqliteQueryCompiler } from 'kysely';
 
 import { copyingAhead } from './copying-ahead.js';
+import { overflowingTo } from './overflow.js';
 import { connect } from './sqlite-connection.js';
 import { createSqliteDriver } from './sqlite-driver.js';
 import { createThreadDriver } from './sqlite-thread-driver.js';
@@ -13,7 +14,7 @@ const PATIENCE_MS = 120_000;
 
 // 8 MB of cache holds the indexes' upper levels; the system's own cache serves the rest.
 const MAIN = ['cache_size = -8000', `wal_autocheckpoint = ${CHECKPOINT_PAGES}`, 'busy_timeout = 0'];
-const LONG_READS = ['cache_size = -2000', 'query_only = on'];
+const READS = ['cache_size = -2000', 'query_only = on'];
 const LONG_WRITES = ['cache_size = -8000', 'wal_autocheckpoint = 0', 'busy_timeout = 50'];
 
 /** Makes Kysely migrate in one transaction, which is also the lock between two processes. */
@@ -40,6 +41,7 @@ export const sqliteEngine = (file, { isServing = false, patienceMs = PATIENCE_MS
     return { dialect, drivers: { main, longReads: shared, longWrites: shared } };
   }
 
+  const spare = createThreadDriver({ file, pragmas: READS, patienceMs });
   const longWrites = createThreadDriver({ file, pragmas: LONG_WRITES, patienceMs });
   const afterCommit = isServing ? copyingAhead(connection, longWrites, CHECKPOINT_PAGES) : null;
   const main = createSqliteDriver(connection, patienceMs, afterCommit);
@@ -61,9 +63,11 @@ export const sqliteEngine = (file, { isServing = false, patienceMs = PATIENCE_MS
     dialect,
     drivers: {
       main,
-      longReads: createThreadDriver({ file, pragmas: LONG_READS, patienceMs }),
+      longReads: createThreadDriver({ file, pragmas: READS, patienceMs }),
       longWrites,
+      spare,
     },
     aroundLongWrite,
+    isOverflowing: overflowingTo(spare),
   };
 };

@@ -4,7 +4,7 @@ import { prepared, rowLimit } from '../../db/prepared.js';
 import { AFTER_ALL_TEXT, cutPage, isCursorText } from '../../http/paging.js';
 import { selectMatchJson } from './match-json.js';
 import { matchSides } from './sides.js';
-import { fillGaps, gapForSummary } from './summaries.js';
+import { fillGaps, gapForSummary, summaryInPlace } from './summaries.js';
 
 export const HISTORY_CURSOR = [isCursorText, isCursorText, isCursorText];
 
@@ -14,7 +14,7 @@ const newestFirst = table => query =>
     .orderBy(`${table}.created_at`, 'desc')
     .orderBy(`${table}.id`, 'desc');
 
-const findPage = prepared((db, $) => {
+const selectPage = summary => (db, $) => {
   const page = db
     .selectFrom(matchSides(db))
     .selectAll()
@@ -22,8 +22,20 @@ const findPage = prepared((db, $) => {
     .where(sql`(played_on, created_at, id) < (${$.playedOn}, ${$.createdAt}, ${$.id})`)
     .$call(newestFirst('sides'))
     .limit(rowLimit($.limit));
-  return selectMatchJson(db, page.as('m'), gapForSummary).$call(newestFirst('m'));
-});
+  return selectMatchJson(db, page.as('m'), summary).$call(newestFirst('m'));
+};
+
+const findWhole = prepared(selectPage(summaryInPlace));
+const findWithGaps = prepared(selectPage(gapForSummary));
+
+const textsOf = rows => rows.map(row => row.json);
+
+// Filling gaps is work for this thread, so another one is asked for whole matches.
+const findTexts = async (db, values) => {
+  const spare = db.spareReader?.();
+  if (spare) return textsOf(await findWhole(spare, values));
+  return fillGaps(db, textsOf(await findWithGaps(db, values)));
+};
 
 const sortKeyOf = json => {
   const match = JSON.parse(json);
@@ -34,6 +46,5 @@ const sortKeyOf = json => {
 export const historyPage = async (db, playerId, { limit, after = [AFTER_ALL_TEXT, '', ''] }) => {
   const [playedOn, createdAt, id] = after;
   const values = { playerId, playedOn, createdAt, id, limit: limit + 1 };
-  const texts = (await findPage(db, values)).map(row => row.json);
-  return cutPage(await fillGaps(db, texts), limit, sortKeyOf);
+  return cutPage(await findTexts(db, values), limit, sortKeyOf);
 };
