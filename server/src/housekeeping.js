@@ -6,7 +6,7 @@ import { removeExpiredCodes } from './features/account/codes.js';
 import { removeExpiredInvitations } from './features/guests/invitations.js';
 import { removeSettledLinks } from './features/guests/links.js';
 import { removeExpiredTokens } from './http/tokens.js';
-import { everySecond } from './mail/every-second.js';
+import { everySecond } from './utils/repeat.js';
 
 const EXPIRY_INTERVAL = 5 * MINUTE;
 const EXPIRIES = [

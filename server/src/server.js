@@ -5,9 +5,9 @@ import { readEpoch } from './db/epoch.js';
 import { openForServing } from './db/open.js';
 import { createEraser } from './features/account/erasures.js';
 import { startHousekeeping } from './housekeeping.js';
-import { createLog } from './log.js';
 import { startMailing } from './mailing.js';
-import { OperatorError, reasonOf } from './operator-error.js';
+import { createLog } from './utils/log.js';
+import { OperatorError, reasonOf } from './utils/operator-error.js';
 
 const CLOSING_GRACE_MS = 5000;
 

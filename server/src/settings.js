@@ -6,7 +6,7 @@ import { fileURLToPath } from 'node:url';
 
 import envPaths from 'env-paths';
 
-import { OperatorError } from './operator-error.js';
+import { OperatorError } from './utils/operator-error.js';
 
 const APP_DIR = fileURLToPath(new URL('../../dist/app', import.meta.url));
 const NAMED_NETWORKS = ['loopback', 'linklocal', 'uniquelocal'];

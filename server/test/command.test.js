@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 
-import { OperatorError } from '../src/operator-error.js';
 import { readSettings } from '../src/settings.js';
+import { OperatorError } from '../src/utils/operator-error.js';
 import { failsWith, runCommand, spawnServer } from './support/command.js';
 import { ok, playerFor, signUpPlayer } from './support/players.js';
 import { freePort } from './support/postgres.js';

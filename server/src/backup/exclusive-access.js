@@ -3,7 +3,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { sql } from 'kysely';
 
 import { isSqlite } from '../db/dialect.js';
-import { OperatorError } from '../operator-error.js';
+import { OperatorError } from '../utils/operator-error.js';
 
 // The connections of a server that has just stopped take a moment to go.
 const LOOKS = 20;

@@ -7,8 +7,8 @@ import { createReadStream, createWriteStream } from 'node:fs';
 import { pipeline } from 'node:stream/promises';
 import { constants, createGunzip, createGzip } from 'node:zlib';
 
-import { syncToDisk } from '../disk.js';
-import { OperatorError, reasonOf } from '../operator-error.js';
+import { syncToDisk } from '../utils/disk.js';
+import { OperatorError, reasonOf } from '../utils/operator-error.js';
 
 const FORMAT = 'squash-match-record backup 1';
 const END = 'end';

@@ -5,7 +5,7 @@ import { rmSync } from 'node:fs';
 import { readdir, readFile, rm, stat, writeFile } from 'node:fs/promises';
 import { dirname, join, resolve } from 'node:path';
 
-import { SIGNALS } from '../signals.js';
+import { SIGNALS } from '../utils/signals.js';
 import { startsLikeBackup } from './file.js';
 
 const NOTE = /^writing-(\d+)\.txt$/;

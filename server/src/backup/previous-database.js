@@ -3,8 +3,8 @@ import { resolve } from 'node:path';
 
 import { hasPlayers } from '../db/last-database.js';
 import { openDatabase } from '../db/open.js';
-import { OperatorError } from '../operator-error.js';
 import { isPostgresUrl } from '../settings.js';
+import { OperatorError } from '../utils/operator-error.js';
 
 /**
  * The database that was in use until now, where that is not the one being restored into: the file or

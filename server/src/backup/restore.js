@@ -11,7 +11,7 @@ import { compact } from '../db/stale-copies.js';
 import { gatherDeletedIds } from '../features/account/deleted-ids.js';
 import { applyDeletionRules } from '../features/account/deletion-rules.js';
 import { eraseOutsideDatabase } from '../features/account/erasures.js';
-import { explain, OperatorError } from '../operator-error.js';
+import { explain, OperatorError } from '../utils/operator-error.js';
 import { withExclusiveAccess } from './exclusive-access.js';
 import { readBackupFile } from './file.js';
 import { applyNewerState, setNewerStateAside } from './newer-state.js';

@@ -2,7 +2,7 @@ import * as fields from '../../../rules/fields.js';
 import { findAccountByEmail } from '../features/account/accounts.js';
 import { deleteAccount } from '../features/account/deletion.js';
 import { createEraser } from '../features/account/erasures.js';
-import { OperatorError, reasonOf } from '../operator-error.js';
+import { OperatorError, reasonOf } from '../utils/operator-error.js';
 import { withDatabase } from './with-database.js';
 
 const reportLeftovers = (event, error) => {

@@ -1,7 +1,7 @@
 import { EARLIEST_DAY, isRealDay } from '../../../rules/dates.js';
 import { DELETED_PLAYER } from '../../../rules/players.js';
 import { feedbackSince } from '../features/feedback/feedback.js';
-import { OperatorError } from '../operator-error.js';
+import { OperatorError } from '../utils/operator-error.js';
 import { withDatabase } from './with-database.js';
 
 const reportedPlayer = ({ player_id, display_name, player_email }) =>

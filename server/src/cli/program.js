@@ -2,7 +2,7 @@ import { createRequire } from 'node:module';
 
 import { Command } from 'commander';
 
-import { OperatorError } from '../operator-error.js';
+import { OperatorError } from '../utils/operator-error.js';
 
 const { description, version } = createRequire(import.meta.url)('../../../package.json');
 

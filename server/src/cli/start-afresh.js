@@ -1,7 +1,7 @@
 import { hasPlayers, rememberDatabase } from '../db/last-database.js';
 import { usingDatabase } from '../db/open.js';
-import { explain, OperatorError } from '../operator-error.js';
 import { readStorageSettings } from '../settings.js';
+import { explain, OperatorError } from '../utils/operator-error.js';
 
 export const run = async () => {
   const settings = readStorageSettings(process.env);

@@ -1,7 +1,7 @@
 import { ValidationError } from 'yup';
 
 import { editVenue } from '../features/venues/editing.js';
-import { OperatorError } from '../operator-error.js';
+import { OperatorError } from '../utils/operator-error.js';
 import { describeVenue } from './venue-text.js';
 import { withDatabase } from './with-database.js';
 

@@ -1,8 +1,8 @@
 import { existsSync } from 'node:fs';
 
 import { usingDatabase } from '../db/open.js';
-import { explain, OperatorError } from '../operator-error.js';
 import { readStorageSettings } from '../settings.js';
+import { explain, OperatorError } from '../utils/operator-error.js';
 
 /** Where the server's database is. */
 export const existingStorage = () => {

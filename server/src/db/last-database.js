@@ -4,7 +4,7 @@
 import { existsSync, readFileSync, statSync } from 'node:fs';
 import { writeFile } from 'node:fs/promises';
 
-import { OperatorError } from '../operator-error.js';
+import { OperatorError } from '../utils/operator-error.js';
 import { readEpoch } from './epoch.js';
 import { digest } from './values.js';
 

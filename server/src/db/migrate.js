@@ -3,7 +3,7 @@ import path from 'node:path';
 
 import { DEFAULT_MIGRATION_TABLE, Migrator } from 'kysely';
 
-import { OperatorError } from '../operator-error.js';
+import { OperatorError } from '../utils/operator-error.js';
 
 const load = async file => [path.basename(file, '.js'), await import(`./migrations/${file}`)];
 

@@ -1,6 +1,6 @@
 import { mkdirSync } from 'node:fs';
 
-import { OperatorError, reasonOf } from '../operator-error.js';
+import { OperatorError, reasonOf } from '../utils/operator-error.js';
 import { Database } from './database.js';
 import { ensureFileIsThere, ensureNotEmptied } from './last-database.js';
 import { migrate } from './migrate.js';

@@ -2,9 +2,9 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
-import { createLog } from '../../src/log.js';
 import { startServer } from '../../src/server.js';
 import { readSettings } from '../../src/settings.js';
+import { createLog } from '../../src/utils/log.js';
 import { createDatabase } from './postgres.js';
 
 /**

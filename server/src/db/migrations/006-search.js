@@ -1,9 +1,9 @@
 import { sql } from 'kysely';
 
 import { searchKey, searchText } from '../../../../rules/search.js';
-import { cellNameOf } from '../../grid.js';
-import { nameIndex } from '../../name-index.js';
+import { cellNameOf } from '../../utils/grid.js';
 import { isSqlite } from '../dialect.js';
+import { nameIndex } from '../name-index.js';
 
 const ROWS_PER_PAGE = 1000;
 

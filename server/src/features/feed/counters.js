@@ -4,9 +4,9 @@
 
 import { sql } from 'kysely';
 
+import { isAmong } from '../../db/id-lists.js';
 import { prepared, preparedRow } from '../../db/prepared.js';
 import { selectUnreadCount } from '../inbox/alerts.js';
-import { isAmong } from '../matches/id-lists.js';
 
 const selectCounters = db =>
   db

@@ -1,27 +1,12 @@
 // What wakes a held request: a commit in this process, word from another, or a sweep.
 
-import { setTimeout as sleep } from 'node:timers/promises';
-
 import { sql } from 'kysely';
 
 import { isSqlite } from '../../db/dialect.js';
 import { listenForNews } from '../../players/news.js';
+import { everySecond, repeatEvery } from '../../utils/repeat.js';
 
-const SQLITE_LOOK_MS = 1000;
 const POSTGRES_SWEEP_MS = 5000;
-
-/** Runs `work` with a pause before each run. Returns a function that stops it. */
-const repeat = (pauseMs, work) => {
-  const stopping = new AbortController();
-  const pause = () => sleep(pauseMs, true, { signal: stopping.signal }).catch(() => false);
-  const running = (async () => {
-    while (await pause()) await work();
-  })();
-  return () => {
-    stopping.abort();
-    return running;
-  };
-};
 
 // SQLite cannot say who was written to, but its data version tells when another connection wrote.
 const wakeOnSqlite = ({ db }, waiters, logFailure) => {
@@ -32,15 +17,14 @@ const wakeOnSqlite = ({ db }, waiters, logFailure) => {
     if (version !== sweptVersion) await waiters.sweep();
     sweptVersion = version;
   };
-  return repeat(SQLITE_LOOK_MS, () => sweepIfWritten().catch(logFailure));
+  return everySecond(sweepIfWritten, logFailure);
 };
 
 const wakeOnPostgres = async ({ db, log, settings }, waiters, logFailure) => {
   const { openChannel } = await import('./postgres-channel.js');
-  const sweep = () => waiters.sweep().catch(logFailure);
   const channel = openChannel(settings.databaseUrl, {
     onNews: waiters.wake,
-    onConnected: sweep,
+    onConnected: () => waiters.sweep().catch(logFailure),
     log,
   });
   listenForNews(db, playerIds => {
@@ -48,7 +32,7 @@ const wakeOnPostgres = async ({ db, log, settings }, waiters, logFailure) => {
     waiters.wake(playerIds);
   });
   // An operator's command sends no word, nor does a process that dies just after a commit.
-  const stopSweeping = repeat(POSTGRES_SWEEP_MS, sweep);
+  const stopSweeping = repeatEvery(POSTGRES_SWEEP_MS, waiters.sweep, logFailure);
   return () => Promise.all([stopSweeping(), channel.close()]);
 };
 

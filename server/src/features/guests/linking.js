@@ -5,13 +5,13 @@ import { sql } from 'kysely';
 
 import { guestKey } from '../../../../rules/guests.js';
 import { roleOf } from '../../../../rules/matches.js';
+import { isAmong } from '../../db/id-lists.js';
 import { prepared } from '../../db/prepared.js';
 import { timestamp } from '../../db/values.js';
 import { Refusal } from '../../http/refusal.js';
 import { seqOf, withPlayersLocked } from '../../players/locks.js';
 import { raiseAlerts, removeAlertsOfMatches } from '../inbox/alerts.js';
 import { noSuchMatch, requireNameable } from '../matches/guards.js';
-import { isAmong } from '../matches/id-lists.js';
 import { removeSteps } from '../matches/steps.js';
 import { announceRemovals } from '../matches/store.js';
 import { roomForResults, tooManyUnanswered } from '../matches/unanswered.js';

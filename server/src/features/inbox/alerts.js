@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 
 import { ALERT_RESULT_FIELDS } from '../../../../rules/alerts.js';
-import { isSqlite } from '../../db/dialect.js';
+import { isAmong, membersOf } from '../../db/id-lists.js';
 import { prepared, preparedRow, rowLimit } from '../../db/prepared.js';
 import { newId, timestamp } from '../../db/values.js';
 import { cutPage, isCursorInteger, isCursorText, MAX_INTEGER } from '../../http/paging.js';
@@ -12,15 +12,6 @@ export const ALERT_CURSOR = [isCursorInteger, isCursorText];
 
 // A literal, since only then can a planner tell that the index of unread alerts applies.
 const IS_UNREAD = sql`read = 0`;
-
-/** The members of a JSON object as rows of `key` and `value`: any number, in one parameter. */
-const membersOf = (db, json) =>
-  (isSqlite(db) ? sql`json_each(${json})` : sql`json_each_text(${json})`).as('listed');
-
-const asMembers = ids => JSON.stringify({ ...ids });
-
-const isAboutAny = (db, json) =>
-  sql`match_id in ${db.selectFrom(membersOf(db, json)).select('listed.value')}`;
 
 /** Inserts an alert for each row of `matches`, which keeps that match's result as it stands. */
 const insertFor = (db, $, matches, id) =>
@@ -83,20 +74,22 @@ const setMatchesRead = prepared((db, $) =>
   db
     .updateTable('alerts')
     .set({ read: 1 })
-    .where(isAboutAny(db, $.matchIds))
+    .where(isAmong(db, 'match_id', $.matchIds))
     .where(isFor($.playerId)),
 );
 
-const deleteUnreadResults = prepared((db, $) =>
+const deleteUnreadResult = prepared((db, $) =>
   db
     .deleteFrom('alerts')
-    .where(isAboutAny(db, $.matchIds))
+    .where('match_id', '=', $.matchId)
     .where(isFor($.playerId))
     .where('kind', '=', 'new_result')
     .where(IS_UNREAD),
 );
 
-const deleteAlerts = prepared((db, $) => db.deleteFrom('alerts').where(isAboutAny(db, $.matchIds)));
+const deleteAlerts = prepared((db, $) =>
+  db.deleteFrom('alerts').where(isAmong(db, 'match_id', $.matchIds)),
+);
 
 const raise = (insert, change, playerId, values) => {
   if (!playerId) return null;
@@ -158,15 +151,12 @@ export const markRead = (trx, playerId, { match_id, until }) =>
 export const markMatchRead = (trx, playerId, matchId) => setMatchRead(trx, { playerId, matchId });
 
 export const markMatchesRead = (trx, playerId, matchIds) =>
-  setMatchesRead(trx, { playerId, matchIds: asMembers(matchIds) });
-
-const removeUnreadResults = (trx, playerId, matchIds) =>
-  deleteUnreadResults(trx, { playerId, matchIds: asMembers(matchIds) });
+  setMatchesRead(trx, { playerId, matchIds: JSON.stringify(matchIds) });
 
 export const removeUnreadResult = (trx, playerId, matchId) =>
-  removeUnreadResults(trx, playerId, [matchId]);
+  deleteUnreadResult(trx, { playerId, matchId });
 
 export const removeAlertsOfMatches = (trx, matchIds) =>
-  deleteAlerts(trx, { matchIds: asMembers(matchIds) });
+  deleteAlerts(trx, { matchIds: JSON.stringify(matchIds) });
 
 export const removeAlerts = (trx, matchId) => removeAlertsOfMatches(trx, [matchId]);

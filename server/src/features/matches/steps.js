@@ -2,9 +2,9 @@
 // the values that it replaced, or would replace.
 
 import { RESULT_FIELDS } from '../../../../rules/matches.js';
+import { isAmong } from '../../db/id-lists.js';
 import { prepared } from '../../db/prepared.js';
 import { newId, timestamp } from '../../db/values.js';
-import { isAmong } from './id-lists.js';
 
 const beforeAndAfter = (before, after) =>
   Object.fromEntries(

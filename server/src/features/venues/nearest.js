@@ -5,6 +5,7 @@ import { setImmediate } from 'node:timers/promises';
 
 import { sql } from 'kysely';
 
+import { startsWith } from '../../db/name-index.js';
 import { prepared, rowLimit } from '../../db/prepared.js';
 import {
   CELL_DIGITS,
@@ -13,8 +14,7 @@ import {
   nearestKm,
   partOf,
   WHOLE_GLOBE,
-} from '../../grid.js';
-import { startsWith } from '../../name-index.js';
+} from '../../utils/grid.js';
 import { distanceOf, inListOrder, selectSorted, UNPLACED } from './order.js';
 import { chordOf } from './position.js';
 import { isListed } from './venues.js';

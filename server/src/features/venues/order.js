@@ -3,9 +3,9 @@
 
 import { sql } from 'kysely';
 
+import { hasEveryWord, hasExactName } from '../../db/name-index.js';
 import { rowLimit } from '../../db/prepared.js';
 import { isCursorInteger, isCursorText } from '../../http/paging.js';
-import { hasEveryWord, hasExactName } from '../../name-index.js';
 import { GLOBE_RADIUS_M } from './position.js';
 import { isListed, VENUE_FIELDS } from './venues.js';
 

@@ -1,9 +1,9 @@
 import { sql } from 'kysely';
 
 import { distanceKm } from '../../../../rules/distance.js';
+import { hasExactName } from '../../db/name-index.js';
 import { prepared } from '../../db/prepared.js';
 import { cutPage } from '../../http/paging.js';
-import { hasExactName } from '../../name-index.js';
 import { findNearest } from './nearest.js';
 import { EXACT, INEXACT, rankOf, selectFound, selectSorted, sortKeyOf, UNPLACED } from './order.js';
 import { pointOf } from './position.js';

@@ -2,8 +2,8 @@ import { randomBytes } from 'node:crypto';
 import { access } from 'node:fs/promises';
 import { setTimeout as sleep } from 'node:timers/promises';
 
-import { watchForUntrustedProxy } from './http/proxies.js';
-import { hasDatabaseFile } from './settings.js';
+import { watchForUntrustedProxy } from '../../http/proxies.js';
+import { hasDatabaseFile } from '../../settings.js';
 
 // More than recording a match writes, or the last free pages of a full disk would pass for room.
 const PROBE_BYTES = 128 * 1024;

@@ -1,7 +1,7 @@
 // The globe as nested cells. Each hexadecimal digit of a cell's name picks one of the 4 × 4 parts of
 // the cell before it, so all that lies in a cell is one range of an ordinary index.
 
-import { distanceKm, EARTH_RADIUS_KM } from '../../rules/distance.js';
+import { distanceKm, EARTH_RADIUS_KM } from '../../../rules/distance.js';
 
 const SIDE = 4;
 const RADIANS_PER_DEGREE = Math.PI / 180;
