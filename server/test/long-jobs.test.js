@@ -5,6 +5,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { sql } from 'kysely';
 
 import { usingDatabase } from '../src/db/open.js';
+import { recordMatch } from '../src/features/matches/recording.js';
 import { withAccountLocked } from '../src/players/locks.js';
 import { clientFor, ok } from './support/players.js';
 import { isPostgres, times, useServer } from './support/suite.js';
@@ -61,6 +62,27 @@ describe('a long job', () => {
 
   test("does so too when it is another process's", () =>
     usingDatabase(server.settings, assertOnlyWritesWait));
+
+  test(
+    'fails no write that has to wait out more than one lock timeout',
+    { skip: !isPostgres },
+    async () => {
+      const [pro, rival] = await server.players('Pro', 'Rival');
+      const entry = await rival.entryAgainst(pro);
+      const impatient = {
+        ...server.settings,
+        databaseUrl: `${server.env.DATABASE_URL}?lock_timeout=100`,
+      };
+      await usingDatabase(impatient, async db => {
+        const commit = await holdLock(server.db, pro);
+        await Promise.all([
+          recordMatch(db, rival.id, entry, server.settings),
+          sleep(500).then(commit),
+        ]);
+      });
+      assert.equal((await pro.matches()).length, 1);
+    },
+  );
 
   test('lets a waiting write go before the next long job', async () => {
     const [pro] = await server.players('Pro');

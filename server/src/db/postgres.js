@@ -33,8 +33,8 @@ const createPool = (connectionString, timeoutMs) => {
     application_name: 'squash-match-record',
     connectionString,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
-    // Or a statement that nobody awaits any more would keep its place in the line.
-    lock_timeout: timeoutMs,
+    // Well within the time for an answer, so that a wait for a lock is never taken for silence.
+    lock_timeout: timeoutMs && timeoutMs / 2,
     // A process that hangs, or has lost its connection, must not keep its players' locks.
     idle_in_transaction_session_timeout: timeoutMs ?? 60_000,
     // A silent database never acknowledges a goodbye.
