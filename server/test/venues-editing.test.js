@@ -1,7 +1,9 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { describe, test } from 'node:test';
+import { setTimeout as sleep } from 'node:timers/promises';
 
+import { mergeVenues } from '../src/features/venues/editing.js';
 import { failsWith, runCommand, succeeds } from './support/command.js';
 import { assertInvariants } from './support/invariants.js';
 import { ok } from './support/players.js';
@@ -107,6 +109,25 @@ describe('the operator', () => {
       venueCommand('edit', id, '--name', 'x', '--country', 'UK'),
       /Name must.*country/,
     );
+  });
+
+  test('leaves no match at the duplicate, although players record there meanwhile', async () => {
+    for (let round = 0; round < 10; round += 1) {
+      const [ann, ...others] = await server.players(...times(7, () => 'Player'));
+      const [duplicate, kept] = [await ann.addVenue(), await ann.addVenue()];
+      let isMerged = false;
+      const recordUntilMerged = async (player, index) => {
+        await sleep(index * round);
+        while (!isMerged) await player.record('Uncle Ray', { venue_id: duplicate.id });
+        return player.matches();
+      };
+      const recording = Promise.all(others.map(recordUntilMerged));
+      await mergeVenues(server.db, duplicate.id, kept.id).finally(() => (isMerged = true));
+      assert.deepEqual(
+        (await recording).flat().filter(match => match.venue_id !== kept.id),
+        [],
+      );
+    }
   });
 
   test('merges two, and what still names the duplicate arrives at the other', async () => {

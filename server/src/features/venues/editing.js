@@ -13,6 +13,7 @@ import { withPlayersLocked } from '../../players/locks.js';
 import { announceVenue, playerIdsAt } from './players.js';
 import {
   detailColumns,
+  lockVenue,
   publicVenue,
   requireListedVenue,
   VENUE_SUMMARY,
@@ -24,9 +25,11 @@ const MAX_MOVE_KM = 25;
 
 const ASK_THE_OPERATOR = 'For anything more, report the venue.';
 
-/** Runs `work(trx, row)` with the venue's author and players locked. */
+/** Runs `work(trx, row)` with the venue, its author and its players locked. */
 const withVenueLocked = (db, actorId, id, work) => {
-  const findPlayers = async trx => {
+  const findPlayers = async (trx, { areLocked }) => {
+    // Players first and then the venue, as a recording takes them, or the two could deadlock.
+    if (areLocked) await lockVenue(trx, id);
     const row = await requireListedVenue(trx, id);
     return [row.created_by, ...(await playerIdsAt(trx, row.id))];
   };

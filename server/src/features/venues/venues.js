@@ -2,12 +2,13 @@ import { sql } from 'kysely';
 
 import { searchKey, searchText } from '../../../../rules/search.js';
 import { NO_VENUE, VENUE_DETAILS } from '../../../../rules/venues.js';
+import { isSqlite } from '../../db/dialect.js';
+import { nameIndex } from '../../db/name-index.js';
 import { preparedRow } from '../../db/prepared.js';
 import { HOUR, newId, timestamp } from '../../db/values.js';
-import { cellNameOf } from '../../grid.js';
 import { invalid, Refusal } from '../../http/refusal.js';
-import { nameIndex } from '../../name-index.js';
 import { withAccountLocked } from '../../players/locks.js';
+import { cellNameOf } from '../../utils/grid.js';
 import { pointOf } from './position.js';
 
 /** A venue as a match or a profile shows it. */
@@ -30,11 +31,26 @@ const findSummary = preparedRow((db, $) =>
 
 export const findVenueSummary = (db, id) => findSummary(db, { id });
 
-export const selectCurrentId = (db, id) =>
+const selectSurvivorId = (db, id) =>
   db
     .selectFrom('venues')
     .select(sql`coalesce(merged_into, id)`.as('id'))
     .where('id', '=', id);
+
+/** The id to store for a venue. It waits for a merge under way, and keeps one from starting. */
+export const selectCurrentId = (db, id) =>
+  selectSurvivorId(db, id).$if(!isSqlite(db), query => query.forKeyShare());
+
+/** Waits for the writes that name the venue, and holds up new ones. SQLite has one writer anyway. */
+export const lockVenue = async (trx, id) => {
+  if (isSqlite(trx)) return;
+  await trx
+    .selectFrom('venues')
+    .select('id')
+    .where('id', '=', selectSurvivorId(trx, id))
+    .forUpdate()
+    .execute();
+};
 
 const findCurrentId = preparedRow((db, $) => selectCurrentId(db, $.id));
 
@@ -52,7 +68,7 @@ export const requireListedVenue = async (db, id) => {
   const row = await db
     .selectFrom('venues')
     .selectAll()
-    .where('id', '=', selectCurrentId(db, id))
+    .where('id', '=', selectSurvivorId(db, id))
     .executeTakeFirst();
   if (!row?.listed) throw new Refusal('not_found', { message: 'This venue is not in the list.' });
   return row;
@@ -86,7 +102,7 @@ export const venueRow = (values, createdBy) => ({
   created_at: timestamp(),
 });
 
-const requireWithinAllowance = async (trx, playerId) => {
+export const requireWithinAllowance = async (trx, playerId) => {
   const { count, first } = await trx
     .selectFrom('profiles')
     .innerJoin('venues', 'created_by', 'profiles.id')
