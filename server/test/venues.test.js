@@ -134,6 +134,13 @@ describe('venues', () => {
 describe('an account with no profile', () => {
   const server = useServer({ env: { RATE_LIMITS: '' } });
 
+  test('stores no more of them unlisted', async () => {
+    const newcomer = await signUpPlayer(server.url, { name: null });
+    const add = () => newcomer.post('/venues', { id: randomUUID(), name: 'Barn', listed: false });
+    for (let count = 0; count < 5; count += 1) await ok(add());
+    await refused(add(), 429, 'rate_limited');
+  });
+
   test('adds a handful of venues, and more once it has one', async () => {
     const newcomer = await signUpPlayer(server.url, { name: null });
     const venues = Array.from({ length: 8 }, () => ({

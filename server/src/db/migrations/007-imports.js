@@ -13,8 +13,10 @@ const statements = text => [
   'create index imports_by_player on imports (player_id)',
 
   `alter table matches add column import_id ${text}`,
-  // The opponent as the file had them, by which its row is known again after a rename or a link.
-  `alter table matches add column imported_name ${text}`,
+  // Of the opponent as the file had them, so that its row is known again after a rename or a link.
+  `alter table matches add column imported_name_hash ${text}`,
+  // The same for the opponent's file, where this match has taken the place of their imported twin.
+  `alter table matches add column twin_name_hash ${text}`,
 ];
 
 export const up = async db => {

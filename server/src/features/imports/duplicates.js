@@ -3,9 +3,10 @@ import { sql } from 'kysely';
 import { guestKey } from '../../../../rules/guests.js';
 import { FORMER_PLAYER } from '../../../../rules/imports.js';
 import { roleOf, scoreFor } from '../../../../rules/matches.js';
+import { isAmong } from '../../db/id-lists.js';
 import { prepared } from '../../db/prepared.js';
-import { isAmong } from '../matches/id-lists.js';
 import { memoize } from './memoize.js';
+import { nameHashOf } from './name-hash.js';
 
 const selectSide = (db, $, mine, theirs) =>
   db
@@ -18,10 +19,10 @@ const selectSide = (db, $, mine, theirs) =>
 
 const findOnDays = prepared((db, $) =>
   selectSide(db, $, 'recorder_id', 'opponent_id')
-    .select('imported_name')
+    .select('imported_name_hash as name_hash')
     .unionAll(
       selectSide(db, $, 'opponent_id', 'recorder_id')
-        .select(sql`null`.as('imported_name'))
+        .select('twin_name_hash as name_hash')
         .where('declined', '=', 0),
     ),
 );
@@ -31,29 +32,33 @@ const findOnDays = prepared((db, $) =>
  * already holds. Each stored match answers for one row, so two equal rows need two.
  */
 export const createDuplicateMarker = (db, playerId) => {
-  const nameKey = memoize(guestKey);
-  const keyOf = (day, mine, theirs, name) => `${day}${mine}${theirs}${nameKey(name)}`;
+  const byName = memoize(name => `name ${guestKey(name)}`);
+  const hashOf = memoize(nameHashOf);
+  const keyOf = (day, mine, theirs, opponent) => `${day}${mine}${theirs}${opponent}`;
   const daysSeen = new Set();
   const stored = new Map();
 
   const remember = match => {
     const { mine, theirs } = scoreFor(roleOf(match, playerId), match);
-    const place = { isTaken: false };
-    for (const name of new Set([match.name ?? FORMER_PLAYER, match.imported_name])) {
-      if (!name) continue;
-      const key = keyOf(match.played_on, mine, theirs, name);
+    const copy = { isTaken: false };
+    for (const opponent of [byName(match.name ?? FORMER_PLAYER), match.name_hash]) {
+      if (!opponent) continue;
+      const key = keyOf(match.played_on, mine, theirs, opponent);
       if (!stored.has(key)) stored.set(key, []);
-      stored.get(key).push(place);
+      stored.get(key).push(copy);
     }
   };
 
-  const take = row => {
-    const places = stored.get(keyOf(row.played_on, row.my_games, row.their_games, row.opponent));
-    while (places?.at(-1)?.isTaken) places.pop();
-    const place = places?.pop();
-    if (place) place.isTaken = true;
-    return Boolean(place);
+  const takeAgainst = (opponent, row) => {
+    const copies = stored.get(keyOf(row.played_on, row.my_games, row.their_games, opponent));
+    while (copies?.at(-1)?.isTaken) copies.pop();
+    const copy = copies?.pop();
+    if (copy) copy.isTaken = true;
+    return Boolean(copy);
   };
+
+  const take = row =>
+    takeAgainst(hashOf(row.opponent), row) || takeAgainst(byName(row.opponent), row);
 
   return async rows => {
     const fresh = rows.filter(({ state }) => state === 'new');

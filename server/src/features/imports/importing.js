@@ -4,9 +4,10 @@ import { setImmediate } from 'node:timers/promises';
 
 import { NO_VENUE } from '../../../../rules/venues.js';
 import { withPlayersLocked } from '../../players/locks.js';
+import { storeNoVenue } from '../venues/unlisted.js';
 import { createDuplicateMarker } from './duplicates.js';
 import { createMatchWriter, findImport, insertImport } from './store.js';
-import { chosenVenue, matchPlaces, storeNoVenue, storePlaces } from './venues.js';
+import { chosenVenue, matchPlaces, storePlaces } from './venues.js';
 
 const publicRow = (row, place) => ({
   line: row.line,

@@ -4,7 +4,7 @@ import { Refusal } from '../../http/refusal.js';
 import { withPlayersLocked } from '../../players/locks.js';
 import { removeMatches } from '../matches/store.js';
 import { findImport } from './store.js';
-import { forgetUnusedPlaces } from './venues.js';
+import { forgetInheritedPlaces, forgetUnusedPlaces } from './venues.js';
 
 /**
  * The player's imports, newest first. Of those that each `added`, `matches` are left, from
@@ -58,11 +58,18 @@ export const undoImport = (db, playerId, id) => {
 export const eraseImports = async (trx, { id }) => {
   await trx
     .updateTable('matches')
-    .set({ import_id: null, imported_name: null })
+    .set({ import_id: null, imported_name_hash: null })
     .where('recorder_id', '=', id)
     .where('import_id', 'is not', null)
     .execute();
+  await trx
+    .updateTable('matches')
+    .set({ twin_name_hash: null })
+    .where('opponent_id', '=', id)
+    .where('twin_name_hash', 'is not', null)
+    .execute();
   await trx.updateTable('profiles').set({ home_venue_id: null }).where('id', '=', id).execute();
   await forgetUnusedPlaces(trx, id);
+  await forgetInheritedPlaces(trx);
   await trx.deleteFrom('imports').where('player_id', '=', id).execute();
 };

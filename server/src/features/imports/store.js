@@ -5,12 +5,15 @@ import { prepared } from '../../db/prepared.js';
 import { newId, timestamp } from '../../db/values.js';
 import { Refusal } from '../../http/refusal.js';
 import { seqOf } from '../../players/locks.js';
+import { memoize } from './memoize.js';
+import { nameHashOf } from './name-hash.js';
 
 const COUNTER_DIGITS = 4;
 
 const ROW_COLUMNS = {
   id: 'text',
   guest_name: 'text',
+  imported_name_hash: 'text',
   venue_id: 'text',
   played_on: 'text',
   recorder_games: 'integer',
@@ -27,7 +30,6 @@ const insertRows = prepared((db, $) => {
   );
   const values = {
     ...own,
-    imported_name: own.guest_name,
     import_id: $.importId,
     recorder_id: $.actorId,
     recorder_seq: sql`cast(${$.seq} as integer)`,
@@ -53,11 +55,13 @@ export const createMatchWriter = (change, importId) => {
   const stem = newId().slice(0, -COUNTER_DIGITS);
   let count = 0;
   const nextId = () => stem + (count++).toString(16).padStart(COUNTER_DIGITS, '0');
+  const hashOf = memoize(nameHashOf);
 
   return rows => {
     const values = rows.map(row => [
       nextId(),
       row.opponent,
+      hashOf(row.opponent),
       row.venue_id,
       row.played_on,
       row.my_games,

@@ -8,15 +8,15 @@ import { sql } from 'kysely';
 import { searchKey } from '../../../../rules/search.js';
 import { fold } from '../../../../rules/text.js';
 import { NO_VENUE } from '../../../../rules/venues.js';
+import { isAmong } from '../../db/id-lists.js';
 import { newId } from '../../db/values.js';
-import { isAmong } from '../matches/id-lists.js';
+import { insertUnlisted } from '../venues/unlisted.js';
 import {
   detailColumns,
   findVenueSummary,
   isListed,
   requireVenue,
   VENUE_SUMMARY,
-  venueRow,
 } from '../venues/venues.js';
 import { batchesOf } from './batches.js';
 
@@ -24,6 +24,9 @@ const VENUES_PER_BATCH = 100;
 
 const isPrivateTo = playerId =>
   sql`(created_by = ${playerId} and listed = 0 and merged_into is null)`;
+
+// Its importer has left, and it stayed for a rival's match.
+const IS_INHERITED = sql`(created_by is null and listed = 0 and merged_into is null and id <> ${NO_VENUE.id})`;
 
 const findNamed = async (db, places, condition) => {
   const keys = JSON.stringify(places.map(({ name }) => searchKey(name)));
@@ -79,15 +82,6 @@ export const matchPlaces = async (db, playerId, places, choices) => {
   return matched;
 };
 
-const insertUnlisted = (trx, venues, playerId) =>
-  trx
-    .insertInto('venues')
-    .values(venues.map(venue => ({ ...venueRow(venue, playerId), listed: 0 })))
-    .onConflict(conflict => conflict.column('id').doNothing())
-    .execute();
-
-export const storeNoVenue = trx => insertUnlisted(trx, [NO_VENUE], null);
-
 /** Stores those of the places that no venue stands for yet. */
 export const storePlaces = async ({ trx, actorId }, places) => {
   const missing = [...new Set(places)].filter(({ isStored }) => !isStored);
@@ -99,15 +93,19 @@ export const storePlaces = async ({ trx, actorId }, places) => {
 };
 
 /**
- * Wipes the player's private venues that no match names any longer. Their rows stay, standing for
+ * Wipes those of the private venues that no match names any longer. Their rows stay, standing for
  * "Venue not recorded", since a queued match or a step of a match's history may name one.
  */
-export const forgetUnusedPlaces = (trx, playerId) =>
+const forgetUnused = (trx, venues) =>
   trx
     .updateTable('venues')
     .set({ ...detailColumns(NO_VENUE), created_by: null, merged_into: NO_VENUE.id })
-    .where(isPrivateTo(playerId))
+    .where(venues)
     .where(sql`not exists (select 1 from matches where venue_id = venues.id)`)
     .where(sql`not exists (select 1 from corrections where venue_id = venues.id)`)
     .where(sql`not exists (select 1 from profiles where home_venue_id = venues.id)`)
     .execute();
+
+export const forgetUnusedPlaces = (trx, playerId) => forgetUnused(trx, isPrivateTo(playerId));
+
+export const forgetInheritedPlaces = trx => forgetUnused(trx, IS_INHERITED);

@@ -6,6 +6,7 @@ import { sql } from 'kysely';
 
 import { monthOf } from '../../../../rules/dates.js';
 import { roleOf } from '../../../../rules/matches.js';
+import { isAmong } from '../../db/id-lists.js';
 import { prepared } from '../../db/prepared.js';
 import { invalid, Refusal } from '../../http/refusal.js';
 import { withPlayersLocked } from '../../players/locks.js';
@@ -14,11 +15,10 @@ import { markMatchesRead, raiseAlerts } from '../inbox/alerts.js';
 import { isApprovedAsRecorded } from './approval.js';
 import { declineMatches } from './declining.js';
 import { noSuchMatch, requireAllowed, requireRole, requireVersion } from './guards.js';
-import { isAmong } from './id-lists.js';
 import { selectMatchJson } from './match-json.js';
 import { closeCorrections } from './steps.js';
 import { removeMatches, setStatuses } from './store.js';
-import { selectTwinsOf } from './twins.js';
+import { inheritImportedRows, selectTwinsOf } from './twins.js';
 
 const findPlayers = prepared((db, $) =>
   db
@@ -79,8 +79,10 @@ const countAll = async ({ trx, players }, matches) => {
   }
 };
 
-const carryOut = async (change, { approve = [], decline = [], remove = [] }) => {
-  for (const [opponentId, matches] of groupBy(remove, match => match.opponent_id)) {
+const carryOut = async (change, { approve = [], decline = [], replace = [] }) => {
+  await inheritImportedRows(change.trx, replace);
+  const copies = replace.map(([, copy]) => copy);
+  for (const [opponentId, matches] of groupBy(copies, match => match.opponent_id)) {
     await removeMatches(change, opponentId, idsOf(matches));
   }
   for (const [recorderId, matches] of groupBy(decline, match => match.recorder_id)) {
@@ -97,7 +99,8 @@ const carryOut = async (change, { approve = [], decline = [], remove = [] }) => 
 
 /**
  * `items` are lists of `{ id, version }`. `judge(item, facts)` throws a Refusal, or returns the
- * matches to `{ approve, decline, remove }` for it. Returns `{ matches, removed, left_out }`.
+ * match to `approve` or `decline` for it, and the `[kept, copy]` to `replace`.
+ * Returns `{ matches, removed, left_out }`.
  */
 const answerAll = (db, actorId, items, judge) => {
   const named = idsOf(items.flat());
@@ -181,10 +184,10 @@ const judgePair = ([keep, drop], facts) => {
     return copy.declined ? {} : { decline: requireAsSeen('decline', copy, drop, facts) };
   }
 
-  const remove = requireAsSeen('delete', copy, drop, facts);
-  if (isValidated) return { remove };
+  const replace = [kept, requireAsSeen('delete', copy, drop, facts)];
+  if (isValidated) return { replace };
   if (facts.twins.get(kept.id).validated) throw new Refusal('possible_duplicate');
-  return { remove, approve: requireAsSeen('approve', kept, keep, facts) };
+  return { replace, approve: requireAsSeen('approve', kept, keep, facts) };
 };
 
 /**

@@ -5,6 +5,7 @@ import { sql } from 'kysely';
 
 import { rivalOf } from '../../../../rules/matches.js';
 import { MAX_KNOWN_TWINS } from '../../../../rules/schemas/matches.js';
+import { membersOf } from '../../db/id-lists.js';
 import { prepared } from '../../db/prepared.js';
 import { invalid, Refusal } from '../../http/refusal.js';
 import { actOnMatch, requireAllowed } from './guards.js';
@@ -42,6 +43,25 @@ export const requireNoDuplicate = async (trx, match, { rematch, distinct_from })
   );
 };
 
+const copyNameHashes = prepared((db, $) =>
+  db
+    .updateTable('matches')
+    .from(membersOf(db, $.pairs))
+    .innerJoin('matches as twin', 'twin.id', 'listed.value')
+    .set({ twin_name_hash: sql.ref('twin.imported_name_hash') })
+    .whereRef('matches.id', '=', 'listed.key')
+    .where('twin.imported_name_hash', 'is not', null),
+);
+
+/**
+ * For each `[kept, dropped]`, before the second is deleted: if that came from a file, the first now
+ * answers for its row, or importing the file again would bring the twin back.
+ */
+export const inheritImportedRows = async (trx, pairs) => {
+  const ids = Object.fromEntries(pairs.map(pair => pair.map(({ id }) => id)));
+  if (pairs.length > 0) await copyNameHashes(trx, { pairs: JSON.stringify(ids) });
+};
+
 /** Deletes the actor's own copy of `match`, if they named one. */
 export const removeReplaced = async (change, match, copyId) => {
   if (!copyId) return;
@@ -56,6 +76,7 @@ export const removeReplaced = async (change, match, copyId) => {
     throw invalid('replaces', 'Only your own match against the same player can be replaced.');
   }
   requireAllowed('delete', copy, actorId);
+  await inheritImportedRows(trx, [[match, copy]]);
   await removeMatches(change, rivalId, [copyId]);
 };
 

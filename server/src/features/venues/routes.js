@@ -34,8 +34,8 @@ export const venueRoutes = (app, { db, settings }) => {
     { config: { access: 'account', rateLimit: perHour(600) } },
     async ({ player, body }, reply) => {
       if (body?.listed === false) {
-        const venue = await addUnlistedVenue(db, player.id, validate(unlistedVenueSchema, body));
-        return { venue, similar: [] };
+        const unlisted = validate(unlistedVenueSchema, body);
+        return { venue: await addUnlistedVenue(db, player.id, unlisted, settings), similar: [] };
       }
       const values = validate(venueSchema, body);
       if (values.dry_run) return { similar: await similarVenues(db, values) };
