@@ -46,8 +46,10 @@ const eventfulDay = async (t, options) => {
   scene.reset = { email: robbed.email, code: await lastCode(site), password: NEW_PASSWORD };
   await shy.record('Uncle Ray');
   scene.invitation = await ok(shy.post('/invitations', { guest_name: 'Uncle Ray' }));
+  scene.home = await shy.addVenue({ lat: 53.8, lng: -1.55 });
   await backUp(site.settings, scene.file);
 
+  await ok(shy.patch(`/venues/${scene.home.id}`, { lat: null, lng: null }));
   await ok(pestered.post('/invitations/accept', scene.invitation));
   scene.owner = await ok(anyone.post('/auth/reset', scene.reset));
   await shy.updateProfile({ visibility: 'private' });
@@ -83,6 +85,8 @@ const assertNobodyExposed = async (site, scene) => {
   assert.deepEqual((await ok(as('pest').get('/blocks'))).players, []);
 
   await refused(as('pest').post('/invitations/accept', scene.invitation), 404, 'not_found');
+
+  assert.equal((await ok(as('pest').get(`/venues/${scene.home.id}`))).venue.lat, null);
 
   await refused(as('leaver').get('/matches'), 401, 'account_deleted');
   await refused(as('secondPhone').get('/matches'), 401, 'account_deleted');

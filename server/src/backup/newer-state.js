@@ -23,14 +23,19 @@ const KEPT = [
 
 const IS_UNMAILED = sql`(read = 0 and mailed = 0)`;
 
+/** Of these tables, only the newer rows that fit a condition matter. */
+const CONSULTED = { alerts: IS_UNMAILED, venues: sql`listed = 1` };
+
+const POSITION_COLUMNS = ['lat', 'lng', 'x', 'y', 'z', 'cell'];
+
 const newer = table => `newer_${table}`;
 
 const exists = async query => Boolean(await query.selectAll().limit(1).executeTakeFirst());
 
 /** Copies the newer state into temporary tables, from the database `previous` if one is given. */
 export const setNewerStateAside = async (trx, previous) => {
-  const tables = ['profiles', 'alerts', ...KEPT];
-  const conditionFor = table => (table === 'alerts' ? IS_UNMAILED : sql`true`);
+  const tables = ['profiles', ...Object.keys(CONSULTED), ...KEPT];
+  const conditionFor = table => CONSULTED[table] ?? sql`true`;
   for (const table of tables) {
     const condition = previous ? sql`false` : conditionFor(table);
     await sql`create temporary table ${sql.id(newer(table))} as
@@ -90,8 +95,19 @@ const keepProfiles = async trx => {
     .execute();
 };
 
+/** A position that its author has taken back may be their home. */
+const keepPositions = trx =>
+  trx
+    .updateTable('venues')
+    .from(`${newer('venues')} as later`)
+    .set(Object.fromEntries(POSITION_COLUMNS.map(name => [name, sql.ref(`later.${name}`)])))
+    .whereRef('later.id', '=', 'venues.id')
+    .where(sql`(later.lat is distinct from venues.lat or later.lng is distinct from venues.lng)`)
+    .execute();
+
 const keepNewerState = async trx => {
   await keepProfiles(trx);
+  await keepPositions(trx);
   for (const table of KEPT) {
     await trx.deleteFrom(table).execute();
     await sql`insert into ${sql.id(table)} select * from ${sql.id(newer(table))}`.execute(trx);
