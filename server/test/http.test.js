@@ -41,7 +41,9 @@ describe('the API over HTTP', () => {
   test('every route needs a token, but for the few that are meant to be open', async t => {
     const routes = [];
     const extend = app => {
-      app.addHook('onRoute', route => routes.push(route));
+      app.addHook('onRoute', ({ method, url }) => {
+        routes.push(...[method].flat().map(each => ({ method: each, url })));
+      });
     };
     const listed = await startServer(server.settings, { extend });
     t.after(listed.close);
@@ -50,13 +52,24 @@ describe('the API over HTTP', () => {
     for (const { method, url } of routes.filter(route => route.method !== 'HEAD')) {
       const path = url.replace(':id', randomUUID());
       const { status } = await clientFor(listed.url, 'made-up')[method.toLowerCase()](path);
-      if (status !== 401) open.push(url);
+      if (status !== 401) open.push(`${method} ${url}`);
     }
     assert.ok(routes.length > 30);
-    assert.equal(
-      open.sort().join(' '),
-      '/ /app /app/* /auth/reset /auth/signin /auth/signup /health',
-    );
+    assert.deepEqual(open.sort(), [
+      'GET /',
+      'GET /app',
+      'GET /app/*',
+      'GET /app/sw.js',
+      'GET /contact',
+      'GET /health',
+      'GET /mail',
+      'GET /unsubscribe/:key',
+      'POST /auth/reset',
+      'POST /auth/signin',
+      'POST /auth/signup',
+      'POST /invitations/preview',
+      'POST /unsubscribe/:key',
+    ]);
   });
 
   test('a body that cannot be read, or is too large, is refused', async () => {

@@ -8,7 +8,7 @@ import { setSecretScene } from './support/secrets.js';
 import { partsOf, send } from './support/wire.js';
 
 const OPEN =
-  /^(GET \/(app.*|health)?|POST \/auth\/(signup|signin|reset)|POST \/invitations\/preview)$/;
+  / \/(|app.*|health|contact|mail|auth\/(signup|signin|reset)|invitations\/preview|unsubscribe\/:key)$/;
 
 onBothDatabases("no route shows or changes another player's data", async (t, clusterUrl) => {
   const site = await createSite(t, { clusterUrl });
@@ -31,7 +31,8 @@ onBothDatabases("no route shows or changes another player's data", async (t, clu
     const [stranger] = await site.players('Stranger');
     const reply = await ask(route, theirs, stranger);
     owners.assertNotIn(reply.body, route);
-    if (/ \/(matches|corrections|alerts)\/:id/.test(route)) assert.equal(reply.status, 404, route);
+    if (/ \/(matches|corrections|alerts|imports)\/:id/.test(route))
+      assert.equal(reply.status, 404, route);
     assert.equal((await ask(route, theirs)).status, 401, route);
   }
   await owners.assertUntouched();

@@ -18,7 +18,7 @@ const mapGiven = (fields, convert) =>
     .map(([name, value]) => [name, convert(value)]);
 
 /** A good request's parts, with `query` and `body` as lists of `[name, text on the wire]`. */
-export const partsOf = (route, { id, query, body }, token) => {
+export const partsOf = (route, { id, query, body, rawBody }, token) => {
   const [method, path] = route.split(' ');
   return {
     method,
@@ -26,12 +26,13 @@ export const partsOf = (route, { id, query, body }, token) => {
     id,
     query: mapGiven(query, encodeURIComponent),
     body: mapGiven(body, value => JSON.stringify(value)),
+    rawBody,
     headers: token ? { authorization: `Bearer ${token}` } : {},
   };
 };
 
 const pathOf = ({ path, id, query }) =>
-  path.replace(/:id|\*/, () => id) +
+  path.replace(/:\w+|\*/, () => id) +
   (query ? `?${query.map(pair => pair.join('=')).join('&')}` : '');
 
 const bodyOf = ({ body, rawBody }) =>
