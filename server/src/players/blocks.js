@@ -7,6 +7,9 @@ export const selectBlock = (db, blockerId, blockedId) =>
     .where('blocker_id', '=', blockerId)
     .where('blocked_id', '=', blockedId);
 
+export const selectBlockersOf = (db, blockedId) =>
+  db.selectFrom('blocks').select('blocker_id').where('blocked_id', '=', blockedId);
+
 const findBlock = preparedRow((db, $) => selectBlock(db, $.blockerId, $.blockedId));
 
 export const hasBlocked = async (db, blockerId, blockedId) =>

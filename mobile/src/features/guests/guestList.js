@@ -43,6 +43,6 @@ export const selectLinks = createSelector(
         player: players.get(link.player_id),
         undoable: link.unapproved + unsentOfLink(outbox, link).length,
       }))
-      .filter(({ player }) => player && !player.deleted);
+      .filter(({ player, undoable }) => player && (!player.deleted || undoable > 0));
   },
 );

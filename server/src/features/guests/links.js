@@ -3,9 +3,11 @@
 import { sql } from 'kysely';
 
 import { guestKey } from '../../../../rules/guests.js';
+import { FORMER_PLAYER } from '../../../../rules/imports.js';
+import { playerTag } from '../../../../rules/players.js';
+import { idsIn } from '../../db/id-lists.js';
 import { prepared } from '../../db/prepared.js';
 import { DAY, timestamp } from '../../db/values.js';
-import { idsIn } from '../matches/id-lists.js';
 
 const KEPT_ONCE_SETTLED = 30 * DAY;
 
@@ -99,6 +101,24 @@ export const takeUndoable = async ({ trx, actorId }, playerId, name) => {
     .returning('match_id')
     .execute();
   return taken.map(row => row.match_id);
+};
+
+/**
+ * For an account's deletion. Matches that went to the wrong person can still be taken back, but under
+ * a new name, since the guest's would say who the deleted player was.
+ */
+export const eraseLinks = async (trx, { id }) => {
+  await trx.deleteFrom('linked_matches').where('recorder_id', '=', id).execute();
+  await trx
+    .deleteFrom('linked_matches')
+    .where('player_id', '=', id)
+    .where(eb => eb.not(IS_UNDOABLE))
+    .execute();
+  await trx
+    .updateTable('linked_matches')
+    .set({ guest_name: `${FORMER_PLAYER} ${playerTag(id)}` })
+    .where('player_id', '=', id)
+    .execute();
 };
 
 export const removeSettledLinks = db =>
