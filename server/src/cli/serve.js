@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 
 import { readSettings } from '../settings.js';
-import { closeOnSignal } from '../signals.js';
+import { closeOnSignal } from '../utils/signals.js';
 import { tuneHeap } from './tune-heap.js';
 
 export const run = async () => {

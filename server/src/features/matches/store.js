@@ -4,10 +4,10 @@
 import { sql } from 'kysely';
 
 import { ENTRY_FIELDS } from '../../../../rules/matches.js';
+import { idsIn, isAmong } from '../../db/id-lists.js';
 import { prepared, preparedRow, preparedWrite, slotsFor } from '../../db/prepared.js';
 import { timestamp } from '../../db/values.js';
 import { seqOf } from '../../players/locks.js';
-import { idsIn, isAmong } from './id-lists.js';
 import { selectMatchJson } from './match-json.js';
 
 const CHANGING_COLUMNS = [

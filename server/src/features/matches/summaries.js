@@ -4,9 +4,9 @@
 import { sql } from 'kysely';
 
 import { DELETED_PLAYER } from '../../../../rules/players.js';
+import { isAmong } from '../../db/id-lists.js';
 import { boolean, literal, object, string, textOf, word } from '../../db/json.js';
 import { prepared } from '../../db/prepared.js';
-import { isAmong } from './id-lists.js';
 
 // JSON holds a tab only as an escape, so no name or note can pass for a gap.
 const GAP_EDGE = '\t';
