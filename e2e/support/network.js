@@ -18,7 +18,7 @@ export const intercept = async (phone, pattern, handle) => {
   return () => phone.context.unroute(isApi, handler);
 };
 
-/** A fate for a request: the server does it, and the phone gets `answer` for a reply. */
+/** A fault for a request: the server does it, and the phone gets `answer` for a reply. */
 export const afterCommit = answer => async route => {
   await route.fetch();
   // The feed may have told the phone first, and the test gone on without this request.
