@@ -1,1 +1,0 @@
-export * from '../../db/id-lists.js';
