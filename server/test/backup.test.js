@@ -20,9 +20,12 @@ import { isPostgres, refused, times } from './support/suite.js';
 
 const SQLITE = { clusterUrl: '' };
 
+// A backup adds to the first, and a restore finishes what the second lists.
+const BOOKKEEPING = ['backups', 'pending_erasures'];
+
 const contentsOf = async site => {
   const dump = await site.inspect(dumpTables);
-  const tables = Object.keys(TABLES).filter(table => table !== 'backups');
+  const tables = Object.keys(TABLES).filter(table => !BOOKKEEPING.includes(table));
   return Object.fromEntries(tables.map(table => [table, dump[table]]));
 };
 
