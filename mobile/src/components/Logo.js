@@ -1,14 +1,31 @@
-import Svg, { Circle } from 'react-native-svg';
+import { StyleSheet, View } from 'react-native';
 
-import { colors } from '../theme';
+import { colors, radius } from '../theme';
 
 /** The double-dot squash ball. */
 const Logo = ({ size = 88 }) => (
-  <Svg aria-hidden width={size} height={size} viewBox="0 0 88 88">
-    <Circle cx={44} cy={44} r={43} fill={colors.sheet} stroke={colors.line} />
-    <Circle cx={48} cy={30} r={5.5} fill={colors.accent} />
-    <Circle cx={66} cy={38} r={5.5} fill={colors.accent} />
-  </Svg>
+  <View aria-hidden style={[styles.ball, { width: size, height: size }]}>
+    <View style={[styles.dot, styles.first]} />
+    <View style={[styles.dot, styles.second]} />
+  </View>
 );
+
+const styles = StyleSheet.create({
+  ball: {
+    borderWidth: 1,
+    borderColor: colors.line,
+    borderRadius: radius.round,
+    backgroundColor: colors.sheet,
+  },
+  dot: {
+    position: 'absolute',
+    width: '13%',
+    height: '13%',
+    borderRadius: radius.round,
+    backgroundColor: colors.accent,
+  },
+  first: { left: '48%', top: '27%' },
+  second: { left: '69%', top: '37%' },
+});
 
 export default Logo;

@@ -7,21 +7,20 @@ import { colors, typography } from '../theme';
 const GROWTH_LIMIT = { score: 1.5, brand: 1.25, headline: 1.5, title: 1.65 };
 
 const limited = (base, limit) => {
-  const shrink = Math.min(1, limit / FONT_FACTOR);
+  const shrink = limit / FONT_FACTOR;
   return { fontSize: base.fontSize * shrink, lineHeight: base.lineHeight * shrink };
 };
 
 const Text = ({ kind = 'body', tone = 'text', align, growthLimit, style, ...props }) => {
   const limit = growthLimit ?? GROWTH_LIMIT[kind];
-  const base = typography[kind];
   return (
     <NativeText
       maxFontSizeMultiplier={limit}
       style={[
-        styles.text,
-        base,
-        limit && limited(base, limit),
-        { color: colors[tone], textAlign: align },
+        kinds[kind],
+        tones[tone],
+        limit < FONT_FACTOR && limited(typography[kind], limit),
+        align && { textAlign: align },
         style,
       ]}
       {...props}
@@ -29,7 +28,14 @@ const Text = ({ kind = 'body', tone = 'text', align, growthLimit, style, ...prop
   );
 };
 
-// Lets one long word break in a browser, as it does on a phone.
-const styles = StyleSheet.create({ text: { minWidth: 0 } });
+// Made once, because a browser works out an inline style again at every render.
+const stylesOf = (table, styleOf) =>
+  StyleSheet.create(
+    Object.fromEntries(Object.entries(table).map(([name, value]) => [name, styleOf(value)])),
+  );
+
+// The width lets one long word break in a browser, as it does on a phone.
+const kinds = stylesOf(typography, base => ({ ...base, minWidth: 0 }));
+const tones = stylesOf(colors, color => ({ color }));
 
 export default Text;

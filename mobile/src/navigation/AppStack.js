@@ -1,6 +1,6 @@
 import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useEffect, useState } from 'react';
+import { memo, useEffect, useState } from 'react';
 import { useSelector } from 'react-redux';
 
 import { OfflineContext } from '../components/OfflineBanner';
@@ -14,9 +14,37 @@ import { linkingFrom } from './linking';
 import { screensOf, selectStage } from './screens';
 import { topScreenOnly } from './topScreenOnly';
 import { useLinks } from './useLinks';
-import { useNewReleases } from './useNewReleases';
+import { useWholeApp } from './useWholeApp';
 
 const Stack = createNativeStackNavigator();
+
+const StageScreens = memo(function StageScreens({ stage }) {
+  return (
+    <Stack.Navigator
+      UNSTABLE_router={topScreenOnly}
+      screenLayout={guardScreen}
+      screenOptions={{ headerShown: false }}
+    >
+      <Stack.Group navigationKey={stage}>
+        {screensOf(stage).map(({ name, component }) => (
+          <Stack.Screen
+            key={name}
+            name={name}
+            component={component}
+            // Another match is another screen, with nothing carried over from the last.
+            getId={({ params }) => params?.id}
+          />
+        ))}
+      </Stack.Group>
+    </Stack.Navigator>
+  );
+});
+
+// On its own, so that it starts after the first screen, and the outbox's changes render nothing else.
+const SyncLoop = () => {
+  useSyncLoop();
+  return null;
+};
 
 const AppStack = () => {
   const navigation = useNavigationContainerRef();
@@ -25,9 +53,8 @@ const AppStack = () => {
   const [linking] = useState(() => linkingFrom(screensOf(stage)[0].name));
   const [ready, setReady] = useState(false);
 
-  useSyncLoop();
   useLinks(navigation, ready);
-  useNewReleases(navigation);
+  useWholeApp(navigation, ready);
   useAnnouncement(offline && 'Offline');
 
   useEffect(() => {
@@ -48,24 +75,9 @@ const AppStack = () => {
         documentTitle={{ enabled: false }}
         onReady={() => setReady(true)}
       >
-        <Stack.Navigator
-          UNSTABLE_router={topScreenOnly}
-          screenLayout={guardScreen}
-          screenOptions={{ headerShown: false }}
-        >
-          <Stack.Group navigationKey={stage}>
-            {screensOf(stage).map(({ name, component }) => (
-              <Stack.Screen
-                key={name}
-                name={name}
-                component={component}
-                // Another match is another screen, with nothing carried over from the last.
-                getId={({ params }) => params?.id}
-              />
-            ))}
-          </Stack.Group>
-        </Stack.Navigator>
+        <StageScreens stage={stage} />
       </NavigationContainer>
+      {ready && <SyncLoop />}
     </OfflineContext>
   );
 };

@@ -1,27 +1,8 @@
 import { selectPlayerId, selectProfile } from '../data/session/sessionSlice';
-import ChangeEmailScreen from '../features/account/screens/ChangeEmailScreen';
-import ChangePasswordScreen from '../features/account/screens/ChangePasswordScreen';
-import ConfirmEmailScreen from '../features/account/screens/ConfirmEmailScreen';
-import DeleteAccountScreen from '../features/account/screens/DeleteAccountScreen';
 import ResetPasswordScreen from '../features/account/screens/ResetPasswordScreen';
 import SignInScreen from '../features/account/screens/SignInScreen';
-import BlockedScreen from '../features/blocks/screens/BlockedScreen';
-import ApproveManyScreen from '../features/confirmation/screens/ApproveManyScreen';
-import MatchDetailScreen from '../features/confirmation/screens/MatchDetailScreen';
-import ReviewCorrectionScreen from '../features/confirmation/screens/ReviewCorrectionScreen';
-import SettleTwinsScreen from '../features/confirmation/screens/SettleTwinsScreen';
-import SuggestCorrectionScreen from '../features/confirmation/screens/SuggestCorrectionScreen';
-import FeedbackScreen from '../features/feedback/screens/FeedbackScreen';
-import GuestsScreen from '../features/guests/screens/GuestsScreen';
-import ImportScreen from '../features/imports/screens/ImportScreen';
-import InboxScreen from '../features/inbox/screens/InboxScreen';
-import InvitationScreen from '../features/invitations/screens/InvitationScreen';
-import ProfileScreen from '../features/profile/screens/ProfileScreen';
-import EditMatchScreen from '../features/recording/screens/EditMatchScreen';
-import RecordMatchScreen from '../features/recording/screens/RecordMatchScreen';
 import PrivacyScreen from '../features/settings/screens/PrivacyScreen';
-import AddVenueScreen from '../features/venues/screens/AddVenueScreen';
-import CorrectVenueScreen from '../features/venues/screens/CorrectVenueScreen';
+import { laterScreen } from './laterScreen';
 import TabsNavigator from './TabsNavigator';
 
 // The stages of a sign-in at which a screen can be shown. A newcomer has no profile yet.
@@ -38,30 +19,30 @@ export const SCREENS = [
   screen('SignIn', SIGNED_OUT, 'sign-in', SignInScreen),
   screen('ResetPassword', SIGNED_OUT, 'reset-password', ResetPasswordScreen),
 
-  screen('ProfileSetup', NEWCOMER, 'welcome', ProfileScreen),
+  screen('ProfileSetup', NEWCOMER, 'welcome', laterScreen('Profile')),
 
   screen('Tabs', PLAYER, '', TabsNavigator),
-  screen('RecordMatch', PLAYER, 'record', RecordMatchScreen),
-  screen('MatchDetail', PLAYER, 'match/:id', MatchDetailScreen),
-  screen('EditMatch', PLAYER, 'match/:id/edit', EditMatchScreen),
-  screen('SuggestCorrection', PLAYER, 'match/:id/correct', SuggestCorrectionScreen),
-  screen('ReviewCorrection', PLAYER, 'match/:id/review', ReviewCorrectionScreen),
-  screen('ApproveMany', PLAYER, 'confirm', ApproveManyScreen),
-  screen('SettleTwins', PLAYER, 'recorded-by-both', SettleTwinsScreen),
-  screen('Inbox', PLAYER, 'inbox', InboxScreen),
-  screen('Import', PLAYER, 'import', ImportScreen),
-  screen('Guests', PLAYER, 'guests', GuestsScreen),
-  screen('Invitation', PLAYER, 'invite', InvitationScreen),
-  screen('EditProfile', PLAYER, 'profile', ProfileScreen),
-  screen('ConfirmEmail', PLAYER, 'confirm-email', ConfirmEmailScreen),
-  screen('ChangeEmail', PLAYER, 'change-email', ChangeEmailScreen),
-  screen('ChangePassword', PLAYER, 'change-password', ChangePasswordScreen),
-  screen('Blocked', PLAYER, 'blocked', BlockedScreen),
-  screen('Feedback', PLAYER, 'feedback', FeedbackScreen),
-  screen('CorrectVenue', PLAYER, 'venues/:id/correct', CorrectVenueScreen),
+  screen('RecordMatch', PLAYER, 'record', laterScreen('RecordMatch')),
+  screen('MatchDetail', PLAYER, 'match/:id', laterScreen('MatchDetail')),
+  screen('EditMatch', PLAYER, 'match/:id/edit', laterScreen('EditMatch')),
+  screen('SuggestCorrection', PLAYER, 'match/:id/correct', laterScreen('SuggestCorrection')),
+  screen('ReviewCorrection', PLAYER, 'match/:id/review', laterScreen('ReviewCorrection')),
+  screen('ApproveMany', PLAYER, 'confirm', laterScreen('ApproveMany')),
+  screen('SettleTwins', PLAYER, 'recorded-by-both', laterScreen('SettleTwins')),
+  screen('Inbox', PLAYER, 'inbox', laterScreen('Inbox')),
+  screen('Import', PLAYER, 'import', laterScreen('Import')),
+  screen('Guests', PLAYER, 'guests', laterScreen('Guests')),
+  screen('Invitation', PLAYER, 'invite', laterScreen('Invitation')),
+  screen('EditProfile', PLAYER, 'profile', laterScreen('Profile')),
+  screen('ConfirmEmail', PLAYER, 'confirm-email', laterScreen('ConfirmEmail')),
+  screen('ChangeEmail', PLAYER, 'change-email', laterScreen('ChangeEmail')),
+  screen('ChangePassword', PLAYER, 'change-password', laterScreen('ChangePassword')),
+  screen('Blocked', PLAYER, 'blocked', laterScreen('Blocked')),
+  screen('Feedback', PLAYER, 'feedback', laterScreen('Feedback')),
+  screen('CorrectVenue', PLAYER, 'venues/:id/correct', laterScreen('CorrectVenue')),
 
-  screen('AddVenue', SIGNED_IN, 'add-venue', AddVenueScreen),
-  screen('DeleteAccount', SIGNED_IN, 'delete-account', DeleteAccountScreen),
+  screen('AddVenue', SIGNED_IN, 'add-venue', laterScreen('AddVenue')),
+  screen('DeleteAccount', SIGNED_IN, 'delete-account', laterScreen('DeleteAccount')),
 
   screen('Privacy', ANYONE, 'privacy', PrivacyScreen),
 ];

@@ -6,6 +6,14 @@ const isInUse = () =>
   Boolean(document.querySelector('[role=dialog]')) ||
   [...document.querySelectorAll('input')].some(({ value }) => value);
 
+/** Reloads, if that would bring another release and lose nothing. Rejects with no signal. */
+export const leaveReplacedRelease = async () => {
+  const response = await fetch('/app/');
+  const ownScript = document.querySelector('script[type=module]').getAttribute('src');
+  const isReplaced = response.ok && !(await response.text()).includes(ownScript);
+  if (isReplaced && !isInUse()) window.location.reload();
+};
+
 /**
  * Keeps the app's files for opening offline, and looks for new releases. Once one has been
  * fetched, the page reloads at the first moment at which `mayRestart()`. Returns a way to stop.

@@ -25,6 +25,9 @@ const PARTS = {
   ],
 };
 
+// What a browser applies unasked. The app asks for no other letter forms.
+const DEFAULT_FEATURES = ['ccmp', 'kern', 'liga', 'locl', 'mark', 'mkmk'];
+
 const filesIn = async (folder, extension) =>
   (await readdir(join(MOBILE, folder), { recursive: true }))
     .filter(file => file.endsWith(extension))
@@ -38,7 +41,7 @@ const fontFace = async (path, part, ranges, display) => {
   const family = basename(path, '.ttf');
   const file = `${family}-${part}.woff2`;
   const text = ranges.flatMap(charactersIn).join('');
-  const options = { targetFormat: 'woff2', noHinting: true };
+  const options = { targetFormat: 'woff2', noHinting: true, keepFeatures: DEFAULT_FEATURES };
   await writeFile(join(OUTPUT, file), await subsetFont(await readFile(path), text, options));
   const covered = ranges.map(range => `U+${range.map(code => code.toString(16)).join('-')}`);
   return `@font-face { font-family: ${family}; font-display: ${display}; src: url(./${file}); unicode-range: ${covered} }`;

@@ -163,20 +163,23 @@ export const resultAt = (index, count) => {
 
 /**
  * A career of `count` matches that ends two days ago, against each of `opponents` in turn and at
- * each of `venues`; all are objects with an `id`. The two sides take turns to record. Every match is
- * approved, except every 20th of those that the player recorded. Returns the stored rows.
+ * each of `venues`; all are objects with an `id`. The two sides take turns to record, but never on one
+ * day, which would make twins. Every match is approved, except each 40th, which the player recorded.
+ * Returns the stored rows.
  */
 export const seedCareer = (db, { player, opponents, venues, count }) =>
   seedMatches(
     db,
     Array.from({ length: count }, (_, index) => {
       const rival = opponents[Math.floor(index / 2) % opponents.length];
-      const [recorder, opponent] = index % 2 === 0 ? [player, rival] : [rival, player];
+      const result = resultAt(index, count);
+      const isOwn = index % 2 === 0 || result.played_on === resultAt(index - 1, count).played_on;
+      const [recorder, opponent] = isOwn ? [player, rival] : [rival, player];
       return {
         recorder_id: recorder.id,
         opponent_id: opponent.id,
         venue_id: venues[index % venues.length].id,
-        ...resultAt(index, count),
+        ...result,
         status: index % 40 === 38 ? 'pending' : 'approved',
       };
     }),

@@ -22,7 +22,6 @@ import { formatNumber, joinDetails, matchCount } from '../../../utils/words';
 import ConfirmEmailOffer from '../../account/components/ConfirmEmailOffer';
 import AppliedFilters from '../../filters/components/AppliedFilters';
 import FilterButtons from '../../filters/components/FilterButtons';
-import FilterPicker from '../../filters/components/FilterPicker';
 import InboxBell from '../../inbox/components/InboxBell';
 import HeldNotices from '../../outbox/components/HeldNotices';
 import { selectTotals } from '../../statistics/statisticsSlice';
@@ -44,7 +43,8 @@ const selectSummary = state => {
   return played ? joinDetails(matchCount(played), `${formatNumber(wins)} won`) : null;
 };
 
-const HomeScreen = ({ navigation }) => {
+/** Is handed its `FilterPicker`, since searching needs tables that would slow the app's opening. */
+const HomeScreen = ({ navigation, FilterPicker }) => {
   const { id: me, display_name } = useSelector(selectProfile);
   const summary = useSelector(selectSummary);
   const matches = useSelector(selectListedMatches);
@@ -93,7 +93,7 @@ const HomeScreen = ({ navigation }) => {
         ref={list}
         data={matches}
         renderItem={renderMatch}
-        initialNumToRender={6}
+        initialNumToRender={5}
         maxToRenderPerBatch={6}
         windowSize={5}
         contentContainerStyle={[contentStyle, styles.content]}

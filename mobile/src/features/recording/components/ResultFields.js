@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
@@ -137,4 +137,5 @@ const styles = StyleSheet.create({
   threeAbreast: { flexBasis: '30%' },
 });
 
-export default ResultFields;
+// Saving renders its screen several times, and changes none of these.
+export default memo(ResultFields);
