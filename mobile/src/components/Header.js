@@ -1,4 +1,5 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -57,4 +58,4 @@ const styles = StyleSheet.create({
   indented: { marginLeft: spacing[12] },
 });
 
-export default Header;
+export default memo(Header);

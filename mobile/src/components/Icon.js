@@ -1,3 +1,5 @@
+import { memo } from 'react';
+
 import { IconGlyph } from '../services/iconFont';
 import { colors } from '../theme';
 
@@ -6,4 +8,4 @@ const Icon = ({ name, tone = 'muted', size = 24 }) => (
   <IconGlyph aria-hidden name={name} size={size} color={colors[tone]} />
 );
 
-export default Icon;
+export default memo(Icon);

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, Text as NativeText } from 'react-native';
 
 import { FONT_FACTOR } from '../services/textScale';
@@ -38,4 +39,4 @@ const stylesOf = (table, styleOf) =>
 const kinds = stylesOf(typography, base => ({ ...base, minWidth: 0 }));
 const tones = stylesOf(colors, color => ({ color }));
 
-export default Text;
+export default memo(Text);

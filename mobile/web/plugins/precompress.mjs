@@ -3,7 +3,10 @@ import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, gzip } from 'node:zlib';
 
-const ENCODERS = { br: promisify(brotliCompress), gz: promisify(gzip) };
+const ENCODERS = {
+  br: promisify(brotliCompress),
+  gz: bytes => promisify(gzip)(bytes, { level: 9 }),
+};
 
 const compress = async path => {
   const bytes = await readFile(path);

@@ -34,7 +34,14 @@ const EntryScreen = ({ form, consequence, disabledReason, actions, children, ...
         </ActionBar>
       }
     >
-      <ResultFields form={form} role={roleOf(entry, me)} />
+      <ResultFields
+        form={form}
+        role={roleOf(entry, me)}
+        opponentError={(errors.opponent_id ?? errors.guest_name)?.message}
+        scoreError={errors.score?.message}
+        venueError={errors.venue_id?.message}
+        dateError={errors.played_on?.message}
+      />
       {children}
     </Screen>
   );

@@ -1,5 +1,5 @@
 import { memo, useState } from 'react';
-import { useFormState, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
@@ -11,17 +11,14 @@ import Pill from '../../../components/Pill';
 import PillRow from '../../../components/PillRow';
 import Text from '../../../components/Text';
 import { selectPlayerId } from '../../../data/session/sessionSlice';
-import { taggedName } from '../../../data/timeline/rivals';
 import { useLargeText } from '../../../theme/useLargeText';
 import { formatNearDay } from '../../../utils/days';
 import OpponentSheet from '../../players/components/OpponentSheet';
-import { usePickableRivals } from '../../players/usePickableRivals';
 import VenueField from '../../venues/components/VenueField';
 import { opponentFields } from '../entry';
 import DateSheet from './DateSheet';
 import Matchup from './Matchup';
-
-const RECENT_RIVALS = 3;
+import RecentOpponents from './RecentOpponents';
 
 const USUAL_SCORES = [
   [3, 0],
@@ -36,11 +33,9 @@ const USUAL_SCORES = [
  * The four inputs of a match, from the side of whoever holds the phone. The form itself stays
  * recorder-first, as the server is. Only a recorder chooses the opponent.
  */
-const ResultFields = ({ form, role }) => {
+const ResultFields = ({ form, role, opponentError, scoreError, venueError, dateError }) => {
   const values = useWatch({ control: form.control });
-  const { errors } = useFormState({ control: form.control });
   const me = useSelector(selectPlayerId);
-  const recent = usePickableRivals().slice(0, RECENT_RIVALS);
   const largeText = useLargeText();
   const [sheet, setSheet] = useState(null);
 
@@ -66,8 +61,8 @@ const ResultFields = ({ form, role }) => {
         onScore={setScore}
         onPickRival={choosing ? () => setSheet('rival') : undefined}
       />
-      <FieldError message={(errors.opponent_id ?? errors.guest_name)?.message} />
-      <FieldError message={impossible ? SCORE_MESSAGE : errors.score?.message} />
+      <FieldError message={opponentError} />
+      <FieldError message={impossible ? SCORE_MESSAGE : scoreError} />
       <View>
         <Text kind="detail" tone="muted">
           Games won, not points. Yours first.
@@ -85,29 +80,20 @@ const ResultFields = ({ form, role }) => {
           ))}
         </PillRow>
       </View>
-      {choosing && recent.length > 0 && (
-        <PillRow title="Recent opponents">
-          {recent.map(rival => (
-            <Pill
-              key={rival.key}
-              text={taggedName(rival)}
-              selected={rival.key === chosenKey}
-              onPress={() => set(opponentFields(rival))}
-            />
-          ))}
-        </PillRow>
+      {choosing && (
+        <RecentOpponents chosenKey={chosenKey} onPick={rival => set(opponentFields(rival))} />
       )}
       <VenueField
         label="Venue"
         venue={values.venue}
-        error={errors.venue_id?.message}
+        error={venueError}
         onChange={venue => set({ venue, venue_id: venue.id })}
       />
       <PickerField
         icon="calendar"
         label="Date"
         value={formatNearDay(values.played_on)}
-        error={errors.played_on?.message}
+        error={dateError}
         onPress={() => setSheet('date')}
       />
       {choosing && (

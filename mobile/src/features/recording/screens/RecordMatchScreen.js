@@ -53,7 +53,7 @@ const RecordMatchScreen = ({ navigation }) => {
 
   const recordNewMeeting = (name, entry) =>
     sameDay.beforeSaving(entry, answer => {
-      form.setValue('id', entry.id);
+      if (form.getValues('id') !== entry.id) form.setValue('id', entry.id);
       record(name, { ...entry, ...answer });
     });
 
