@@ -16,6 +16,7 @@ import { sidesOf, venueLabel } from '../../../utils/matchText';
 import BlockPlayer from '../../blocks/components/BlockPlayer';
 import ReportPlayer from '../../feedback/components/ReportPlayer';
 import GuestNotices from '../../guests/components/GuestNotices';
+import JoinedGuestNotice from '../../guests/components/JoinedGuestNotice';
 import { shareMessage } from '../../guests/shareMessage';
 import { useAlertsRead } from '../../inbox/useAlertsRead';
 import { withMatch } from '../../matches/components/withMatch';
@@ -80,6 +81,7 @@ const MatchDetailScreen = ({ match, me }) => {
       {pair && !unseenChange && <TwinActions pair={pair} me={me} />}
       <MatchNotices match={match} me={me} />
       <GuestNotices match={match} me={me} />
+      {match.opponent_id === me && <JoinedGuestNotice playerId={rival.id} />}
       <Card title="Details">
         <DetailRow label="Date" value={formatWeekday(match.played_on)} />
         <DetailRow label="Venue" value={venueLabel(match.venue)} />

@@ -1,25 +1,18 @@
 import { useMemo, useState } from 'react';
 import { useSelector } from 'react-redux';
 
-import { fold } from '../../../../../rules/text';
 import ListStatus from '../../../components/ListStatus';
 import Row from '../../../components/Row';
 import SearchSheet from '../../../components/SearchSheet';
 import { matchCount } from '../../../utils/words';
 import { namedLike } from '../../players/namedLike';
+import { areAlike } from '../alikeNames';
 import { selectGuests } from '../guestList';
 
-const wordsOf = ({ display_name }) =>
-  display_name
-    .split(/[\s.,]+/)
-    .map(fold)
-    .filter(word => word.length > 1);
-
-/** The other guests, with those who share a word of the name first: Tom Reed for T. Reed. */
+/** The other guests, with those of a like name first. */
 const likeliestFirst = (guests, guest) => {
-  const words = wordsOf(guest);
   const others = guests.filter(({ key }) => key !== guest.key);
-  const alike = others.filter(other => wordsOf(other).some(word => words.includes(word)));
+  const alike = others.filter(other => areAlike(guest.display_name, other.display_name));
   return [...new Set([...alike, ...others])];
 };
 

@@ -8,6 +8,7 @@ import Text from '../../../components/Text';
 import { selectUnsentCount } from '../../../data/outbox/outboxSlice';
 import { spacing } from '../../../theme';
 import { matchCount, unsentCount } from '../../../utils/words';
+import JoinedGuestNotice from '../../guests/components/JoinedGuestNotice';
 import { twinsRoute } from '../../matches/answerRoute';
 import { selectCountedTwins } from '../statisticsSlice';
 
@@ -28,6 +29,7 @@ const CountingNotes = () => {
           style={[cardStyle, styles.twins]}
         />
       )}
+      <JoinedGuestNotice />
       {unsent > 0 && (
         <Text kind="detail" tone="muted">
           {`Not counted yet: ${unsentCount(unsent)}.`}
