@@ -4,6 +4,9 @@ import { selectPlayerId } from '../session/sessionSlice';
 import { selectWaiting } from './timeline';
 import { selectAllTwins } from './twins';
 
+/** Fewer results than this are quicker to approve one by one. */
+export const SMALLEST_BULK = 3;
+
 /** The results that wait for the player's approval, newest first. */
 export const selectResultsToConfirm = createSelector(
   [selectWaiting, selectPlayerId],

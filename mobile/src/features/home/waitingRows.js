@@ -2,14 +2,12 @@ import { createSelector } from '@reduxjs/toolkit';
 
 import { rivalKey, rivalOf } from '../../../../rules/matches';
 import { selectPlayerId } from '../../data/session/sessionSlice';
-import { selectApprovable } from '../../data/timeline/approvable';
+import { selectApprovable, SMALLEST_BULK } from '../../data/timeline/approvable';
 import { selectQuestions } from '../../data/timeline/questions';
 import { formatDay } from '../../utils/days';
 import { formatDaySpan } from '../../utils/daySpan';
 import { formatNumber, joinDetails } from '../../utils/words';
 import { answerRoute, twinsRoute } from '../matches/answerRoute';
-
-export const SMALLEST_BULK = 3;
 
 const some = (count, one, many = `${one}s`) =>
   count === 1 ? `a ${one}` : `${formatNumber(count)} ${many}`;

@@ -4,22 +4,24 @@ import { useDispatch } from 'react-redux';
 
 import { useSaving } from '../../data/requests/useSaving';
 import { toastShown } from '../../data/toasts/toastsSlice';
+import { goHome } from '../../utils/goHome';
 import { formatNumber, matchCount } from '../../utils/words';
-import { answerRoute } from '../matches/answerRoute';
+import { answerRoute, twinsRoute } from '../matches/answerRoute';
 import { acceptInvitation } from './invitationThunks';
 
 /** Accepts the opened invitation, and leads on to its results. `refusal` is the server's reason. */
-export const useAccepting = ({ token, preview, dead }, goHome) => {
+export const useAccepting = ({ token, preview, dead }) => {
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const { save, saving, unknown } = useSaving();
   const [refusal, setRefusal] = useState(null);
   const repeated = useRef(false);
 
-  const leadOn = ({ linked, remaining, inviter_id, waiting }) => {
-    if (waiting.length > 1) navigation.replace('ApproveMany', { playerId: inviter_id });
+  const leadOn = ({ linked, remaining, inviter_id, waiting, twins }) => {
+    if (twins.length > 0) navigation.replace(...twinsRoute(twins));
+    else if (waiting.length > 1) navigation.replace('ApproveMany', { playerId: inviter_id });
     else if (waiting.length === 1) navigation.replace(...answerRoute(waiting[0]));
-    else goHome();
+    else goHome(navigation);
 
     if (remaining > 0) {
       const rest = `${preview.inviter} can send the other ${formatNumber(remaining)} once you have answered.`;

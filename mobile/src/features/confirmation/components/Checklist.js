@@ -12,6 +12,7 @@ import Text from '../../../components/Text';
 import { useAnnouncement } from '../../../components/useAnnouncement';
 import { selectHistoryComplete } from '../../../data/history/historySlice';
 import { spacing } from '../../../theme';
+import { goHome } from '../../../utils/goHome';
 import { formatNumber, joinDetails } from '../../../utils/words';
 import HistoryLoading from '../../matches/components/HistoryLoading';
 import { useAnswering } from '../useAnswering';
@@ -51,7 +52,7 @@ const Checklist = ({ title, intro, empty, items, describe, standingOf, labelFor,
     if (!next.delete(id)) next.add(id);
     setUnticked(next);
   };
-  const home = () => navigation.popToTop();
+  const home = () => goHome(navigation);
 
   if (shown.length === 0) {
     return (
@@ -73,7 +74,11 @@ const Checklist = ({ title, intro, empty, items, describe, standingOf, labelFor,
 
   const header = (
     <View>
-      {open.length > 0 && <Text tone="muted">{intro}</Text>}
+      {rows.some(({ done }) => !done) && (
+        <Text tone="muted">
+          {summary && ticked.length === 0 ? 'Open a match to answer it by itself.' : intro}
+        </Text>
+      )}
       {arrivals.length > 0 && (
         <Button
           kind="link"

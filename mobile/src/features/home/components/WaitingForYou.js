@@ -8,11 +8,11 @@ import { cardStyle } from '../../../components/Card';
 import Row from '../../../components/Row';
 import Text from '../../../components/Text';
 import { filtersChanged, NO_FILTERS } from '../../../data/filters/filtersSlice';
-import { selectApprovable } from '../../../data/timeline/approvable';
+import { selectApprovable, SMALLEST_BULK } from '../../../data/timeline/approvable';
 import { selectQuestions } from '../../../data/timeline/questions';
 import { colors, spacing } from '../../../theme';
 import { formatNumber } from '../../../utils/words';
-import { selectMatchesInQuestion, selectWaitingRows, SMALLEST_BULK } from '../waitingRows';
+import { selectMatchesInQuestion, selectWaitingRows } from '../waitingRows';
 
 const ROWS_SHOWN = 3;
 

@@ -8,6 +8,7 @@ import Notice from '../../../components/Notice';
 import Screen from '../../../components/Screen';
 import Text from '../../../components/Text';
 import { selectOffline } from '../../../data/connection/connectionSlice';
+import { goHome } from '../../../utils/goHome';
 import { formatNumber, matchCount } from '../../../utils/words';
 import PastImports from './PastImports';
 
@@ -42,10 +43,7 @@ const ImportStart = ({ reading, imported, onChoose, onUndone }) => {
     <Screen title="Import" notice={notice}>
       {imported ? (
         <Notice tone="good" {...endingOf(imported)}>
-          <Button
-            label="See my matches"
-            onPress={() => navigation.popTo('Tabs', { screen: 'Home' })}
-          />
+          <Button label="See my matches" onPress={() => goHome(navigation)} />
           <Button
             kind="outline"
             label="See my guests"

@@ -13,6 +13,7 @@ import { selectHistory } from '../../../data/history/historySlice';
 import { useSaving } from '../../../data/requests/useSaving';
 import { selectPlayerId } from '../../../data/session/sessionSlice';
 import { useRefresh } from '../../../data/sync/useRefresh';
+import { selectApprovable, SMALLEST_BULK } from '../../../data/timeline/approvable';
 import { spacing } from '../../../theme';
 import { alertRows } from '../alertRows';
 import AlertCard from '../components/AlertCard';
@@ -27,6 +28,7 @@ const InboxScreen = ({ navigation }) => {
   const { alerts, unread, next, stale, loadOlder } = useAlertPages();
   const offline = useSelector(selectOffline);
   const stuck = useSelector(selectStuck);
+  const offersBulk = useSelector(selectApprovable).length >= SMALLEST_BULK;
   const refreshProps = useRefresh();
   const paging = useSaving({ failure: "Couldn't load — try again" });
   const [opened, setOpened] = useState([]);
@@ -72,9 +74,19 @@ const InboxScreen = ({ navigation }) => {
           { paddingBottom: insets.bottom + spacing[16] },
         ]}
         ListHeaderComponent={
-          unread > 1 && (
-            <Button kind="link" label="Mark all as read" onPress={() => dispatch(readAlerts())} />
-          )
+          <>
+            {offersBulk && (
+              <Button
+                kind="outline"
+                label="Approve several at once"
+                onPress={() => navigation.navigate('ApproveMany')}
+                style={styles.bulk}
+              />
+            )}
+            {unread > 1 && (
+              <Button kind="link" label="Mark all as read" onPress={() => dispatch(readAlerts())} />
+            )}
+          </>
         }
         ListEmptyComponent={nothing()}
         ListFooterComponent={
@@ -94,6 +106,6 @@ const InboxScreen = ({ navigation }) => {
   );
 };
 
-const styles = StyleSheet.create({ content: { gap: 0 } });
+const styles = StyleSheet.create({ content: { gap: 0 }, bulk: { marginBottom: spacing[8] } });
 
 export default InboxScreen;

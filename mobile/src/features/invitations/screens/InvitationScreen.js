@@ -12,6 +12,7 @@ import { useOpenedInvitation } from '../../../data/launch/useOpenedInvitation';
 import { saveProfile } from '../../../data/profile/profileThunks';
 import { useSaving } from '../../../data/requests/useSaving';
 import { selectProfile } from '../../../data/session/sessionSlice';
+import { goHome } from '../../../utils/goHome';
 import { DEAD_INVITATION, invitationText } from '../../../utils/invitationText';
 import { useAccepting } from '../useAccepting';
 
@@ -21,8 +22,7 @@ const InvitationScreen = ({ navigation }) => {
   const { token, preview, dead, remote } = useOpenedInvitation();
   const { save, saving } = useSaving();
   const isPrivate = profile.visibility === 'private';
-  const goHome = () => navigation.popTo('Tabs', { screen: 'Home' });
-  const { accept, accepting, unknown, refusal } = useAccepting({ token, preview, dead }, goHome);
+  const { accept, accepting, unknown, refusal } = useAccepting({ token, preview, dead });
 
   useEffect(
     () => navigation.addListener('beforeRemove', () => dispatch(linkClosed())),
@@ -39,7 +39,7 @@ const InvitationScreen = ({ navigation }) => {
           icon="link-variant-off"
           title={DEAD_INVITATION.title}
           message={`${DEAD_INVITATION.message} If you have already accepted it, look on Home.`}
-          action={{ label: 'Back to Home', onPress: goHome }}
+          action={{ label: 'Back to Home', onPress: () => goHome(navigation) }}
         />
       </Screen>
     );

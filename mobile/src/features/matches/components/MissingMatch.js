@@ -6,6 +6,7 @@ import EmptyState from '../../../components/EmptyState';
 import ListSkeleton from '../../../components/ListSkeleton';
 import { selectStuck } from '../../../data/connection/connectionSlice';
 import { syncHistory } from '../../../data/sync/historySync';
+import { goHome } from '../../../utils/goHome';
 
 /** A link can be newer than the phone's history, so a match is gone only once the server says so. */
 const MissingMatch = ({ wasShown }) => {
@@ -29,7 +30,7 @@ const MissingMatch = ({ wasShown }) => {
       icon="file-remove-outline"
       title="This match is no longer available"
       message="It was deleted, or now names another opponent."
-      action={{ label: 'Back to Home', onPress: () => navigation.popToTop() }}
+      action={{ label: 'Back to Home', onPress: () => goHome(navigation) }}
     />
   ) : (
     <EmptyState
