@@ -95,7 +95,7 @@ journey(
     await stans.tap('Accept invitation');
     await stans.offers('Approve');
 
-    await mayas.sees(/^Matches against “Jo” went to Stan Ger/);
+    await mayas.sees(/^Matches against your guest “Jo” went to Stan Ger/);
     await mayas.tap('Wrong person? Undo');
     await mayas.tap('Undo link');
     await mayas.sees('1 match taken back from Stan Ger.');

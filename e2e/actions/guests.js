@@ -40,7 +40,7 @@ export default {
     timesDone: await atGuest(scene),
     request: /^POST \/guests\/link/,
     send: ['Link', /^Tom Berg/, 'Link this match'],
-    done: /^1 match linked|^Matches against “Tom” went to/,
+    done: /^1 match linked|^Matches against your guest “Tom” went to/,
   }),
 
   'Undo a link': async scene => ({

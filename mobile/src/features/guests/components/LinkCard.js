@@ -38,7 +38,7 @@ const LinkCard = ({ link }) => {
   return (
     <Card title={invited ? 'Invitation accepted' : 'Linked'}>
       <Text>
-        {`Matches against “${guestName}” went to ${player.display_name} (${playerTag(player.id)}).`}
+        {`Matches against your guest “${guestName}” went to ${player.display_name} (${playerTag(player.id)}).`}
       </Text>
       <Text kind="detail" tone="muted">
         {joinDetails(

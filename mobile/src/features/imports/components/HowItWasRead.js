@@ -10,7 +10,7 @@ const venuesText = ({ places, withoutVenue }, choices) => {
   const unlisted = places.length - listed;
   return joinDetails(
     listed > 0 && `${formatNumber(listed)} from the shared list`,
-    unlisted > 0 && `${formatNumber(unlisted)} kept as written, unless you pick or add them`,
+    unlisted > 0 && `${formatNumber(unlisted)} kept as written`,
     withoutVenue > 0 &&
       `${matchCount(withoutVenue)} ${choices.fallback ? `put at ${choices.fallback.name}` : 'with no venue'}`,
   );

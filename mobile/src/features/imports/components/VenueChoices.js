@@ -55,7 +55,7 @@ const VenueChoices = ({ preview, choices, onChange, onDone }) => {
           suggestion={{ name: place.name, city: place.city }}
           country={place.country}
           venue={venueFor(place, choices)}
-          otherwise={`Keep "${place.name}" as written`}
+          otherwise={`Keep “${place.name}” as written`}
           onChange={venue =>
             onChange({ ...choices, venues: { ...choices.venues, [place.key]: venue } })
           }
