@@ -12,6 +12,7 @@ import { MIGRATIONS } from '../src/db/migrate.js';
 import { foundClub } from './support/club.js';
 import { failsWith, succeeds } from './support/command.js';
 import { dumpFiles, dumpTables, tableNames } from './support/dump.js';
+import { erasuresEnd } from './support/erasures.js';
 import { assertInvariants } from './support/invariants.js';
 import { clientFor, ok } from './support/players.js';
 import { seedCareer } from './support/seed.js';
@@ -183,6 +184,7 @@ describe('a restore', () => {
   test('refuses while a server runs, and discards no players unasked', async t => {
     const { site, server, file, ann, bob } = await backedUpClub(t);
     await ann.record(bob);
+    await erasuresEnd(site);
     const before = await site.inspect(dumpTables);
 
     await failsWith(site.run('restore', file, '--replace'), /in use/);

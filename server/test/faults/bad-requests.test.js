@@ -6,7 +6,6 @@ import fc from 'fast-check';
 
 import { readEpoch } from '../../src/db/epoch.js';
 import { readSettings } from '../../src/settings.js';
-import { succeeds } from '../support/command.js';
 import { assertInvariants } from '../support/invariants.js';
 import { createSite } from '../support/site.js';
 import { times } from '../support/suite.js';
@@ -83,5 +82,8 @@ onBothDatabases(`${BAD_REQUESTS} bad requests get no 5xx and no secret`, async (
   for (const status of [400, 401, 404, 409, 413, 422]) assert.ok(statuses[status] > 0, `${status}`);
   await strangers.assertUntouched();
   await site.inspect(assertInvariants);
-  await succeeds(server.stop());
+  // One kind of damage is a forwarded address, of which the operator is told once.
+  const { code, stderr } = await server.stop();
+  assert.match(stderr, /^.*TRUST_PROXY does not name.*\n$/);
+  assert.equal(code, 0);
 });
