@@ -116,6 +116,7 @@ journey('the opponent keeps every match and total, and nothing of the name', asy
   await moves.goBack(phone);
   await phone.tap('Statistics');
   await showsFigures(phone, totals);
+  await phone.tap('Stop filtering by Deleted player');
   await phone.offers('Deleted player: played 3, won 1, lost 2, drawn 0');
   await phone.tap('Settings');
   for (const format of [/^Export matches/, /^Export everything/]) {

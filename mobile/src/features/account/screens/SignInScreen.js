@@ -18,8 +18,8 @@ import { useSaving } from '../../../data/requests/useSaving';
 import { selectLastSignOut } from '../../../data/session/lastSignOutSlice';
 import { radius, spacing } from '../../../theme';
 import { useSchemaForm } from '../../../utils/useSchemaForm';
-import LinkNotice from '../components/LinkNotice';
 import EmailField from '../components/EmailField';
+import LinkNotice from '../components/LinkNotice';
 import PasswordField from '../components/PasswordField';
 import SignOutNotice from '../components/SignOutNotice';
 
