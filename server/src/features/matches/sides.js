@@ -32,12 +32,10 @@ export const rivalIdsOf = async (db, playerId) => {
 const currentSeq = column =>
   sql`coalesce((select seq from profiles where profiles.id = ${sql.ref(column)}), 0)`;
 
-/** Puts the matches that meet `condition` into the feeds of their players, who must be locked. */
-export const announceMatches = (trx, condition) =>
+/** Puts all of a player's matches into both players' feeds. Every rival must be locked. */
+export const announceMatchesOf = (trx, playerId) =>
   trx
     .updateTable('matches')
     .set({ recorder_seq: currentSeq('recorder_id'), opponent_seq: currentSeq('opponent_id') })
-    .where(condition)
+    .where(playedBy(playerId))
     .execute();
-
-export const announceMatchesOf = (trx, playerId) => announceMatches(trx, playedBy(playerId));
