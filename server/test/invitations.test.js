@@ -4,6 +4,7 @@ import { describe, test } from 'node:test';
 import { sql } from 'kysely';
 
 import { MAX_UNANSWERED } from '../../rules/actions.js';
+import { playerTag } from '../../rules/players.js';
 import { DAY, timestamp } from '../src/db/values.js';
 import { removeExpiredInvitations } from '../src/features/guests/invitations.js';
 import {
@@ -211,6 +212,7 @@ describe('invitations', () => {
       const scene = await setUp();
       const unused = await invite(scene.ann, 'T. Reed');
       await ok(accept(scene.tom, scene.token));
+      for (const match of await scene.tom.matches()) await scene.tom.approve(match);
       await ok(scene[leaver].delete('/account'));
 
       const rows = [await rowsOf('invitations'), await rowsOf('linked_matches')];
@@ -219,6 +221,21 @@ describe('invitations', () => {
       assert.equal((await preview(unused)).status, leaver === 'ann' ? 404 : 200);
     });
   }
+
+  test('what the wrong person accepted can be taken back after they have left', async () => {
+    const { ann, cy, token } = await setUp();
+    const phone = await openPhone(ann);
+    await ok(accept(cy, token));
+    await ok(cy.delete('/account'));
+
+    const [{ guest_name, unapproved }] = (await handoversOf(ann)).links;
+    assert.deepEqual([guest_name, unapproved], [`Former player ${playerTag(cy.id)}`, 2]);
+    assert.deepEqual(await ok(unlinkGuest(ann, guest_name, cy)), { unlinked: 2 });
+    await ok(ann.post('/guests/rename', { guest_name, new_name: 'Tom Reed' }));
+    assert.deepEqual(await opponentsOf(ann), ['T. Reed', 'Tom Reed', 'Tom Reed']);
+    await phone.assertCatchesUp();
+    await assertInvariants(server.db);
+  });
 
   test('no token reaches the log, even from a request that fails', async () => {
     const { tom, token } = await setUp();

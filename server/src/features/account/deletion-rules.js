@@ -4,6 +4,9 @@
 import { sql } from 'kysely';
 
 import { timestamp } from '../../db/values.js';
+import { selectBlockersOf } from '../../players/blocks.js';
+import { announceProfiles } from '../../players/news.js';
+import { eraseLinks } from '../guests/links.js';
 import { eraseImports } from '../imports/past-imports.js';
 import { announceMatchesOf, playedBy } from '../matches/sides.js';
 import { indexPlayerName } from '../profile/search.js';
@@ -79,14 +82,14 @@ export const DELETION_RULES = {
       .deleteFrom('invitations')
       .where(eb => eb.or({ sender_id: id, accepted_by: id }))
       .execute(),
-  linked_matches: (trx, { id }) =>
-    trx
-      .deleteFrom('linked_matches')
-      .where(eb => eb.or({ recorder_id: id, player_id: id }))
-      .execute(),
+  linked_matches: eraseLinks,
 
   feedback: erase('feedback', 'user_id'),
-  blocks: (trx, { id }) => trx.deleteFrom('blocks').where(isBlockOf(id)).execute(),
+  // A blocker's phones hold the player's name, until they are told to fetch their list again.
+  blocks: async (trx, { id }) => {
+    await announceProfiles(trx, selectBlockersOf(trx, id));
+    await trx.deleteFrom('blocks').where(isBlockOf(id)).execute();
+  },
   reset_codes: erase('reset_codes', 'player_id'),
   address_codes: async (trx, { id }) => {
     const codes = trx.deleteFrom('address_codes').where('player_id', '=', id).returning('email');

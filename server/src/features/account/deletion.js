@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 
+import { selectBlockersOf } from '../../players/blocks.js';
 import { withPlayersLocked } from '../../players/locks.js';
 import { playedBy, rivalIdsOf } from '../matches/sides.js';
 import { requireAccount } from './accounts.js';
@@ -37,6 +38,11 @@ const summaryOf = async (db, playerId) => {
 /** The player's account, with counts of what deleting it would erase and keep. */
 export const previewDeletion = (db, playerId) => db.longRead(lane => summaryOf(lane, playerId));
 
+const findAffected = async (db, playerId) => [
+  ...(await rivalIdsOf(db, playerId)),
+  ...(await selectBlockersOf(db, playerId).execute()).map(row => row.blocker_id),
+];
+
 /**
  * Deletes an account in one transaction, then erases its traces outside the tables. The account is
  * gone even if that second step fails, so such a failure is logged and left to housekeeping.
@@ -46,7 +52,7 @@ export const deleteAccount = async ({ db, eraser, log }, playerId) => {
     withPlayersLocked(
       lane,
       playerId,
-      trx => rivalIdsOf(trx, playerId),
+      trx => findAffected(trx, playerId),
       async ({ trx }) => applyDeletionRules(trx, await requireAccount(trx, playerId)),
     ),
   );

@@ -1,16 +1,17 @@
 // The part of a deletion that no transaction can hold. It runs only for deletions that have
 // committed, and stays on record until it is done, so a crash delays it but cannot lose it.
 
+import { IS_SEEN_BY_ALL, removeDeadRows } from '../../db/dead-rows.js';
 import { isSqlite } from '../../db/dialect.js';
 import { emptyWriteAheadLog, rewriteDatabase, sqliteBytes } from '../../db/stale-copies.js';
 import { MINUTE } from '../../db/values.js';
 import { removeMailOf } from '../../mail/transports.js';
 import { recordDeletedIds } from './deleted-ids.js';
 
-// Writers wait for a rewrite: a quarter of a second at this size, which each deletion can afford.
+// Writers wait for SQLite's rewrite: a quarter of a second at this size, which each deletion can afford.
 const SMALL_FILE_BYTES = 32 * 1024 * 1024;
 
-// A larger file waits for a pause in the deletions, so that they share one rewrite.
+// A larger file, or PostgreSQL, waits for a pause in the deletions, so that they share one rewrite.
 const PAUSE_MS = 3000;
 const MAX_GATHERING_MS = MINUTE;
 
@@ -21,12 +22,15 @@ const MAX_REST_MS = 10 * MINUTE;
 /** The time within which players are promised that their bytes are gone. */
 const PROMISED_MS = 15 * MINUTE;
 
-const isSmall = async db => (await sqliteBytes(db)) <= SMALL_FILE_BYTES;
+const isSmall = async db => isSqlite(db) && (await sqliteBytes(db)) <= SMALL_FILE_BYTES;
 
 const hasWaited = ms => erasure => performance.now() - erasure.noticedAt > ms;
 
-const pendingIds = async db =>
-  (await db.selectFrom('pending_erasures').select('player_id').execute()).map(row => row.player_id);
+const selectPending = db => db.selectFrom('pending_erasures').select('player_id');
+
+const idsFrom = async query => (await query.execute()).map(row => row.player_id);
+
+const pendingIds = db => idsFrom(selectPending(db));
 
 /** Lists the pending deletions for a later restore and removes their mail. Returns their ids. */
 export const eraseOutsideDatabase = async (db, settings, isDone = () => false) => {
@@ -38,7 +42,7 @@ export const eraseOutsideDatabase = async (db, settings, isDone = () => false) =
 
 /** `finish()` takes every pending erasure as far as it can go now, and is called until none is left. */
 export const createEraser = (database, settings) => {
-  // By player: `{ noticedAt, isOverwritten, isRewritten }`. After a crash every step is repeated.
+  // By player: `{ noticedAt, awaitsRewrite, isRewritten }`. After a crash every step is repeated.
   const erasures = new Map();
   let lastDeletionAt = 0;
   let restsUntil = 0;
@@ -49,30 +53,42 @@ export const createEraser = (database, settings) => {
     return hasPaused || waiting.some(hasWaited(MAX_GATHERING_MS)) || isSmall(db);
   };
 
-  const rewrite = async db => {
+  const thenRest = async (db, rewrite) => {
     const startedAt = performance.now();
     const rest = () => {
       const restMs = REST_PER_REWRITE * (performance.now() - startedAt);
       restsUntil = performance.now() + Math.min(restMs, MAX_REST_MS);
     };
-    const isLogEmpty = await rewriteDatabase(db).finally(rest);
+    const isComplete = await rewrite(db).finally(rest);
     if (await isSmall(db)) restsUntil = 0;
-    return isLogEmpty;
+    return isComplete;
   };
 
-  /** Returns the ids of those whose last bytes have gone. */
-  const removeStaleCopies = async db => {
-    // While a backup reads, a rewrite could free nothing and would only fill the disk.
-    if (!(await emptyWriteAheadLog(db))) return [];
+  const awaitRewrite = () => {
     for (const erasure of erasures.values()) {
       // Counted from here, a slow deletion is never taken for the pause that follows it.
-      if (!erasure.isOverwritten) lastDeletionAt = performance.now();
-      erasure.isOverwritten = true;
+      if (!erasure.awaitsRewrite) lastDeletionAt = performance.now();
+      erasure.awaitsRewrite = true;
     }
+  };
+
+  // Each of these two returns the ids of those whose last bytes have gone.
+  const eraseFromPostgres = async db => {
+    awaitRewrite();
+    if (!(await isRewriteDue(db, [...erasures.values()]))) return [];
+    const ready = await idsFrom(selectPending(db).where(IS_SEEN_BY_ALL));
+    const isDone = ready.length > 0 && (await thenRest(db, removeDeadRows));
+    return isDone ? ready.filter(id => erasures.has(id)) : [];
+  };
+
+  const eraseFromSqlite = async db => {
+    // While a backup reads, a rewrite could free nothing and would only fill the disk.
+    if (!(await emptyWriteAheadLog(db))) return [];
+    awaitRewrite();
 
     const waiting = [...erasures.values()].filter(({ isRewritten }) => !isRewritten);
     if (await isRewriteDue(db, waiting)) {
-      const isLogEmpty = await rewrite(db);
+      const isLogEmpty = await thenRest(db, rewriteDatabase);
       for (const erasure of waiting) erasure.isRewritten = true;
       if (!isLogEmpty) return [];
     }
@@ -80,10 +96,14 @@ export const createEraser = (database, settings) => {
   };
 
   const advance = async db => {
+    // Another process may have finished some.
+    const pending = new Set(await pendingIds(db));
+    for (const id of erasures.keys()) if (!pending.has(id)) erasures.delete(id);
+
     for (const id of await eraseOutsideDatabase(db, settings, each => erasures.has(each))) {
       erasures.set(id, { noticedAt: performance.now() });
     }
-    const finished = isSqlite(db) ? await removeStaleCopies(db) : [...erasures.keys()];
+    const finished = await (isSqlite(db) ? eraseFromSqlite : eraseFromPostgres)(db);
     if (finished.length === 0) return;
     await db.transaction().execute(async trx => {
       for (const id of finished) {
@@ -95,7 +115,7 @@ export const createEraser = (database, settings) => {
 
   const canAdvance = async () => {
     const pending = (await pendingIds(database)).map(id => erasures.get(id));
-    const onlyAwaitsRewrite = erasure => erasure?.isOverwritten && !erasure.isRewritten;
+    const onlyAwaitsRewrite = erasure => erasure?.awaitsRewrite && !erasure.isRewritten;
     return !pending.every(onlyAwaitsRewrite) || isRewriteDue(database, pending);
   };
 
