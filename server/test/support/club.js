@@ -1,3 +1,4 @@
+import { upload } from '../imports/files.js';
 import { clientFor, ok, signUpPlayer } from './players.js';
 
 /**
@@ -25,7 +26,7 @@ export const foundClub = async url => {
   await ok(cy.post('/invitations/accept', invitation));
   await cy.correct(await ann.edit(await ann.match(invited), { played_on: '2024-05-05' }));
   await ann.decline(await cy.record(ann));
-  await bob.record('Uncle Ray', { played_on: '1979-02-28' });
+  await ok(upload(url, bob, 'Date,Opponent,Score,Venue\n1979-02-28,Uncle Ray,3-1,The Barn'));
   await ok(bob.post('/invitations', { guest_name: 'Uncle Ray' }));
   await ok(ann.delete(`/matches/${(await ann.record(bob)).id}`));
   await ann.approve(await gone.record(ann));
