@@ -1,7 +1,7 @@
 import { MINUTE, timestamp } from '../db/values.js';
 import { whenRefused } from '../http/refusal.js';
 import { withAccountLocked } from '../players/locks.js';
-import { everySecond } from './every-second.js';
+import { everySecond } from '../utils/repeat.js';
 import { claimMail, dueMail, postponeMail, removeMail } from './queue.js';
 import { folderTransport, isBounce, smtpTransport } from './transports.js';
 

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 
-import { canonicalEmail } from '../../email-address.js';
+import { canonicalEmail } from '../../utils/email-address.js';
 import { isSqlite } from '../dialect.js';
 
 const statements = text => [

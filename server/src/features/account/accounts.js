@@ -3,8 +3,8 @@ import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 
 import { timestamp } from '../../db/values.js';
-import { canonicalEmail } from '../../email-address.js';
 import { Refusal } from '../../http/refusal.js';
+import { canonicalEmail } from '../../utils/email-address.js';
 
 const UNIQUE_VIOLATIONS = ['23505', 'SQLITE_CONSTRAINT_UNIQUE'];
 

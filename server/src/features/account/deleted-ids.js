@@ -5,7 +5,7 @@ import { existsSync } from 'node:fs';
 import { appendFile, readFile } from 'node:fs/promises';
 
 import { isId } from '../../../../rules/fields.js';
-import { syncToDisk } from '../../disk.js';
+import { syncToDisk } from '../../utils/disk.js';
 
 export const recordDeletedIds = async (path, ids) => {
   // Starting on a new line keeps these clear of one that a full disk tore.

@@ -9,11 +9,11 @@ import {
   signUpSchema,
 } from '../../../../rules/schemas/account.js';
 import { validate } from '../../../../rules/schemas/validate.js';
-import { canonicalEmail } from '../../email-address.js';
 import { networkOf, perHour } from '../../http/limits.js';
 import { invalid } from '../../http/refusal.js';
 import { revokeToken } from '../../http/tokens.js';
 import { withAccountLocked } from '../../players/locks.js';
+import { canonicalEmail } from '../../utils/email-address.js';
 import { confirmAddress, requestAddressChange, requestConfirmation } from './address.js';
 import { changePassword } from './credentials.js';
 import { deleteAccount, previewDeletion } from './deletion.js';

@@ -2,8 +2,8 @@ import { sql } from 'kysely';
 
 import { MAX_PLAYERS_FOUND } from '../../../../rules/players.js';
 import { searchKey, searchText } from '../../../../rules/search.js';
+import { hasEveryWord, hasExactName, nameIndex, startsWith } from '../../db/name-index.js';
 import { prepared } from '../../db/prepared.js';
-import { hasEveryWord, hasExactName, nameIndex, startsWith } from '../../name-index.js';
 
 export const playerIndex = nameIndex('profiles', 'player_fragments');
 

@@ -5,9 +5,9 @@ import { sql } from 'kysely';
 import { prepared } from '../../db/prepared.js';
 import { DAY, MINUTE, timestamp } from '../../db/values.js';
 import { whenRefused } from '../../http/refusal.js';
-import { everySecond } from '../../mail/every-second.js';
 import { queueMail } from '../../mail/queue.js';
 import { withAccountLocked } from '../../players/locks.js';
+import { everySecond } from '../../utils/repeat.js';
 import { fromWaitingAlerts, GETS_REMINDERS } from './waiting.js';
 
 const MAX_PER_DAY = 3;
