@@ -2,13 +2,21 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { clientFor, signUpPlayer } from '../../../server/test/support/players';
 import { device } from '../device';
-import { comeBack, control, launch, launchAs, see, signIn, tap } from '../support/screens';
-import { serverForFile } from '../support/server';
+import {
+  comeBack,
+  control,
+  launch,
+  launchAs,
+  see,
+  serverForApp,
+  signIn,
+  tap,
+} from '../support/screens';
 
 const UNREADABLE = 'Your sign-in cannot be read just now';
 const MATCH = /^You beat Uncle Ray 3-1/;
 
-const server = serverForFile();
+const server = serverForApp();
 let ana;
 
 const storedToken = () => [...device.keychain.values()][0].password.split(' ').at(-1);

@@ -88,7 +88,9 @@ export const resetPassword = entering('reset', 'bad_code');
 /** Leaves only the ids of new matches, to be deleted in case a send of one did arrive. */
 const emptyOutbox = async tools => {
   const state = tools.getState();
-  const unsent = selectOutbox(state).filter(({ kind }) => kind === 'match' || kind === 'venue');
+  const unsent = selectOutbox(state).filter(({ kind }) =>
+    ['match', 'venue', 'feedback'].includes(kind),
+  );
   const stored = new Set(selectHistory(state).map(({ id }) => id));
   const deletions = unsent
     .filter(({ id, kind }) => kind === 'match' && !stored.has(id))

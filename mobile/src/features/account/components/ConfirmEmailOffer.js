@@ -11,15 +11,17 @@ import {
   selectEmailOfferDismissed,
   selectProfile,
 } from '../../../data/session/sessionSlice';
+import { selectQuestions } from '../../../data/timeline/questions';
 import { spacing } from '../../../theme';
 
 // A profile that release 0.1.0 stored does not say either way, until it is next fetched.
 const selectIsDue = state =>
   selectProfile(state)?.email_confirmed === false &&
   selectHistory(state).length > 0 &&
-  !selectEmailOfferDismissed(state);
+  !selectEmailOfferDismissed(state) &&
+  selectQuestions(state).length === 0;
 
-/** Offers to confirm the address once there is a first match, and so something worth keeping. */
+/** Offers to confirm the address once there is a first match, while nothing else asks for an answer. */
 const ConfirmEmailOffer = () => {
   const dispatch = useDispatch();
   const navigation = useNavigation();

@@ -45,7 +45,7 @@ const ChangeEmailScreen = () => {
       <Text tone="muted">
         {awaitsCode
           ? `Your address changes to ${newEmail} once you enter its code.`
-          : `You sign in as ${oldEmail}. A new address needs the code that is sent to it.`}
+          : `You sign in as ${oldEmail}. The new address gets a code, to check that it is yours.`}
       </Text>
       {awaitsCode ? (
         <EmailCodeForm
