@@ -22,11 +22,14 @@ journey('a guest who turns up as a player is linked, and each match counts once'
   await recordAll(ray, tom);
   await tom.record('Old Bob', { played_on: DAYS[0], ...LOST });
   const phone = await scene.phoneOf(tom);
+  await phone.sees('Waiting for you');
+  await phone.lacks(/^Confirm your e-mail/);
   await phone.tap(/^Inbox, /);
   await phone.sees('Mark all as read');
   for (const name of ['Approve several at once', 'Approve 3 results', 'Back to Home']) {
     await phone.tap(name);
   }
+  await phone.offers(/^Confirm your e-mail/);
   await phone.tap('Statistics');
   await showsFigures(phone, { 'Matches played': 4 });
   await phone.lacks('Link them');

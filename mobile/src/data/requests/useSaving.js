@@ -7,8 +7,6 @@ import { toastShown } from '../toasts/toastsSlice';
 import { failureText, OWN_MESSAGE_AT, SAFE_TO_REPEAT, WENT_THROUGH } from './failureText';
 import { reportBug } from './reportBug';
 
-export { SAVE_FAILED } from './failureText';
-
 /** Returns whether the error belongs to one field. */
 const showInForm = (form, error) => {
   if (error.unknown) form.setError('root', { message: SAFE_TO_REPEAT });

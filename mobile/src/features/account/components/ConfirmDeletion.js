@@ -8,7 +8,8 @@ import Text from '../../../components/Text';
 import TextField from '../../../components/TextField';
 import { deleteAccount } from '../../../data/account/accountThunks';
 import { selectOffline } from '../../../data/connection/connectionSlice';
-import { SAVE_FAILED, useSaving } from '../../../data/requests/useSaving';
+import { SAVE_FAILED } from '../../../data/requests/failureText';
+import { useSaving } from '../../../data/requests/useSaving';
 
 const WORD = 'DELETE';
 

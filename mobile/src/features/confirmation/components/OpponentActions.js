@@ -46,7 +46,6 @@ const OpponentActions = ({ match, me, secondary }) => {
 
   return (
     <ActionBar sentence={!secondary && sentence(canApprove && `${result}. ${consequence}`)}>
-      {(declined || correction) && !secondary && <NextWaiting match={match} me={me} />}
       {canApprove && (
         <Button
           {...stateOf('approve')}
@@ -71,6 +70,7 @@ const OpponentActions = ({ match, me, secondary }) => {
           onPress={() => answer('withdraw', withdrawCorrection({ matchId: id, id: correction.id }))}
         />
       )}
+      {(declined || correction) && !secondary && <NextWaiting match={match} me={me} />}
       {declined ? (
         <Button
           {...stateOf('undo')}

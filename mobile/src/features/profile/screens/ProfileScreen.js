@@ -16,6 +16,7 @@ import { useSuggestedProfile } from '../../../data/launch/useSuggestedProfile';
 import { saveProfile } from '../../../data/profile/profileThunks';
 import { useSaving } from '../../../data/requests/useSaving';
 import { selectProfile } from '../../../data/session/sessionSlice';
+import { goHome } from '../../../utils/goHome';
 import { useSchemaForm } from '../../../utils/useSchemaForm';
 import VenueField from '../../venues/components/VenueField';
 import VisibilityChoice from '../components/VisibilityChoice';
@@ -61,7 +62,7 @@ const ProfileScreen = ({ navigation, route }) => {
     save(async () => {
       await dispatch(saveProfile(changesTo(profile, values))).unwrap();
       // A newcomer is moved on by having a profile.
-      if (!settingUp) leave(() => navigation.popTo('Tabs', { screen: 'Home' }));
+      if (!settingUp) leave(() => goHome(navigation));
     }),
   );
 
