@@ -85,7 +85,8 @@ journey(
 
     await moves.goBack(phone);
     await moves.deleteAccount(phone);
-    assert.deepEqual(await tracesOn(phone, ['Maya', 'Tom Berg', maya.id, maya.email]), []);
+    const markers = ['Maya', 'Tom Berg', maya.id, maya.email];
+    await eventually(async () => assert.deepEqual(await tracesOn(phone, markers), []));
     const cached = await phone.page.evaluate(cachedPaths);
     assert.deepEqual(cached.filter(path => !path.startsWith('/app/assets/')).sort(), [
       '/app/index.html',
