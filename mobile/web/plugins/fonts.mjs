@@ -12,6 +12,7 @@ const ICONS = dirname(
   ),
 );
 const GLYPH_MAP = 'glyphmaps/MaterialDesignIcons.json';
+const SPACE = 0x20;
 
 // A browser fetches the second part of a font only for a name that needs it.
 const PARTS = {
@@ -65,7 +66,8 @@ export const fonts = () => ({
   buildStart: async () => {
     await mkdir(OUTPUT, { recursive: true });
     const icons = await iconsInUse();
-    const glyphs = Object.values(icons).map(code => [code, code]);
+    // A line takes its height from the first font that covers a space. Another's would lift icons.
+    const glyphs = [SPACE, ...Object.values(icons)].map(code => [code, code]);
     const rules = [
       await fontFace(join(ICONS, 'fonts/MaterialDesignIcons.ttf'), 'used', glyphs, 'block'),
     ];
