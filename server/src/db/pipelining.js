@@ -2,18 +2,18 @@
 // are sent through here go straight to its connection, in the order in which they were started.
 
 const connections = new WeakMap();
-const inTransaction = new WeakSet();
+const ended = new WeakSet();
 
-/** `driver`, with its open transactions known to `sendWithin`. */
+/** `driver`, with the ends of its transactions known to `sendWithin`. */
 export const trackingTransactions = driver => {
   const ending = step => connection => {
-    inTransaction.delete(connection);
+    ended.add(connection);
     return driver[step](connection);
   };
   return {
     ...driver,
     beginTransaction: (connection, settings) => {
-      inTransaction.add(connection);
+      ended.delete(connection);
       return driver.beginTransaction(connection, settings);
     },
     commitTransaction: ending('commitTransaction'),
@@ -27,7 +27,7 @@ export const sendWithin = (trx, query) => {
     connections.set(trx, finding);
   }
   return connections.get(trx).then(connection => {
-    if (!inTransaction.has(connection)) throw new Error('The transaction has already ended.');
+    if (ended.has(connection)) throw new Error('The transaction has already ended.');
     return connection.executeQuery(query);
   });
 };
