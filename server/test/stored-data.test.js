@@ -58,9 +58,12 @@ for (const release of RELEASES) {
       const clients = [];
       for (const { email, password, token: oldToken, sync, replies } of players) {
         const signIn = () => ok(clientFor(url).post('/auth/signin', { email, password }));
-        // A restore into an empty database revokes every token.
+        // A restore into an empty database revokes every token and invitation.
         const token = isRestored ? (await signIn()).token : oldToken;
-        if (isRestored) delete replies['/account/export'].devices;
+        if (isRestored) {
+          delete replies['/account/export'].devices;
+          replies['/account/export'].invitations = [];
+        }
         const phone = clientFor(url, token);
         for (const [path, reply] of Object.entries(replies)) {
           assert.deepEqual(cutTo(reply, await ok(phone.get(path))), reply, path);
