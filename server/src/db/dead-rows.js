@@ -3,8 +3,8 @@
 
 import { sql } from 'kysely';
 
-// About a second's wait. A larger table is vacuumed in place, and new rows overwrite the old.
-const MAX_REWRITTEN_BYTES = 128 * 1024 * 1024;
+// Requests could time out behind a larger one. It is vacuumed in place, for new rows to overwrite.
+const MAX_REWRITTEN_BYTES = 64 * 1024 * 1024;
 // Requests queue behind a rewrite that waits for its lock, so it soon gives way.
 const LOCK_PATIENCE_MS = 250;
 
