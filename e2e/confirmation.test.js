@@ -104,6 +104,8 @@ journey('an edit that arrives while the opponent looks is shown before Approve',
 journey('approving a version that was just edited is refused, and never retried', async scene => {
   const { maya, match, toms } = await tomLooking(scene);
   const releasePolls = await holdRequests(toms, POLLS);
+  // Ends the request that the server is already holding.
+  await toms.refresh();
   const writes = watchWrites(toms);
   await maya.edit(match, { played_on: '2024-05-03' });
   const refused = toms.page.waitForResponse(response => response.status() === 409);
