@@ -56,6 +56,8 @@ journey(
     await phone.tap('René Müller, Not on the app · 7 matches together');
     await phone.sees('Showing 7 matches');
     await phone.tap('Statistics');
+    await showsFigures(phone, { 'Matches played': 7, Wins: 4 });
+    await phone.tap('Stop filtering by René Müller');
     await showsFigures(phone, { 'Matches played': 20, Wins: 12, Losses: 8 });
     await phone.sees('Jan 1985 – Dec 1985');
     await phone.sees('20 matches in these twelve months');
