@@ -19,7 +19,7 @@ export const SCREENS = [
   screen('SignIn', SIGNED_OUT, 'sign-in', SignInScreen),
   screen('ResetPassword', SIGNED_OUT, 'reset-password', ResetPasswordScreen),
 
-  screen('ProfileSetup', NEWCOMER, 'welcome', laterScreen('Profile')),
+  screen('ProfileSetup', NEWCOMER, 'welcome', laterScreen('Profile', { root: true })),
 
   screen('Tabs', PLAYER, '', TabsNavigator),
   screen('RecordMatch', PLAYER, 'record', laterScreen('RecordMatch')),
