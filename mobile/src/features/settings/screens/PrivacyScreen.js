@@ -6,7 +6,7 @@ import ContactCard from '../../feedback/components/ContactCard';
 
 const SECTIONS = {
   'What is stored': [
-    'Your e-mail address, a scrambled form of your password, your profile, and your matches, corrections, alerts, invitations, blocks and feedback. This phone keeps a copy of your matches until you sign out, and unsent ones until you send or discard them.',
+    'Your e-mail address, a scrambled form of your password, your profile, and your matches, corrections, alerts, invitations, blocks and feedback. This phone keeps a copy of your matches until you sign out, and unsent ones until you send or discard them. It keeps unsent feedback until that is sent.',
     'Your location is sent only to sort venues, and is not kept. A venue gets coordinates only if you say that you are there.',
     'A file that you import is read by the server and is not kept. Only you see its matches until you link them to a player, and its venues are listed only if you add them.',
   ],
