@@ -5,6 +5,7 @@ const UNCOMPILED = [
   '@react-navigation',
   '@reduxjs',
   '@sentry',
+  'csv-stringify',
   'gifted-charts-core',
   'immer',
   'react-native',

@@ -1,5 +1,8 @@
 // A player's matches as a spreadsheet. The server writes the file, and a phone adds its unsent ones.
 
+// The entry that needs nothing of Node's, so it runs on a phone too.
+import { stringify } from 'csv-stringify/browser/esm/sync';
+
 import { isDeclinedBy, rivalOf, roleOf, scoreFor, statusLabel } from './matches.js';
 
 const declinedBy = (match, role) => {
@@ -24,28 +27,21 @@ const COLUMNS = {
   declined_by: ({ match, role }) => declinedBy(match, role),
 };
 
-// A spreadsheet would run a cell that starts like this.
-const FORMULA = /^[=+\-@＝＋－＠\t\r]/;
-// Many countries' spreadsheets split at semicolons.
-const NEEDS_QUOTES = /[",;\r\n]/;
-
-const cellOf = value => {
-  const text = String(value ?? '').replace(FORMULA, "'$&");
-  return NEEDS_QUOTES.test(text) ? `"${text.replace(/"/g, '""')}"` : text;
-};
-
-const lineOf = values => `${values.map(cellOf).join(',')}\r\n`;
+// Semicolons are quoted too, since many countries' spreadsheets split at them.
+const OPTIONS = { escape_formulas: true, quoted_match: /[;\r\n]/, record_delimiter: 'windows' };
 
 /** What makes Excel read accents as UTF-8. */
 export const BYTE_ORDER_MARK = '\uFEFF';
 
-export const CSV_HEAD = BYTE_ORDER_MARK + lineOf(Object.keys(COLUMNS));
+export const CSV_HEAD = BYTE_ORDER_MARK + stringify([Object.keys(COLUMNS)], OPTIONS);
 
-export const csvLines = (matches, playerId) =>
-  matches
-    .map(match => {
-      const role = roleOf(match, playerId);
-      const view = { match, playerId, role, score: scoreFor(role, match) };
-      return lineOf(Object.values(COLUMNS).map(valueOf => valueOf(view)));
-    })
-    .join('');
+const rowOf = (match, playerId) => {
+  const role = roleOf(match, playerId);
+  const view = { match, playerId, role, score: scoreFor(role, match) };
+  return Object.values(COLUMNS).map(valueOf => valueOf(view));
+};
+
+export const csvLines = (matches, playerId) => {
+  const rows = matches.map(match => rowOf(match, playerId));
+  return stringify(rows, OPTIONS);
+};
