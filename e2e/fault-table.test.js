@@ -66,7 +66,9 @@ const workThrough = async (t, browser) => {
       if (phone) await phone.open();
       else phone = await openPhone(browser, server.url);
       await t.test(next.name, sub => tryCase(sub, { phone, server }, next));
-      await phone.wipe();
+      // A tap that is still waiting for its button would land in the next case.
+      if (phone.mayStillTap) phone = await phone.close();
+      else await phone.wipe();
     } finally {
       await server.close();
     }

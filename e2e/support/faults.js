@@ -87,7 +87,10 @@ const finish = async (phone, action) => {
   });
   if (!offered) return;
   // The feed may settle it just as the player reaches for the button.
-  const sending = sendAndSettle(phone, action).catch(() => {});
+  phone.mayStillTap = true;
+  const sending = sendAndSettle(phone, action)
+    .catch(() => {})
+    .finally(() => (phone.mayStillTap = false));
   await eventually(async () => assert.ok(await saysDone(phone, action), 'It never ends.'));
   await Promise.race([sending, assertDoneOnce(phone, action)]);
 };
