@@ -15,7 +15,7 @@ export const offline = () =>
   VitePWA({
     // services/releases.web.js registers it.
     injectRegister: false,
-    // With no closing slash, since Home's address has none.
+    // With no closing slash, so that /app, as people type it, opens offline too.
     scope: '/app',
     manifest: {
       name: 'Squash Match Record',
