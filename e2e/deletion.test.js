@@ -104,7 +104,8 @@ journey('the opponent keeps every match and total, and nothing of the name', asy
   await phone.tap(/^Inbox/);
   await phone.tap(/^Correction suggested, Deleted player suggested/);
   await phone.sees(/suggested by Deleted player/);
-  await isNameless();
+  // A hidden tab catches up a moment later.
+  await eventually(isNameless);
   await moves.goBack(phone);
   await moves.goBack(phone);
 
