@@ -24,10 +24,11 @@ const withMailbox = async () => {
 
 const askForCode = async (phone, email) => {
   await moves.switchTo(phone, 'Sign in');
-  await phone.tap('Reset password');
   await phone.type('E-mail', email);
+  await phone.tap('Reset password');
   await phone.tap('Send code');
   await phone.sees(CODE_SENT);
+  assert.match(phone.page.url(), /\/reset-password$/);
 };
 
 const enterCode = async (phone, code) => {

@@ -5,6 +5,8 @@ import { SCREENS } from './screens';
 
 const PATHS = {
   ...Object.fromEntries(SCREENS.map(({ name, path }) => [name, path])),
+  // What was typed at Sign-in stays out of the browser's history.
+  ResetPassword: { path: 'reset-password', stringify: { email: () => undefined } },
   Tabs: {
     path: '',
     screens: {

@@ -21,12 +21,12 @@ import { useCodeRequests } from '../useCodeRequests';
 // The server does not say whether it sent a mail, since that would show who has an account.
 const WHERE_TO_LOOK = `If this address has an account, use the newest ${CODE_DIGITS}-digit code in its mailbox. A code works for ${CODE_MINUTES} minutes. After many requests, a new one is sent only once the last is running out.`;
 
-const ResetPasswordScreen = () => {
+const ResetPasswordScreen = ({ route }) => {
   const dispatch = useDispatch();
   const { ask, requests } = useCodeRequests();
   const [hasCode, setHasCode] = useState(false);
   const form = useSchemaForm(hasCode ? resetSchema : resetRequestSchema, {
-    email: '',
+    email: route.params?.email ?? '',
     code: '',
     password: '',
   });

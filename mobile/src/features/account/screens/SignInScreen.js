@@ -87,7 +87,7 @@ const SignInScreen = ({ navigation }) => {
           <Button
             kind="link"
             label="Reset password"
-            onPress={() => navigation.navigate('ResetPassword')}
+            onPress={() => navigation.navigate('ResetPassword', { email: form.getValues('email') })}
           />
         )}
       </Card>
