@@ -30,11 +30,19 @@ const savePicture = async ({ page }, name) => {
   await page.setViewportSize(viewport);
 };
 
+const startingPhone = async (scene, player, settings) => {
+  const phone = await scene.newPhone(settings);
+  if (player) await submitSignIn(phone, await player(scene));
+  return phone;
+};
+
 for (const [walk, { player, stops }] of Object.entries(WALKS)) {
   journey(`every screen is accessible: ${walk}`, async scene => {
-    const phones = [await scene.newPhone(), await scene.newPhone(LARGE_TEXT)];
-    const account = await player?.(scene);
-    if (account) await Promise.all(phones.map(phone => submitSignIn(phone, account)));
+    // On one server, what one phone does would reach the other before it took the same step.
+    const phones = await Promise.all([
+      startingPhone(scene, player),
+      startingPhone(await scene.newScene(), player, LARGE_TEXT),
+    ]);
 
     const faults = [];
     for (const [stop, step] of Object.entries(stops)) {

@@ -265,11 +265,13 @@ journey("the browser's Back and reload keep the player's place and typing", asyn
   await mayas.tap('Save');
   await moves.atMatch(mayas);
 
+  await mayas.page.waitForURL(/\/match\/[^/]+$/);
   await mayas.page.reload();
   await showsFigures(mayas, { 'Maya Lind (you)': 3, 'Tom Berg': 2 });
   await mayas.page.goBack();
   await listsMatches(mayas, [/3-2/, /3-1/]);
   await mayas.tap('Statistics');
+  await mayas.page.waitForURL(/\/statistics$/);
   await mayas.page.reload();
   await showsFigures(mayas, { 'Matches played': 2 });
   assert.equal((await ok(tom.get('/alerts'))).unread, 1);

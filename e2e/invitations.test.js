@@ -74,6 +74,8 @@ journey('an invitation survives a reload at every step', async scene => {
   await phone.tap('Save profile');
   await reloadAt(() => phone.offers('Accept invitation'));
   await phone.tap('Accept invitation');
+  // The address bar follows a moment after the screen.
+  await phone.page.waitForURL(/\/match\//);
   await reloadAt(() => phone.offers('Approve'));
 });
 

@@ -116,7 +116,7 @@ const inspect = async phone => {
   const { faults, texts, covered } = await phone.page.evaluate(measure, SMALLEST_TARGET);
   // Some buttons are covered for a moment on purpose, against a double tap.
   for (const name of covered) {
-    const trial = phone.control(name).last().click({ trial: true });
+    const trial = phone.control(name).or(phone.field(name)).last().click({ trial: true });
     await trial.catch(() => faults.push(`"${name}" is out of reach`));
   }
   return { faults: [...violations, ...faults], texts };

@@ -5,12 +5,12 @@ import { inOrder, opening, tapping } from '../support/steps.js';
 
 const NAMES = ['Bo', 'Anna Ek', 'Jan', 'Old Bob', LONG_NAME, 'Ján', 'Tom Reed', '李伟', 'A. Ek'];
 
-let token;
+const tokenAt = new Map();
 
 const openingLink =
   (suffix = '') =>
   phone =>
-    phone.open(`invite#${token}${suffix}`);
+    phone.open(`invite#${tokenAt.get(new URL(phone.page.url()).origin)}${suffix}`);
 
 const refusingToShare = phone =>
   phone.page.evaluate(() => {
@@ -23,7 +23,7 @@ export default {
     await seedGuestMatches(server.db, maya, NAMES, 40);
     await bob.post('/invitations/accept', { token: await invite(maya, 'Old Bob') });
     await seedGuestMatches(server.db, long, ['Maya'], 12);
-    token = await invite(long, 'Maya');
+    tokenAt.set(server.url, await invite(long, 'Maya'));
     return maya;
   },
   stops: {
@@ -33,10 +33,7 @@ export default {
     MergePickerSheet: tapping('Close', 'Merge', 'Merge Anna Ek with'),
     'ConfirmSheet, merging': tapping(/^A\. Ek, /, 'Merge as Anna Ek'),
     LinkSheet: tapping('Cancel', 'Link', /^Anna Ekman/, 'Link all 5 matches'),
-    InvitationSheet: inOrder(
-      refusingToShare,
-      tapping('Cancel', /^Invite( again)?$/, 'Share invitation'),
-    ),
+    InvitationSheet: inOrder(refusingToShare, tapping('Cancel', 'Invite', 'Share invitation')),
     'GuestsScreen, invited': tapping('Close', 'Revoke invitation'),
     'GuestsScreen, linked': tapping('Linked', 'Wrong person? Undo'),
     'ConfirmSheet, undoing a link': tapping('Wrong person? Undo', 'Undo link'),

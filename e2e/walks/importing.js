@@ -34,6 +34,6 @@ export default {
     'ImportScreen, preview': tapping(/^3 April 1985/, '4 matches to add'),
     RowsSheet: tapping(/^2 rows with a problem/, /marks a walkover/),
     'ImportScreen, venues': tapping('Close', /^Venues, /, 'Back to the preview'),
-    'ImportScreen, done': tapping('Back', 'Import 4 matches', /^(Imported \d|Nothing was added)/),
+    'ImportScreen, done': tapping('Back', 'Import 4 matches', /^Imported 4/),
   },
 };
