@@ -13,7 +13,9 @@ export const copyingAhead = ({ execute }, thread, checkpointPages) => {
 
   const copy = async () => {
     const [{ log, checkpointed }] = execute({ sql: 'pragma wal_checkpoint(noop)' }).rows;
-    if (log - checkpointed < MIN_PAGES || log >= checkpointPages) return;
+    const room = checkpointPages - log;
+    // Each copy halves the room: few syncs compete with the commits', and little is left at the end.
+    if (room <= 0 || log - checkpointed < Math.max(MIN_PAGES, room)) return;
     const connection = await thread.acquireConnection();
     await connection
       .executeQuery({ sql: 'pragma wal_checkpoint(passive)' })
