@@ -47,7 +47,8 @@ describe('group commit on SQLite', () => {
 
   test('a server copies a growing log into the file before SQLite itself would', async () => {
     const settings = readStorageSettings(storage.env);
-    const bytes = 4_000_000;
+    // Over half of the 64 MB at which SQLite would.
+    const bytes = 40_000_000;
     await db.destroy();
     db = await openDatabase(settings, { isServing: true });
     await insert(1, trx => run(trx, `update t set filler = randomblob(${bytes})`));
