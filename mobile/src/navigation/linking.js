@@ -3,10 +3,12 @@ import { getPathFromState, getStateFromPath } from '@react-navigation/native';
 import { ADDRESS_BAR } from '../services/links';
 import { SCREENS } from './screens';
 
+const STACK_PATHS = Object.fromEntries(SCREENS.map(({ name, path }) => [name, path]));
+
 const PATHS = {
-  ...Object.fromEntries(SCREENS.map(({ name, path }) => [name, path])),
+  ...STACK_PATHS,
   // What was typed at Sign-in stays out of the browser's history.
-  ResetPassword: { path: 'reset-password', stringify: { email: () => undefined } },
+  ResetPassword: { path: STACK_PATHS.ResetPassword, stringify: { email: () => undefined } },
   Tabs: {
     path: '',
     screens: {
